@@ -1,0 +1,13 @@
+export const BRAND_MARK_VIEW_BOX = '0 0 64 64';
+
+/**
+ * A flame with two log lines cut out. Fill it with the even-odd rule.
+ * The path uses only the absolute M, L, C and Z commands, which map directly to PDF operators.
+ */
+export const BRAND_MARK_PATH = [
+  'M33 2 C33.5 10 38.5 14.5 43.5 20 C48.5 25.5 53 32 53 41 C53 53 43.8 62 32 62',
+  'C20.2 62 11 53 11 41.5 C11 33.5 14.5 27.5 19 23 C19.3 26 20.5 28.3 22.8 29.8',
+  'C21.3 19 24.8 8.5 33 2 Z',
+  'M22.5 38.5 L41.5 38.5 C44.5 38.5 44.5 43 41.5 43 L22.5 43 C19.5 43 19.5 38.5 22.5 38.5 Z',
+  'M22.5 47 L34 47 C37 47 37 51.5 34 51.5 L22.5 51.5 C19.5 51.5 19.5 47 22.5 47 Z',
+].join(' ');
