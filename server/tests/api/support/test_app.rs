@@ -1,0 +1,69 @@
+use std::net::{SocketAddr, TcpListener};
+
+use axum_test::TestServer;
+use emberlog_server::config::Config;
+use emberlog_server::router::build_router;
+use emberlog_server::state::AppState;
+use tempfile::TempDir;
+
+use super::mail_catcher::MailCatcher;
+use super::test_database::TestDatabase;
+
+/// The server on a free port, with its own database, photo directory and mail catcher.
+pub struct TestApp {
+    pub server: TestServer,
+    pub state: AppState,
+    pub mail_catcher: MailCatcher,
+    pub database: TestDatabase,
+    _photo_directory: TempDir,
+}
+
+impl TestApp {
+    pub async fn spawn() -> Self {
+        Self::spawn_with_config(|_| {}).await
+    }
+
+    pub async fn spawn_with_config(edit_config: impl FnOnce(&mut Config)) -> Self {
+        let database = TestDatabase::create().await;
+        let mail_catcher = MailCatcher::start().await;
+        let photo_directory = TempDir::new().unwrap();
+        let mut config = Config {
+            database_url: database.get_url(),
+            jwt_secret: "0123456789abcdef0123456789abcdef".into(),
+            smtp_url: mail_catcher.url.clone(),
+            mail_from: "Emberlog <no-reply@example.com>".parse().unwrap(),
+            photo_directory: photo_directory.path().into(),
+            bind_address: "127.0.0.1:0".parse().unwrap(),
+            weather_api_url: "http://127.0.0.1:0".parse().unwrap(),
+            species_model_directory: None,
+            cors_origin: None,
+            client_ip_header: None,
+        };
+        edit_config(&mut config);
+
+        let state = AppState::new(config).await.unwrap();
+        Self {
+            server: start_server(state.clone()),
+            state,
+            mail_catcher,
+            database,
+            _photo_directory: photo_directory,
+        }
+    }
+
+    /// Runs a statement directly, for example to move a stored time into the past.
+    pub async fn execute_sql(&self, statement: &'static str) {
+        sqlx::raw_sql(statement)
+            .execute(&self.state.pool)
+            .await
+            .unwrap();
+    }
+}
+
+fn start_server(state: AppState) -> TestServer {
+    let service = build_router(state).into_make_service_with_connect_info::<SocketAddr>();
+    let listener = TcpListener::bind("127.0.0.1:0").unwrap();
+    TestServer::builder()
+        .http_transport_with_tcp_listener(listener)
+        .build(service)
+}
