@@ -18,7 +18,7 @@ CREATE INDEX sessions_account_id ON sessions (account_id);
 CREATE TABLE sign_in_codes (
     email text PRIMARY KEY,
     code_hmac bytea NOT NULL,
-    failure_count integer NOT NULL DEFAULT 0,
+    attempt_count integer NOT NULL DEFAULT 0,
     expires_at timestamptz NOT NULL
 );
 

@@ -4,11 +4,14 @@ pub mod config;
 pub mod router;
 pub mod state;
 
+mod account;
+mod auth;
 mod database;
 pub mod error;
 pub mod extract;
 mod health;
 mod middleware;
+mod photos;
 pub mod rate_limit;
 
 use std::net::SocketAddr;

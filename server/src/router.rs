@@ -1,7 +1,8 @@
 use axum::Router;
+use axum::extract::DefaultBodyLimit;
 use utoipa::OpenApi;
 use utoipa::openapi::security::{Http, HttpAuthScheme, SecurityScheme};
-use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::router::{OpenApiRouter, UtoipaMethodRouterExt};
 use utoipa_axum::routes;
 
 use crate::error::ApiError;
@@ -13,9 +14,17 @@ use crate::state::AppState;
 struct ApiDocument;
 
 fn register_routes() -> OpenApiRouter<AppState> {
+    let upload_body_limit = DefaultBodyLimit::max(crate::photos::MAX_UPLOAD_BODY_BYTES);
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         // Public routes.
         .routes(routes!(crate::health::check_health))
+        .routes(routes!(crate::auth::routes::request_code))
+        .routes(routes!(crate::auth::routes::verify_code))
+        // Routes whose handler extracts a `Session`.
+        .routes(routes!(crate::auth::routes::sign_out))
+        .routes(routes!(crate::account::routes::delete_account))
+        .routes(routes!(crate::photos::routes::upload_photo).layer(upload_body_limit))
+        .routes(routes!(crate::photos::routes::download_photo))
 }
 
 pub fn build_router(state: AppState) -> Router {

@@ -2,12 +2,17 @@ use std::sync::Arc;
 
 use sqlx::PgPool;
 
+use crate::auth::{AuthKeys, Mailer};
 use crate::config::Config;
 use crate::database::connect_database;
+use crate::photos::PhotoStorage;
 
 /// The services that handlers and jobs share. It is cloned per request, so every field is a handle.
 #[derive(Clone)]
 pub struct AppState {
+    pub auth_keys: Arc<AuthKeys>,
+    pub mailer: Arc<Mailer>,
+    pub photo_storage: Arc<PhotoStorage>,
     pub config: Arc<Config>,
     pub pool: PgPool,
 }
@@ -16,6 +21,9 @@ impl AppState {
     /// Validates `config`, connects to the database and applies the pending migrations.
     pub async fn new(config: Config) -> anyhow::Result<Self> {
         Ok(Self {
+            auth_keys: Arc::new(AuthKeys::new(&config.jwt_secret)?),
+            mailer: Arc::new(Mailer::new(&config)?),
+            photo_storage: Arc::new(PhotoStorage::new(&config.photo_directory)?),
             pool: connect_database(&config.database_url).await?,
             config: Arc::new(config),
         })

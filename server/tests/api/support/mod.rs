@@ -1,11 +1,26 @@
 mod mail_catcher;
 mod test_app;
 mod test_database;
+mod test_device;
 
 use axum_test::TestResponse;
+use image::RgbImage;
+use image::codecs::jpeg::JpegEncoder;
 use serde_json::Value;
 
 pub use test_app::TestApp;
+pub use test_device::TestDevice;
+
+pub const EMAIL: &str = "manager@example.com";
+pub const OTHER_EMAIL: &str = "contractor@example.com";
+
+pub fn create_jpeg(width: u32, height: u32) -> Vec<u8> {
+    let mut bytes = Vec::new();
+    JpegEncoder::new(&mut bytes)
+        .encode_image(&RgbImage::new(width, height))
+        .unwrap();
+    bytes
+}
 
 /// Asserts the status and the standard error body, and returns the error message.
 #[track_caller]

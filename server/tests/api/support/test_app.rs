@@ -1,13 +1,15 @@
 use std::net::{SocketAddr, TcpListener};
 
-use axum_test::TestServer;
+use axum_test::{TestResponse, TestServer};
 use emberlog_server::config::Config;
 use emberlog_server::router::build_router;
 use emberlog_server::state::AppState;
+use serde_json::{Value, json};
 use tempfile::TempDir;
 
 use super::mail_catcher::MailCatcher;
 use super::test_database::TestDatabase;
+use super::test_device::TestDevice;
 
 /// The server on a free port, with its own database, photo directory and mail catcher.
 pub struct TestApp {
@@ -48,6 +50,34 @@ impl TestApp {
             mail_catcher,
             database,
             _photo_directory: photo_directory,
+        }
+    }
+
+    pub async fn request_code(&self, email: &str) -> TestResponse {
+        let body = json!({ "email": email });
+        self.server.post("/auth/request-code").json(&body).await
+    }
+
+    pub async fn verify_code(&self, email: &str, code: &str) -> TestResponse {
+        let body = json!({ "email": email, "code": code });
+        self.server.post("/auth/verify").json(&body).await
+    }
+
+    /// Requests a code and reads it from the email.
+    pub async fn receive_code(&self, email: &str) -> String {
+        self.request_code(email).await.assert_status_success();
+        let message = self.mail_catcher.get_messages().pop().unwrap();
+        message.split_once("code is ").unwrap().1[..6].to_owned()
+    }
+
+    /// Creates a new session. Two calls with one address give two devices of one account.
+    pub async fn sign_in(&self, email: &str) -> TestDevice<'_> {
+        let code = self.receive_code(email).await;
+        let body: Value = self.verify_code(email, &code).await.json();
+        TestDevice {
+            server: &self.server,
+            token: body["token"].as_str().unwrap().to_owned(),
+            account_id: body["user"]["id"].as_str().unwrap().parse().unwrap(),
         }
     }
 
