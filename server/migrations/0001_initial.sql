@@ -53,6 +53,8 @@ CREATE TABLE records (
 );
 
 CREATE INDEX records_cursor ON records (account_id, server_updated_at);
+CREATE INDEX records_pending_purge ON records (server_updated_at)
+    WHERE deleted AND content IS NOT NULL;
 
 CREATE TABLE digest_receipts (
     digest text NOT NULL,
@@ -63,6 +65,14 @@ CREATE TABLE digest_receipts (
 );
 
 CREATE INDEX digest_receipts_account_id ON digest_receipts (account_id);
+
+-- STRICT skips the lookup for the many records that have no digest.
+CREATE FUNCTION get_receipt_time(receipt_account_id uuid, receipt_digest text) RETURNS timestamptz
+LANGUAGE sql STABLE STRICT
+RETURN (
+    SELECT received_at FROM digest_receipts
+    WHERE digest = receipt_digest AND account_id = receipt_account_id
+);
 
 CREATE TABLE photo_files (
     account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
@@ -77,3 +87,82 @@ CREATE TABLE photo_files (
 CREATE TABLE pending_directory_deletions (
     account_id uuid PRIMARY KEY
 );
+
+-- The functions below apply the rules of src/records/locks.rs to every writer of the database.
+
+-- The purge and account deletion run SET LOCAL emberlog.lock_override = 'on'.
+CREATE FUNCTION is_lock_overridden() RETURNS boolean
+LANGUAGE sql STABLE
+RETURN current_setting('emberlog.lock_override', true) IS NOT DISTINCT FROM 'on';
+
+CREATE FUNCTION get_rank(record_table record_table, status text) RETURNS integer
+LANGUAGE sql IMMUTABLE
+RETURN CASE
+    WHEN record_table = 'burns' AND status = 'complete' THEN 2
+    WHEN record_table = 'burns' AND status = 'mopup' THEN 1
+    WHEN record_table = 'plans' AND status IN ('final', 'archived') THEN 1
+    ELSE 0
+END;
+
+-- Returns null if the record is not locked.
+CREATE FUNCTION get_mutable_members(record_table record_table, status text) RETURNS text[]
+LANGUAGE sql IMMUTABLE
+RETURN CASE
+    WHEN record_table IN ('audits', 'logEntries') THEN ARRAY['updatedAt']
+    WHEN record_table = 'burns' AND status = 'complete' THEN ARRAY['updatedAt']
+    WHEN record_table = 'burns' THEN ARRAY[
+        'updatedAt', 'status', 'completedAt', 'acresBurned', 'entryIds', 'digest',
+        'managerName', 'certificationNumber', 'permitNumber'
+    ]
+    WHEN record_table = 'plans' AND status IN ('final', 'archived') THEN ARRAY['updatedAt', 'status']
+    WHEN record_table = 'photos' THEN ARRAY['updatedAt', 'deleted']
+END;
+
+CREATE FUNCTION enforce_record_locks() RETURNS trigger
+LANGUAGE plpgsql AS $$
+DECLARE
+    mutable_members text[] := get_mutable_members(OLD.record_table, OLD.content->>'status');
+    is_allowed boolean;
+BEGIN
+    IF TG_OP = 'DELETE' THEN
+        is_allowed := mutable_members IS NULL;
+    ELSIF (NEW.account_id, NEW.id, NEW.record_table, NEW.unit_id)
+        IS DISTINCT FROM (OLD.account_id, OLD.id, OLD.record_table, OLD.unit_id) THEN
+        is_allowed := false;
+    ELSE
+        is_allowed := mutable_members IS NULL OR (
+            jsonb_strip_nulls(NEW.content) - mutable_members
+                = jsonb_strip_nulls(OLD.content) - mutable_members
+            AND get_rank(NEW.record_table, NEW.content->>'status')
+                >= get_rank(OLD.record_table, OLD.content->>'status')
+            AND (NEW.deleted = OLD.deleted OR 'deleted' = ANY (mutable_members))
+        );
+    END IF;
+
+    IF is_allowed IS NOT TRUE THEN
+        RAISE integrity_constraint_violation
+            USING MESSAGE = format('%s record %s is locked', OLD.record_table, OLD.id);
+    END IF;
+    RETURN CASE WHEN TG_OP = 'DELETE' THEN OLD ELSE NEW END;
+END;
+$$;
+
+CREATE TRIGGER enforce_record_locks BEFORE UPDATE OR DELETE ON records
+FOR EACH ROW WHEN (OLD.content IS NOT NULL AND NOT is_lock_overridden())
+EXECUTE FUNCTION enforce_record_locks();
+
+CREATE FUNCTION reject_operation() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+    RAISE integrity_constraint_violation
+        USING MESSAGE = format('%s is locked against %s', TG_TABLE_NAME, TG_OP);
+END;
+$$;
+
+CREATE TRIGGER reject_truncation BEFORE TRUNCATE ON records
+FOR EACH STATEMENT WHEN (NOT is_lock_overridden())
+EXECUTE FUNCTION reject_operation();
+
+CREATE TRIGGER reject_receipt_change BEFORE UPDATE OR DELETE ON digest_receipts
+FOR EACH ROW WHEN (NOT is_lock_overridden())
+EXECUTE FUNCTION reject_operation();

@@ -46,3 +46,11 @@ pub fn is_outage(error: &sqlx::Error) -> bool {
         _ => false,
     }
 }
+
+/// Disables the triggers that guard locked records, until the transaction ends.
+pub async fn override_record_locks(connection: &mut PgConnection) -> sqlx::Result<()> {
+    sqlx::query!("SET LOCAL emberlog.lock_override = 'on'")
+        .execute(connection)
+        .await?;
+    Ok(())
+}

@@ -1,6 +1,7 @@
 //! The Emberlog HTTP API.
 
 pub mod config;
+pub mod jobs;
 pub mod router;
 pub mod state;
 
@@ -13,6 +14,9 @@ mod health;
 mod middleware;
 mod photos;
 pub mod rate_limit;
+mod receipts;
+mod records;
+mod sync;
 
 use std::net::SocketAddr;
 
@@ -28,6 +32,7 @@ use crate::state::AppState;
 pub async fn run_server(config: Config) -> anyhow::Result<()> {
     let bind_address = config.bind_address;
     let state = AppState::new(config).await?;
+    let mut scheduler = jobs::start_scheduler(&state).await?;
     let shutdown_signal = create_shutdown_signal()?;
 
     let listener = TcpListener::bind(bind_address)
@@ -44,7 +49,7 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
     axum::serve(listener, service)
         .with_graceful_shutdown(shutdown_signal)
         .await?;
-    Ok(())
+    Ok(scheduler.shutdown().await?)
 }
 
 fn create_shutdown_signal() -> std::io::Result<impl Future<Output = ()>> {

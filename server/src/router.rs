@@ -14,15 +14,20 @@ use crate::state::AppState;
 struct ApiDocument;
 
 fn register_routes() -> OpenApiRouter<AppState> {
+    let push_body_limit = DefaultBodyLimit::max(crate::sync::push::MAX_PUSH_BODY_BYTES);
     let upload_body_limit = DefaultBodyLimit::max(crate::photos::MAX_UPLOAD_BODY_BYTES);
     OpenApiRouter::with_openapi(ApiDocument::openapi())
         // Public routes.
         .routes(routes!(crate::health::check_health))
         .routes(routes!(crate::auth::routes::request_code))
         .routes(routes!(crate::auth::routes::verify_code))
+        // The socket authenticates with its first message.
+        .routes(routes!(crate::sync::events::open_event_socket))
         // Routes whose handler extracts a `Session`.
         .routes(routes!(crate::auth::routes::sign_out))
         .routes(routes!(crate::account::routes::delete_account))
+        .routes(routes!(crate::sync::push::push_changes).layer(push_body_limit))
+        .routes(routes!(crate::sync::pull::pull_changes))
         .routes(routes!(crate::photos::routes::upload_photo).layer(upload_body_limit))
         .routes(routes!(crate::photos::routes::download_photo))
 }

@@ -6,6 +6,7 @@ use crate::auth::{AuthKeys, Mailer};
 use crate::config::Config;
 use crate::database::connect_database;
 use crate::photos::PhotoStorage;
+use crate::sync::ChangeNotifier;
 
 /// The services that handlers and jobs share. It is cloned per request, so every field is a handle.
 #[derive(Clone)]
@@ -13,6 +14,7 @@ pub struct AppState {
     pub auth_keys: Arc<AuthKeys>,
     pub mailer: Arc<Mailer>,
     pub photo_storage: Arc<PhotoStorage>,
+    pub change_notifier: ChangeNotifier,
     pub config: Arc<Config>,
     pub pool: PgPool,
 }
@@ -20,11 +22,13 @@ pub struct AppState {
 impl AppState {
     /// Validates `config`, connects to the database and applies the pending migrations.
     pub async fn new(config: Config) -> anyhow::Result<Self> {
+        let pool = connect_database(&config.database_url).await?;
         Ok(Self {
             auth_keys: Arc::new(AuthKeys::new(&config.jwt_secret)?),
             mailer: Arc::new(Mailer::new(&config)?),
             photo_storage: Arc::new(PhotoStorage::new(&config.photo_directory)?),
-            pool: connect_database(&config.database_url).await?,
+            change_notifier: ChangeNotifier::start(&pool).await?,
+            pool,
             config: Arc::new(config),
         })
     }

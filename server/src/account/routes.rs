@@ -2,6 +2,7 @@ use axum::extract::State;
 use axum::http::StatusCode;
 
 use crate::auth::Session;
+use crate::database::override_record_locks;
 use crate::error::{ApiResult, ErrorResponse};
 use crate::photos::cleanup::remove_account_directory;
 use crate::state::AppState;
@@ -22,9 +23,11 @@ pub async fn delete_account(
     session: Session,
 ) -> ApiResult<StatusCode> {
     let mut transaction = state.pool.begin().await?;
+    override_record_locks(&mut transaction).await?;
     sqlx::query!(
         "WITH account AS (DELETE FROM accounts WHERE id = $1 RETURNING id, email),
-              code AS (DELETE FROM sign_in_codes WHERE email IN (SELECT email FROM account))
+              code AS (DELETE FROM sign_in_codes WHERE email IN (SELECT email FROM account)),
+              counters AS (DELETE FROM rate_limits WHERE key LIKE '%:' || $1::uuid)
          INSERT INTO pending_directory_deletions (account_id) SELECT id FROM account",
         session.account_id,
     )

@@ -1,5 +1,6 @@
 use uuid::Uuid;
 
+use crate::records::purge::RETENTION_DAYS;
 use crate::state::AppState;
 
 /// Completes a row of `pending_directory_deletions`.
@@ -12,4 +13,39 @@ pub async fn remove_account_directory(state: &AppState, account_id: Uuid) -> any
     .execute(&state.pool)
     .await?;
     Ok(())
+}
+
+/// Removes the files of deleted accounts, of purged records and of interrupted uploads. A file
+/// without a record stays, because its record may still arrive.
+pub async fn remove_unused_photo_files(state: AppState) -> anyhow::Result<()> {
+    let account_ids = sqlx::query_scalar!("SELECT account_id FROM pending_directory_deletions")
+        .fetch_all(&state.pool)
+        .await?;
+    for account_id in account_ids {
+        remove_account_directory(&state, account_id).await?;
+    }
+    remove_purged_files(&state).await?;
+    Ok(state.photo_storage.remove_stale_temporary_files().await?)
+}
+
+/// A recent upload is kept: it belongs to a restore whose records have not arrived yet.
+async fn remove_purged_files(state: &AppState) -> anyhow::Result<()> {
+    // A concurrent upload waits for the row lock, and stores its file after the commit.
+    let mut transaction = state.pool.begin().await?;
+    let files = sqlx::query!(
+        "DELETE FROM photo_files AS file USING records
+         WHERE (records.account_id, records.id) = (file.account_id, file.id)
+             AND records.content IS NULL AND uploaded_at < now() - make_interval(days => $1)
+         RETURNING file.account_id, file.id",
+        RETENTION_DAYS,
+    )
+    .fetch_all(&mut *transaction)
+    .await?;
+    for file in files {
+        state
+            .photo_storage
+            .remove_file(file.account_id, file.id)
+            .await?;
+    }
+    Ok(transaction.commit().await?)
 }

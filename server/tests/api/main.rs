@@ -1,8 +1,19 @@
 //! Tests of the HTTP API against PostgreSQL and an SMTP listener.
 
+mod account;
 mod auth;
+mod conflicts;
+mod events;
 mod http;
+mod locks;
 mod openapi;
 mod photos;
+mod plan_conflicts;
+mod pull;
+mod purge;
+mod push;
 mod rate_limit;
+mod sessions;
 mod support;
+mod unit_deletion;
+mod validation;

@@ -1,8 +1,10 @@
 use axum_test::multipart::MultipartForm;
 use futures_util::future::join_all;
 use serde_json::json;
+use sha2::{Digest, Sha256};
 use uuid::Uuid;
 
+use crate::support::records::{create_photo, create_unit, merge_members};
 use crate::support::{EMAIL, OTHER_EMAIL, TestApp, TestDevice, assert_error, create_jpeg};
 
 const PHOTO_ID: Uuid = Uuid::from_u128(1);
@@ -140,4 +142,25 @@ async fn upload_without_a_file_names_the_field() {
         assert_error(&response, 400, "invalid_request"),
         "field file is missing"
     );
+}
+
+#[tokio::test]
+async fn upload_must_match_the_sha256_of_its_record() {
+    let app = TestApp::spawn().await;
+    let phone = app.sign_in(EMAIL).await;
+    let jpeg = create_jpeg(16, 12);
+    let members = json!({ "id": PHOTO_ID, "sha256": hex::encode(Sha256::digest(&jpeg)) });
+    phone
+        .push_record(
+            "photos",
+            &merge_members(&create_photo(&create_unit()), members),
+        )
+        .await;
+
+    assert_error(
+        &phone.upload_photo(PHOTO_ID, create_jpeg(8, 8)).await,
+        409,
+        "conflict",
+    );
+    phone.upload_photo(PHOTO_ID, jpeg).await.assert_status_ok();
 }

@@ -1,7 +1,11 @@
 mod mail_catcher;
+pub mod records;
+pub mod sync_client;
 mod test_app;
 mod test_database;
 mod test_device;
+
+use std::time::Duration;
 
 use axum_test::TestResponse;
 use image::RgbImage;
@@ -11,6 +15,7 @@ use serde_json::Value;
 pub use test_app::TestApp;
 pub use test_device::TestDevice;
 
+pub const WAIT_TIMEOUT: Duration = Duration::from_secs(20);
 pub const EMAIL: &str = "manager@example.com";
 pub const OTHER_EMAIL: &str = "contractor@example.com";
 

@@ -5,8 +5,11 @@ use emberlog_server::config::Config;
 use emberlog_server::router::build_router;
 use emberlog_server::state::AppState;
 use serde_json::{Value, json};
+use sqlx::{AssertSqlSafe, PgTransaction};
 use tempfile::TempDir;
+use tokio::time::timeout;
 
+use super::WAIT_TIMEOUT;
 use super::mail_catcher::MailCatcher;
 use super::test_database::TestDatabase;
 use super::test_device::TestDevice;
@@ -76,9 +79,46 @@ impl TestApp {
         let body: Value = self.verify_code(email, &code).await.json();
         TestDevice {
             server: &self.server,
+            cursor: Default::default(),
             token: body["token"].as_str().unwrap().to_owned(),
             account_id: body["user"]["id"].as_str().unwrap().parse().unwrap(),
         }
+    }
+
+    /// Starts a second instance on the same database and photo directory.
+    pub async fn spawn_second_server(&self) -> TestServer {
+        start_server(
+            AppState::new(Config::clone(&self.state.config))
+                .await
+                .unwrap(),
+        )
+    }
+
+    /// Runs `statement` in a transaction that holds its locks until it is dropped.
+    pub async fn hold_lock(&self, statement: &'static str) -> PgTransaction<'static> {
+        let mut transaction = self.state.pool.begin().await.unwrap();
+        sqlx::raw_sql(statement)
+            .execute(&mut *transaction)
+            .await
+            .unwrap();
+        transaction
+    }
+
+    pub async fn wait_for_blocked_queries(&self, expected_count: i64) {
+        let count_blocked_queries = async || -> i64 {
+            let query = sqlx::query_scalar(
+                "SELECT count(*) FROM pg_stat_activity
+                 WHERE datname = current_database() AND wait_event_type = 'Lock'",
+            );
+            query.fetch_one(&self.state.pool).await.unwrap()
+        };
+        let polling = async { while count_blocked_queries().await < expected_count {} };
+        timeout(WAIT_TIMEOUT, polling).await.unwrap();
+    }
+
+    pub async fn count_rows(&self, table: &str) -> i64 {
+        let query = sqlx::query_scalar(AssertSqlSafe(format!("SELECT count(*) FROM {table}")));
+        query.fetch_one(&self.state.pool).await.unwrap()
     }
 
     /// Runs a statement directly, for example to move a stored time into the past.

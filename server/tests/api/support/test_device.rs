@@ -1,3 +1,4 @@
+use std::cell::RefCell;
 use std::fmt::Display;
 
 use axum_test::multipart::{MultipartForm, Part};
@@ -9,6 +10,8 @@ pub struct TestDevice<'a> {
     pub server: &'a TestServer,
     pub token: String,
     pub account_id: Uuid,
+    /// The cursor of the last pull.
+    pub cursor: RefCell<Option<String>>,
 }
 
 impl TestDevice<'_> {

@@ -1,0 +1,136 @@
+use std::collections::HashMap;
+
+use uuid::Uuid;
+
+use super::Cursor;
+use super::change::ValidChange;
+use super::conflict::{ParsedRecord, check_identity, create_conflict_copy};
+use super::push_result::Outcome;
+use super::version::StoredVersion;
+use crate::records::{Record, RecordTable, ValidationError};
+
+/// The stored versions that a push depends on. Its changes are applied here, in order, and the
+/// result is written with one statement.
+pub struct Batch {
+    session_id: Uuid,
+    initial_cursor: Cursor,
+    cursor: Cursor,
+    versions: HashMap<Uuid, StoredVersion>,
+}
+
+impl Batch {
+    pub fn new(session_id: Uuid, cursor: Cursor, versions: Vec<StoredVersion>) -> Self {
+        Self {
+            session_id,
+            initial_cursor: cursor,
+            cursor,
+            versions: versions
+                .into_iter()
+                .map(|version| (version.record.id, version))
+                .collect(),
+        }
+    }
+
+    /// Returns the versions that the changes created, in cursor order.
+    pub fn into_new_versions(self) -> Vec<StoredVersion> {
+        let mut versions: Vec<_> = self.versions.into_values().collect();
+        versions.retain(|version| version.server_updated_at > self.initial_cursor);
+        versions.sort_unstable_by_key(|version| version.server_updated_at);
+        versions
+    }
+
+    pub fn apply_change(&mut self, change: ValidChange) -> serde_json::Result<Outcome> {
+        let stored_version = self.versions.get(&change.record.id).cloned();
+        if let Some(version) = &stored_version
+            && let Some(stored) = ParsedRecord::parse(&version.record)?
+            && let Some(incoming) = ParsedRecord::parse(&change.record)?
+        {
+            return self.apply_update(&change, &incoming, version, &stored);
+        }
+        self.apply_insert(change.record)
+    }
+
+    /// Applies a record that is not stored, or is stored only as a purged tombstone.
+    fn apply_insert(&mut self, record: Record) -> serde_json::Result<Outcome> {
+        if self.is_unit_deleted(&record) {
+            return Ok(Outcome::UnitDeleted);
+        }
+        if record.deleted
+            && ParsedRecord::parse(&record)?.is_some_and(|record| record.is_locked_deletion())
+        {
+            let error = ValidationError::new("deleted", "a locked record cannot be deleted");
+            return Ok(Outcome::Invalid(error));
+        }
+        self.store_version(record, Some(self.session_id));
+        Ok(Outcome::Applied)
+    }
+
+    fn apply_update(
+        &mut self,
+        change: &ValidChange,
+        incoming: &ParsedRecord,
+        stored_version: &StoredVersion,
+        stored: &ParsedRecord,
+    ) -> serde_json::Result<Outcome> {
+        if let Err(error) = check_identity(&stored_version.record, &change.record) {
+            return Ok(Outcome::Invalid(error));
+        }
+        if incoming.content == stored.content {
+            return Ok(Outcome::Applied);
+        }
+        if self.is_unit_deleted(&change.record) {
+            return Ok(Outcome::UnitDeleted);
+        }
+        if change.is_unit_deletion() && self.has_concurrent_child(change) {
+            return Ok(Outcome::Superseded(stored_version.clone()));
+        }
+
+        let (outcome, winner, loser) = if incoming.can_replace(stored) {
+            self.store_version(change.record.clone(), Some(self.session_id));
+            (Outcome::Applied, incoming, stored)
+        } else {
+            (
+                Outcome::Superseded(stored_version.clone()),
+                stored,
+                incoming,
+            )
+        };
+        if self.is_concurrent(stored_version, change)
+            && let Some(copy) = create_conflict_copy(loser, winner)?
+            && !self.versions.contains_key(&copy.id)
+        {
+            self.store_version(copy, None);
+        }
+        Ok(outcome)
+    }
+
+    /// Whether another session wrote `version` after the device's last pull before `change`.
+    fn is_concurrent(&self, version: &StoredVersion, change: &ValidChange) -> bool {
+        version.session_id != Some(self.session_id)
+            && version.server_updated_at > change.base_cursor
+    }
+
+    fn has_concurrent_child(&self, unit_change: &ValidChange) -> bool {
+        self.versions.values().any(|version| {
+            version.record.unit_id == Some(unit_change.record.id)
+                && !version.record.deleted
+                && self.is_concurrent(version, unit_change)
+        })
+    }
+
+    fn is_unit_deleted(&self, child: &Record) -> bool {
+        let unit = child.unit_id.and_then(|id| self.versions.get(&id));
+        unit.is_some_and(|unit| unit.record.table == RecordTable::Units && unit.record.deleted)
+    }
+
+    fn store_version(&mut self, record: Record, session_id: Option<Uuid>) {
+        self.cursor.increment();
+        let version = StoredVersion {
+            record,
+            server_updated_at: self.cursor,
+            session_id,
+            digest_received_at: None,
+        };
+        self.versions.insert(version.record.id, version);
+    }
+}

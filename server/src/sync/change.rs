@@ -1,0 +1,84 @@
+use serde::de::DeserializeOwned;
+use serde::{Deserialize, Serialize};
+use serde_json::value::RawValue;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::Cursor;
+use crate::records::{Record, RecordTable, TableRecord, ValidationError, validate_record};
+
+/// `delete` if the record's `deleted` is true.
+#[derive(PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum Operation {
+    Upsert,
+    Delete,
+}
+
+impl Operation {
+    pub fn for_record(record: &Record) -> Self {
+        if record.deleted {
+            Self::Delete
+        } else {
+            Self::Upsert
+        }
+    }
+}
+
+/// A device's version of a record. `record` is always whole.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct PushChange {
+    change_id: Uuid,
+    op: Operation,
+    /// The device's cursor when it first changed the record. Null before its first pull.
+    base_cursor: Option<Cursor>,
+    #[serde(flatten)]
+    table_record: TableRecord,
+}
+
+/// A `PushChange` whose members are parsed later, so that one invalid change cannot fail the batch.
+#[derive(Deserialize)]
+#[serde(rename_all = "camelCase")]
+pub struct RawChange {
+    pub change_id: Uuid,
+    table: RawMember,
+    op: RawMember,
+    base_cursor: RawMember,
+    record: RawMember,
+}
+
+type RawMember = Option<Box<RawValue>>;
+
+pub struct ValidChange {
+    pub base_cursor: Cursor,
+    pub record: Record,
+}
+
+impl ValidChange {
+    pub fn is_unit_deletion(&self) -> bool {
+        self.record.table == RecordTable::Units && self.record.deleted
+    }
+}
+
+pub fn validate_change(change: RawChange) -> Result<ValidChange, ValidationError> {
+    let table = parse_member("table", &change.table)?;
+    let operation: Operation = parse_member("op", &change.op)?;
+    let base_cursor: Option<Cursor> = parse_member("baseCursor", &change.base_cursor)?;
+    let record = validate_record(table, get_json_text(&change.record))?;
+    if operation != Operation::for_record(&record) {
+        return Err(ValidationError::new("op", "contradicts record.deleted"));
+    }
+    Ok(ValidChange {
+        base_cursor: base_cursor.unwrap_or(Cursor::START),
+        record,
+    })
+}
+
+fn parse_member<T: DeserializeOwned>(name: &str, member: &RawMember) -> Result<T, ValidationError> {
+    serde_json::from_str(get_json_text(member)).map_err(|error| ValidationError::new(name, error))
+}
+
+fn get_json_text(member: &RawMember) -> &str {
+    member.as_deref().unwrap_or(RawValue::NULL).get()
+}

@@ -1,0 +1,16 @@
+//! Push, pull and change events. The server decides every conflict.
+
+mod batch;
+mod change;
+mod conflict;
+mod cursor;
+pub mod events;
+mod notifier;
+pub mod pull;
+pub mod push;
+mod push_result;
+mod store;
+mod version;
+
+pub use cursor::{Cursor, lock_account, publish_cursor};
+pub use notifier::ChangeNotifier;

@@ -1,0 +1,114 @@
+use anyhow::Context;
+use axum::extract::State;
+use serde::{Deserialize, Serialize};
+use sqlx::PgConnection;
+use tokio::task::spawn_blocking;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::batch::Batch;
+use super::change::{PushChange, RawChange, ValidChange, validate_change};
+use super::push_result::{Outcome, PushResult};
+use super::store::{StoredByteCounter, read_versions, write_versions};
+use super::{lock_account, publish_cursor};
+use crate::auth::Session;
+use crate::error::{ApiError, ApiResult, ErrorResponse};
+use crate::extract::Json;
+use crate::receipts::insert_receipts;
+use crate::records::ValidationError;
+use crate::state::AppState;
+
+const MAX_CHANGE_COUNT: usize = 1000;
+pub const MAX_PUSH_BODY_BYTES: usize = 8 * 1024 * 1024;
+
+#[derive(Deserialize, ToSchema)]
+pub struct PushRequest {
+    #[schema(value_type = Vec<PushChange>, max_items = 1000)]
+    changes: Vec<RawChange>,
+}
+
+#[derive(Serialize, ToSchema)]
+pub struct PushResponse {
+    /// One result per change, in the same order.
+    results: Vec<PushResult>,
+}
+
+/// Applies a device's changes in order, in one transaction.
+#[utoipa::path(
+    post,
+    path = "/sync/push",
+    tag = "sync",
+    security(("bearer" = [])),
+    request_body = PushRequest,
+    responses(
+        (status = 200, description = "The results, which are committed.", body = PushResponse),
+        (status = 400, description = "`invalid_request`", body = ErrorResponse),
+        (status = 401, description = "`unauthorized`", body = ErrorResponse),
+        (status = 413, description = "`payload_too_large`", body = ErrorResponse),
+    ),
+)]
+pub async fn push_changes(
+    State(state): State<AppState>,
+    session: Session,
+    Json(PushRequest { changes }): Json<PushRequest>,
+) -> ApiResult<Json<PushResponse>> {
+    if changes.len() > MAX_CHANGE_COUNT {
+        return Err(ApiError::PayloadTooLarge(format!(
+            "changes has {} items; the maximum is {MAX_CHANGE_COUNT}",
+            changes.len()
+        )));
+    }
+    let change_ids: Vec<Uuid> = changes.iter().map(|change| change.change_id).collect();
+    let changes = spawn_blocking(|| changes.into_iter().map(validate_change).collect())
+        .await
+        .context("the validation task panicked")?;
+
+    let mut transaction = state.pool.begin().await?;
+    let outcomes = apply_changes(&mut transaction, session, changes).await?;
+    transaction.commit().await?;
+
+    let results = change_ids
+        .into_iter()
+        .zip(outcomes)
+        .map(|(change_id, outcome)| PushResult::new(change_id, outcome))
+        .collect();
+    Ok(Json(PushResponse { results }))
+}
+
+async fn apply_changes(
+    connection: &mut PgConnection,
+    session: Session,
+    changes: Vec<Result<ValidChange, ValidationError>>,
+) -> ApiResult<Vec<Outcome>> {
+    let account_id = session.account_id;
+    let cursor = lock_account(connection, account_id)
+        .await?
+        .ok_or(ApiError::Unauthorized)?;
+    let valid_changes: Vec<&ValidChange> = changes.iter().flatten().collect();
+    let records: Vec<_> = valid_changes.iter().map(|change| &change.record).collect();
+    insert_receipts(connection, account_id, &records).await?;
+    let stored_versions = read_versions(connection, session, &valid_changes).await?;
+
+    let mut batch = Batch::new(session.id, cursor, stored_versions);
+    let mut outcomes = Vec::with_capacity(changes.len());
+    let mut winner_byte_counter = StoredByteCounter::default();
+    for change in changes {
+        let outcome = match change {
+            Ok(change) => batch
+                .apply_change(change)
+                .context("cannot parse a stored record")?,
+            Err(error) => Outcome::Invalid(error),
+        };
+        if let Outcome::Superseded(winner) = &outcome {
+            winner_byte_counter.add_version(winner)?;
+        }
+        outcomes.push(outcome);
+    }
+
+    let new_versions = batch.into_new_versions();
+    if let Some(last_version) = new_versions.last() {
+        write_versions(connection, account_id, &new_versions).await?;
+        publish_cursor(connection, account_id, last_version.server_updated_at).await?;
+    }
+    Ok(outcomes)
+}
