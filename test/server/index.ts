@@ -1,0 +1,2 @@
+export { signIn, type TestSession } from './signIn';
+export { startTestServer, type TestServer, type TestServerOptions } from './testServer';
