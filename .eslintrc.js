@@ -32,6 +32,7 @@ const NATIVE_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
   '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
+  'react-native-config',
   'react-native-geolocation-service',
   'react-native-image-picker',
   'react-native-keychain',
@@ -73,6 +74,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
+  settings: { 'import/ignore': ['node_modules'] },
   ignorePatterns: ['/build/', '/coverage/', '/server/', '/src/services/api/schema.ts'],
   rules: {
     '@typescript-eslint/no-explicit-any': 'error',
@@ -106,7 +108,7 @@ module.exports = {
     },
     {
       files: ['App.tsx', 'src/**/*.{ts,tsx}'],
-      excludedFiles: ['src/services/platform/**'],
+      excludedFiles: ['src/services/platform/**', 'src/config/buildConfig.ts'],
       rules: { 'no-restricted-imports': ['error', ...NATIVE_LIBRARIES] },
     },
     {
