@@ -1,0 +1,36 @@
+export const home = {
+  title: 'Burn units',
+  newUnit: 'New unit',
+  search: 'Search name, county or client',
+  clients: 'Clients',
+  allClients: 'All clients',
+  totals: {
+    units_one: 'Unit',
+    units_other: 'Units',
+    acres: 'Acres',
+    burned: 'Burned in {{year}}',
+  },
+  card: {
+    notAudited: 'Not audited',
+    active: 'Burning now',
+    mopup: 'In mop-up',
+    lastBurned: 'Last burned {{date}}',
+    neverBurned: 'No burns logged',
+  },
+  banner: {
+    active: '{{unitName}} is burning',
+    mopup: '{{unitName}} is in mop-up',
+    activeDuration: 'Active for {{duration}}',
+    mopupDuration: 'Started {{duration}} ago',
+  },
+  empty: {
+    title: 'No burn units yet',
+    message:
+      'A unit is a piece of land you burn. Add one to start its plans, audits and burn logs.',
+  },
+  noMatch: {
+    title: 'No units match',
+    message: 'Check the spelling, or look across all clients.',
+    action: 'Show all units',
+  },
+} as const;

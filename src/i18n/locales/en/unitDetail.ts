@@ -1,0 +1,33 @@
+export const unitDetail = {
+  title: 'Unit',
+  details: 'Details',
+  noPoint: 'No center point yet. Add one to get live weather and burn windows.',
+  edit: 'Edit unit',
+  export: 'Export unit',
+  tabs: { Plans: 'Plans', Audits: 'Audits', Burns: 'Burns', Stewardship: 'Stewardship' },
+  deletion: {
+    action: 'Delete unit',
+    title: 'Delete {{unitName}}?',
+    withRecords:
+      'These go with it: {{records}}.\n\nYou can restore them from Settings for 30 days. Some states require you to keep burn records for years.',
+    withoutRecords: 'It has no records. You can restore it from Settings for 30 days.',
+    exportFirst: 'Export first',
+    done: '{{unitName}} deleted',
+  },
+  recordCounts: {
+    plans_one: '{{count}} plan',
+    plans_other: '{{count}} plans',
+    audits_one: '{{count}} audit',
+    audits_other: '{{count}} audits',
+    burns_one: '{{count}} burn log',
+    burns_other: '{{count}} burn logs',
+    trees_one: '{{count}} tree record',
+    trees_other: '{{count}} tree records',
+    waterObservations_one: '{{count}} water observation',
+    waterObservations_other: '{{count}} water observations',
+    speciesEntries_one: '{{count}} species entry',
+    speciesEntries_other: '{{count}} species entries',
+    photos_one: '{{count}} photo',
+    photos_other: '{{count}} photos',
+  },
+} as const;

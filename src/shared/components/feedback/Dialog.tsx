@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { createThemedStyles, radius, spacing } from '../../../theme';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { IconTile } from '../ui/IconTile';
+import { Overlay } from './Overlay';
+import type { DialogOptions } from './useFeedback';
+
+export interface DialogProps extends DialogOptions<string> {
+  onClose(choice: string | null): void;
+}
+
+export function Dialog({
+  icon,
+  tone,
+  title,
+  message,
+  choices,
+  cancelLabel,
+  onClose,
+}: DialogProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Overlay accessibilityLabel={title} placement="center" isInline onClose={() => onClose(null)}>
+      <View style={styles.dialog}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <IconTile icon={icon} tone={tone} size={56} isRound />
+          <AppText role="heading" variant="heading" isCentered style={styles.text}>
+            {title}
+          </AppText>
+          <AppText color="textSecondary" isCentered style={styles.text}>
+            {message}
+          </AppText>
+          <View style={styles.buttons}>
+            {choices.map(({ value, label, variant }) => (
+              <Button key={value} label={label} variant={variant} onPress={() => onClose(value)} />
+            ))}
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('cancel')}
+              onPress={() => onClose(null)}
+            />
+          </View>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    dialog: {
+      alignSelf: 'center',
+      width: '100%',
+      maxWidth: 420,
+      maxHeight: '92%',
+      borderRadius: radius.sheet,
+      backgroundColor: colors.surface,
+    },
+    content: { alignItems: 'center', gap: spacing.md, padding: spacing.xl },
+    text: { alignSelf: 'stretch' },
+    buttons: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
+  }),
+);

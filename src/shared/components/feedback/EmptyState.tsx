@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing, useTheme, type Tone } from '../../../theme';
+import { AppText } from '../ui/AppText';
+import { Button, type ButtonAction } from '../ui/Button';
+import type { IconName } from '../ui/Icon';
+import { IconTile } from '../ui/IconTile';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: ButtonAction;
+  children?: ReactNode;
+}
+
+/** Fills the space of missing content, and says what to do next. */
+export function EmptyState({
+  icon,
+  tone = 'brand',
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  const { fill, border } = useTheme().tones[tone];
+  return (
+    <View style={styles.container}>
+      <View style={[styles.ring, { borderColor: fill }]}>
+        <View style={[styles.ring, { borderColor: border }]}>
+          <IconTile icon={icon} tone={tone} size={64} isRound />
+        </View>
+      </View>
+      <AppText role="heading" variant="heading" isCentered style={styles.title}>
+        {title}
+      </AppText>
+      <AppText color="textSecondary" isCentered style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.button} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+  },
+  ring: { padding: 10, borderWidth: 1, borderRadius: radius.round },
+  title: { marginTop: spacing.sm },
+  message: { width: '100%', maxWidth: 320 },
+  button: { marginTop: spacing.md, paddingHorizontal: spacing.xxl },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+
+export interface FieldProps {
+  label: string;
+  isOptional?: boolean;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+}
+
+/** The label, hint and error around any input. */
+export function Field({
+  label,
+  isOptional,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.field}>
+      <View style={styles.line}>
+        <AppText variant="detailStrong" style={styles.text}>
+          {label}
+        </AppText>
+        {isOptional && (
+          <AppText variant="detail" color="textSecondary">
+            {t('optional')}
+          </AppText>
+        )}
+      </View>
+      {children}
+      {error ? (
+        <View accessible role="alert" aria-live="polite" style={styles.line}>
+          <Icon name="alert-circle" size={18} color="danger" />
+          <AppText variant="detail" color="danger" style={styles.text}>
+            {error}
+          </AppText>
+        </View>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  line: { flexDirection: 'row', gap: spacing.xs },
+  text: { flex: 1 },
+});

@@ -1,0 +1,119 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Linking, Platform, StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import type { LocationResult } from '../../platform/platformServices';
+import { usePlatform } from '../../platform/usePlatform';
+import { formatCoordinates, parseCoordinates } from '../../utils/coordinates.utils';
+import { formatNumber } from '../../utils/number.utils';
+import { Row } from '../layout/Row';
+import { Button } from '../ui/Button';
+import { MapFrame } from '../ui/MapFrame';
+import { Notice } from '../ui/Notice';
+import { PinSheet } from './PinSheet';
+import { TextField, type TextControlProps } from './TextField';
+
+const METERS_PER_FOOT = 0.3048;
+
+function LocationFailure({ status }: { status: 'denied' | 'unavailable' }): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = usePlatform();
+  const settingsAction = {
+    label: t('openSettings'),
+    onPress: (): unknown => Linking.openSettings(),
+  };
+  return (
+    <Notice
+      icon="location"
+      title={t(`location.${status}Title`)}
+      message={t(MapView ? 'location.usePinOrType' : 'location.typeInstead')}
+      action={status === 'denied' ? settingsAction : undefined}
+    />
+  );
+}
+
+/** Sets a point by current location, map pin or typing. Validate its text with `pointInput`. */
+export function LocationField<Values extends FieldValues, Output>(
+  props: TextControlProps<Values, Output>,
+): ReactElement {
+  const { t } = useTranslation();
+  const { location, MapView } = usePlatform();
+  const { field, fieldState } = useController(props);
+  const [lastResult, setLastResult] = useState<LocationResult | null>(null);
+  const [isMapOpen, setIsMapOpen] = useState(false);
+  const parsed = parseCoordinates(field.value);
+  const pin = parsed.status === 'valid' ? parsed.coordinates : null;
+  const hint =
+    lastResult?.status === 'found' && formatCoordinates(lastResult.coordinates) === field.value
+      ? t('location.accuracy', {
+          feet: formatNumber(lastResult.accuracyMeters / METERS_PER_FOOT, 0),
+        })
+      : t('location.hint');
+
+  async function fillCurrentLocation(): Promise<void> {
+    const result = await location.getCurrentLocation();
+    setLastResult(result);
+    if (result.status === 'found') {
+      field.onChange(formatCoordinates(result.coordinates));
+    }
+  }
+
+  function openMap(): void {
+    Keyboard.dismiss();
+    setIsMapOpen(true);
+  }
+
+  const buttonProps = { variant: 'secondary', isCompact: true, style: styles.button } as const;
+  return (
+    <View style={styles.field}>
+      {pin && <MapFrame pin={pin} />}
+      <Row>
+        <Button
+          icon="locate"
+          label={t('location.useCurrent')}
+          onPress={fillCurrentLocation}
+          {...buttonProps}
+        />
+        {MapView && (
+          <Button
+            icon="location-outline"
+            label={t('location.placePin')}
+            onPress={openMap}
+            {...buttonProps}
+          />
+        )}
+      </Row>
+      {lastResult && lastResult.status !== 'found' && (
+        <LocationFailure status={lastResult.status} />
+      )}
+      <TextField
+        ref={field.ref}
+        label={t('location.coordinates')}
+        placeholder={t('location.placeholder')}
+        isOptional
+        hint={hint}
+        error={fieldState.error?.message}
+        autoCorrect={false}
+        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
+        value={field.value}
+        onChangeText={field.onChange}
+      />
+      {isMapOpen && (
+        <PinSheet
+          initialPin={pin}
+          onClose={() => setIsMapOpen(false)}
+          onConfirm={coordinates => {
+            field.onChange(formatCoordinates(coordinates));
+            setIsMapOpen(false);
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.md },
+  button: { flexGrow: 1 },
+});

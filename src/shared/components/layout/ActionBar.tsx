@@ -1,0 +1,43 @@
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, spacing } from '../../../theme';
+import { Button } from '../ui/Button';
+
+interface ActionBarProps {
+  primary: ComponentProps<typeof Button>;
+  secondary?: ComponentProps<typeof Button>;
+  /** Shown above the buttons. */
+  children?: ReactNode;
+}
+
+/** The main action of a screen, fixed above the home indicator and the keyboard. */
+export function ActionBar({ primary, secondary, children }: ActionBarProps): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return (
+    <View style={[styles.bar, { paddingBottom }]}>
+      {children}
+      <View style={styles.buttons}>
+        {secondary && <Button variant="secondary" {...secondary} style={styles.secondary} />}
+        <Button {...primary} style={styles.primary} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    bar: {
+      gap: spacing.sm,
+      paddingTop: spacing.md,
+      paddingHorizontal: spacing.lg,
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    secondary: { flexGrow: 2, paddingHorizontal: spacing.md },
+    primary: { flexGrow: 3, paddingHorizontal: spacing.md },
+  }),
+);

@@ -1,0 +1,78 @@
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles, radius, spacing, touchTarget, useTheme } from '../../../theme';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
+import { Button, type ButtonAction } from '../ui/Button';
+
+/** What pulling down on any `CardList` does. Null turns the gesture off. */
+export const RefreshContext = createContext<(() => Promise<unknown>) | null>(null);
+
+interface CardListProps<Item> {
+  items: Item[];
+  renderItem(item: Item): ReactElement;
+  /** Scrolls with the list, above the items. */
+  header?: ReactNode;
+  emptyState: EmptyStateProps;
+  /** Floats above the items. In an empty list it is the empty state's default action. */
+  createAction?: ButtonAction;
+}
+
+/** A virtualized list of cards. */
+export function CardList<Item extends { id: string }>({
+  items,
+  renderItem,
+  header,
+  emptyState,
+  createAction,
+}: CardListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const refresh = useContext(RefreshContext);
+  const { runAction, isRunning } = useAsyncAction(() => refresh?.());
+  const bottom = useSafeAreaInsets().bottom + spacing.lg;
+  const floatingAction = items.length > 0 && createAction;
+  const paddingBottom = floatingAction ? bottom + touchTarget.large + spacing.lg : bottom;
+  return (
+    <View style={styles.container}>
+      <FlatList
+        data={items}
+        renderItem={({ item }) => renderItem(item)}
+        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+        ListEmptyComponent={<EmptyState action={createAction} {...emptyState} />}
+        refreshControl={
+          refresh ? (
+            <RefreshControl
+              refreshing={isRunning}
+              onRefresh={runAction}
+              tintColor={colors.primary}
+              colors={[colors.primary]}
+            />
+          ) : undefined
+        }
+        initialNumToRender={6}
+        maxToRenderPerBatch={4}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      />
+      {floatingAction && <Button {...floatingAction} style={[styles.floatingButton, { bottom }]} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    container: { flex: 1 },
+    content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+    header: { gap: spacing.md },
+    floatingButton: {
+      position: 'absolute',
+      right: spacing.lg,
+      paddingHorizontal: spacing.xl,
+      borderRadius: radius.round,
+      boxShadow: `0 6px 16px ${colors.shadow}`,
+    },
+  }),
+);

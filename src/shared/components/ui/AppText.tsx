@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  maxFontScale,
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+  type Tone,
+} from '../../../theme';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Uses the tone's text color instead of `color`. */
+  tone?: Tone;
+  isCentered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  tone,
+  isCentered,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const { colors, tones } = useTheme();
+  const colorStyle = { color: tone ? tones[tone].text : colors[color] };
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale.content}
+      style={[styles[variant], colorStyle, isCentered && styles.centered, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  centered: { textAlign: 'center' },
+});

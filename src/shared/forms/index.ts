@@ -1,0 +1,3 @@
+export * from './inputSchemas';
+export * from './useDiscardGuard';
+export * from './useEditorForm';

@@ -1,0 +1,61 @@
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+export type UnitTabParams = {
+  Plans: undefined;
+  Audits: undefined;
+  Burns: undefined;
+  Stewardship: undefined;
+};
+
+export type ExportScope =
+  | { kind: 'plan'; planId: string }
+  | { kind: 'audit'; auditId: string }
+  | { kind: 'burn'; burnId: string }
+  | { kind: 'stewardship'; unitId: string }
+  | { kind: 'unit'; unitId: string }
+  | { kind: 'client'; clientName: string };
+
+export type RootStackParams = {
+  // auth
+  Welcome: undefined;
+
+  // home, unit-detail and units
+  Home: undefined;
+  UnitDetail: { unitId: string } & Partial<NavigatorScreenParams<UnitTabParams>>;
+  UnitEditor: { unitId: string } | undefined;
+
+  // plans
+  Plan: { planId: string };
+
+  // audits
+  AuditWizard: { unitId: string };
+  Audit: { auditId: string };
+
+  // burns
+  BurnStart: { unitId: string; planId?: string };
+  BurnLog: { burnId: string };
+
+  // weather
+  BurnWindows: { planId: string };
+
+  // stewardship
+
+  // export
+  Export: { scope: ExportScope };
+
+  // settings
+  Settings: undefined;
+};
+
+export type RouteName = keyof RootStackParams;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParams, Name>;
+export type ScreenRegistry = { [Name in RouteName]: ComponentType<ScreenProps<Name>> };
+
+export function useAppNavigation(): NativeStackNavigationProp<RootStackParams> {
+  return useNavigation();
+}

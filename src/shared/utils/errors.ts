@@ -1,0 +1,2 @@
+/** An expected failure whose translated `message` is shown to the user as it is. */
+export class UserFacingError extends Error {}
