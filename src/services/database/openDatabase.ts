@@ -1,0 +1,35 @@
+import { CamelCasePlugin, Kysely, Migrator, sql } from 'kysely';
+import type { SqliteDriver } from '../../shared/platform/platformServices';
+import { columnTypesPlugin } from './columnTypes.plugin';
+import { createDialect } from './dialect';
+import { MIGRATIONS } from './migrations';
+import type { Database, Tables } from './tables';
+
+async function prepareDatabase(database: Database): Promise<void> {
+  await sql`PRAGMA journal_mode = WAL`.execute(database);
+  // WAL mode defaults to NORMAL, which can lose the last commits when the battery dies.
+  await sql`PRAGMA synchronous = FULL`.execute(database);
+  // Makes REPLACE fire the delete triggers that guard locked records.
+  await sql`PRAGMA recursive_triggers = ON`.execute(database);
+
+  const provider = { getMigrations: async (): Promise<typeof MIGRATIONS> => MIGRATIONS };
+  const { error } = await new Migrator({ db: database, provider }).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+}
+
+/** Opens and migrates the database. On failure it rejects and leaves the file as it was. */
+export async function openDatabase(driver: SqliteDriver): Promise<Database> {
+  const database = new Kysely<Tables>({
+    dialect: createDialect(await driver.openConnection()),
+    plugins: [new CamelCasePlugin(), columnTypesPlugin],
+  });
+  try {
+    await prepareDatabase(database);
+  } catch (error) {
+    await database.destroy();
+    throw error;
+  }
+  return database;
+}
