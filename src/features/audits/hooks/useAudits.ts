@@ -1,0 +1,20 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { findRecord, useRecordQuery, type AuditRow } from '../../../services/records';
+import { listAudits } from '../audits.repository';
+
+/** Returns the unit's audits, newest first. */
+export function useAudits(unitId: string): UseQueryResult<AuditRow[]> {
+  return useRecordQuery({
+    queryKey: ['audits', unitId],
+    tables: ['audits'],
+    read: database => listAudits(database, unitId),
+  });
+}
+
+export function useAudit(auditId: string): UseQueryResult<AuditRow | null> {
+  return useRecordQuery({
+    queryKey: ['audit', auditId],
+    tables: ['audits'],
+    read: database => findRecord(database, 'audits', auditId),
+  });
+}
