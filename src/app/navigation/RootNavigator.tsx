@@ -1,0 +1,55 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSettings } from '../../services/settings/settings.repository';
+import type { RootStackParams, RouteName } from '../../shared/navigation/routes';
+import { createThemedStyles, useTheme, type Theme } from '../../theme';
+import { SCREENS } from './screens';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  const { primary, background, surface, text, border } = colors;
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { primary, background, text, border, card: surface, notification: primary },
+  };
+}
+
+export function RootNavigator(): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const { data: settings } = useSettings();
+  return (
+    <View style={styles.root}>
+      <NavigationContainer theme={navigationTheme}>
+        <Stack.Navigator
+          initialRouteName={settings?.hasSeenWelcome ? 'Home' : 'Welcome'}
+          screenOptions={{ headerShown: false }}
+        >
+          {Object.entries(SCREENS).map(([name, component]) => (
+            <Stack.Screen
+              key={name}
+              name={name as RouteName}
+              component={component as ComponentType}
+            />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    // Covers the native window, which keeps the launch color, during transitions.
+    root: { flex: 1, backgroundColor: colors.background },
+  }),
+);

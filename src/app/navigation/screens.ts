@@ -1,0 +1,14 @@
+import { auditScreens } from '../../features/audits';
+import { authScreens } from '../../features/auth';
+import { homeScreens } from '../../features/home';
+import { unitDetailScreens } from '../../features/unit-detail';
+import { unitScreens } from '../../features/units';
+import type { ScreenRegistry } from '../../shared/navigation/routes';
+
+export const SCREENS: Partial<ScreenRegistry> = {
+  ...auditScreens,
+  ...authScreens,
+  ...homeScreens,
+  ...unitDetailScreens,
+  ...unitScreens,
+};

@@ -1,0 +1,3 @@
+import { WelcomeScreen } from './screens/WelcomeScreen';
+
+export const authScreens = { Welcome: WelcomeScreen };

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRecordStore } from '../../../services/records';
+import { saveSetting } from '../../../services/settings/settings.repository';
+import { AppText, BrandMark, Button, HeroHeader, ItemSummary } from '../../../shared/components';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { createThemedStyles, lightTheme, radius, spacing } from '../../../theme';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const { t } = useTranslation(['auth', 'common']);
+  const styles = useStyles();
+  const store = useRecordStore();
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
+
+  async function continueWithoutAccount(): Promise<void> {
+    await store.write(context => saveSetting(context, 'hasSeenWelcome', true));
+    navigation.replace('Home');
+  }
+
+  return (
+    <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <HeroHeader style={styles.hero}>
+        <View style={styles.mark}>
+          <BrandMark size={46} color={lightTheme.colors.primary} />
+        </View>
+        <AppText
+          role="heading"
+          variant="display"
+          color="onHero"
+          allowFontScaling={false}
+          style={styles.name}
+        >
+          {t('common:appName')}
+        </AppText>
+        <AppText color="onHeroSecondary" style={styles.tagline}>
+          {t('welcome.tagline')}
+        </AppText>
+      </HeroHeader>
+      <View style={[styles.panel, { paddingBottom }]}>
+        <ItemSummary icon="document-text" title={t('welcome.formats')} />
+        <ItemSummary icon="cloud-offline" title={t('welcome.offline')} />
+        <ItemSummary icon="lock-closed" title={t('welcome.locked')} />
+        <View style={styles.buttons}>
+          <Button
+            variant="secondary"
+            label={t('welcome.continueWithoutAccount')}
+            onPress={continueWithoutAccount}
+          />
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    content: { flexGrow: 1 },
+    hero: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xxl },
+    mark: {
+      width: 72,
+      height: 72,
+      alignItems: 'center',
+      justifyContent: 'center',
+      marginVertical: spacing.md,
+      borderRadius: radius.sheet,
+      backgroundColor: colors.onHero,
+    },
+    name: { fontSize: 42, lineHeight: 50, letterSpacing: -1.2 },
+    tagline: { fontSize: 20, lineHeight: 27 },
+    panel: { gap: spacing.md, padding: spacing.xl, backgroundColor: colors.surface },
+    buttons: { gap: spacing.md, marginTop: spacing.lg },
+  }),
+);

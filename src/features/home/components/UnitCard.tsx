@@ -1,0 +1,68 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Row } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation/routes';
+import { formatInstant } from '../../../shared/utils/date.utils';
+import { formatNumber } from '../../../shared/utils/number.utils';
+import { spacing } from '../../../theme';
+import { RatingPill } from '../../audits';
+import { formatUnitLocation } from '../../units';
+import type { OpenBurn, UnitSummary } from '../home.types';
+
+interface UnitCardProps {
+  unit: UnitSummary;
+  openBurnStatus: OpenBurn['status'] | undefined;
+}
+
+export const UnitCard = memo(({ unit, openBurnStatus }: UnitCardProps): ReactElement => {
+  const { t } = useTranslation(['home', 'units']);
+  const navigation = useAppNavigation();
+  const subtitle = formatUnitLocation(unit) || unit.clientName;
+  const burnHistory = unit.lastBurnedAt
+    ? t('card.lastBurned', { date: formatInstant(unit.lastBurnedAt, 'monthYear') })
+    : t('card.neverBurned');
+  return (
+    <Card onPress={() => navigation.navigate('UnitDetail', { unitId: unit.id })}>
+      <View style={styles.heading}>
+        <View style={styles.names}>
+          <AppText variant="subheading">{unit.name}</AppText>
+          {subtitle ? (
+            <AppText variant="detail" color="textSecondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        <AppText variant="heading">
+          {formatNumber(unit.acres)}{' '}
+          <AppText variant="detail" color="textSecondary">
+            {t('units:acresSymbol')}
+          </AppText>
+        </AppText>
+      </View>
+      <Row isSpread>
+        {unit.lastRating ? (
+          <RatingPill rating={unit.lastRating} />
+        ) : (
+          <AppText variant="detail" color="textSecondary">
+            {t('card.notAudited')}
+          </AppText>
+        )}
+        {openBurnStatus ? (
+          <AppText variant="detailStrong" color="primary">
+            {t(`card.${openBurnStatus}`)}
+          </AppText>
+        ) : (
+          <AppText variant="detail" color="textSecondary">
+            {burnHistory}
+          </AppText>
+        )}
+      </Row>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  names: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList, SearchField, type EmptyStateProps } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation/routes';
+import type { HomeOverview } from '../home.types';
+import { useUnitFilter } from '../hooks/useUnitFilter';
+import { ClientChips } from './ClientChips';
+import { OpenBurnBanner } from './OpenBurnBanner';
+import { UnitCard } from './UnitCard';
+
+export function UnitList({ overview }: { overview: HomeOverview }): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useAppNavigation();
+  const { units, openBurns } = overview;
+  const filter = useUnitFilter(units);
+
+  const noUnitsState: EmptyStateProps = {
+    icon: 'map',
+    title: t('empty.title'),
+    message: t('empty.message'),
+  };
+  const noMatchState: EmptyStateProps = {
+    icon: 'search',
+    tone: 'neutral',
+    title: t('noMatch.title'),
+    message: t('noMatch.message'),
+    action: { label: t('noMatch.action'), onPress: filter.clearFilter },
+  };
+
+  return (
+    <CardList
+      items={filter.matchingUnits}
+      renderItem={unit => (
+        <UnitCard
+          unit={unit}
+          openBurnStatus={openBurns.find(burn => burn.unitId === unit.id)?.status}
+        />
+      )}
+      header={
+        <>
+          {openBurns.map(burn => (
+            <OpenBurnBanner key={burn.id} burn={burn} />
+          ))}
+          {units.length > 0 && (
+            <SearchField
+              placeholder={t('search')}
+              value={filter.searchText}
+              onChangeText={filter.setSearchText}
+            />
+          )}
+          {filter.clientNames.length > 0 && <ClientChips filter={filter} />}
+        </>
+      }
+      emptyState={units.length === 0 ? noUnitsState : noMatchState}
+      createAction={{
+        label: t('newUnit'),
+        icon: 'add',
+        onPress: () => navigation.navigate('UnitEditor'),
+      }}
+    />
+  );
+}

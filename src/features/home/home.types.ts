@@ -1,0 +1,19 @@
+import type { AuditRating, Burn, Unit } from '../../services/records';
+
+export interface UnitSummary
+  extends Pick<Unit, 'id' | 'name' | 'state' | 'county' | 'acres' | 'clientName'> {
+  lastRating: AuditRating | null;
+  lastBurnedAt: string | null;
+}
+
+export interface OpenBurn extends Pick<Burn, 'id' | 'unitId' | 'startedAt'> {
+  unitName: string;
+  status: 'active' | 'mopup';
+}
+
+export interface HomeOverview {
+  units: UnitSummary[];
+  openBurns: OpenBurn[];
+  year: number;
+  acresBurnedThisYear: number;
+}

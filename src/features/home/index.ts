@@ -1,0 +1,3 @@
+import { UnitListScreen } from './screens/UnitListScreen';
+
+export const homeScreens = { Home: UnitListScreen };

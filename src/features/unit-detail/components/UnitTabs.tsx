@@ -1,0 +1,32 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo, type ReactElement } from 'react';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import type { UnitTabParams } from '../../../shared/navigation/routes';
+import { AuditsTab } from '../../audits';
+import { UnitTabBar } from './UnitTabBar';
+
+const Tab = createBottomTabNavigator<UnitTabParams>();
+
+/** The hero and the tab bar already cover the device's insets. */
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <UnitTabBar {...props} />;
+}
+
+function renderTabLayout({ children }: { children: ReactElement }): ReactElement {
+  return <SafeAreaInsetsContext value={NO_INSETS}>{children}</SafeAreaInsetsContext>;
+}
+
+export const UnitTabs = memo(({ unitId }: { unitId: string }): ReactElement => {
+  return (
+    <Tab.Navigator
+      backBehavior="none"
+      tabBar={renderTabBar}
+      screenLayout={renderTabLayout}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Audits">{() => <AuditsTab unitId={unitId} />}</Tab.Screen>
+    </Tab.Navigator>
+  );
+});

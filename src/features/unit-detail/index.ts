@@ -1,0 +1,3 @@
+import { UnitDetailScreen } from './screens/UnitDetailScreen';
+
+export const unitDetailScreens = { UnitDetail: UnitDetailScreen };
