@@ -1,0 +1,41 @@
+import { sub } from 'date-fns/sub';
+import { openDatabase } from '../../src/services/database/openDatabase';
+import { importPhoto } from '../../src/services/photos/importPhoto';
+import { createRecordStore } from '../../src/services/records';
+import { saveSetting } from '../../src/services/settings/settings.repository';
+import type { PlatformServices } from '../../src/shared/platform/platformServices';
+import { systemClock } from '../../src/shared/utils/clock';
+import { rasterizeSvg } from '../standIns/photos';
+import type { SampleContext } from './sampleContext';
+import { loadStandardSample } from './standardSample';
+
+const SAMPLE_LOADERS: Record<string, (sample: SampleContext) => Promise<unknown>> = {
+  empty: async () => {},
+  standard: loadStandardSample,
+};
+
+/** Writes a named data set through the app's own repositories, and skips the welcome screen. */
+export async function loadSampleData(
+  sampleName: string,
+  services: PlatformServices,
+): Promise<void> {
+  const loadSample = SAMPLE_LOADERS[sampleName];
+  if (!loadSample) {
+    throw new Error(`sample is "${sampleName}"; expected one of ${Object.keys(SAMPLE_LOADERS)}`);
+  }
+  const database = await openDatabase(services.sqlite);
+  const sample: SampleContext = {
+    writeInPast: (age, operation) =>
+      createRecordStore(database, { ...systemClock, now: () => sub(new Date(), age) }).write(
+        operation,
+      ),
+    importDrawing: async (age, svgMarkup) =>
+      importPhoto(services, {
+        uri: await rasterizeSvg(svgMarkup),
+        capturedAt: sub(new Date(), age).toISOString(),
+        captureSource: 'camera',
+      }),
+  };
+  await sample.writeInPast({}, context => saveSetting(context, 'hasSeenWelcome', true));
+  await loadSample(sample);
+}

@@ -1,0 +1,9 @@
+import { createSampleAudits } from './sampleAudits';
+import type { SampleContext } from './sampleContext';
+import { createSampleUnits } from './sampleUnits';
+
+/** A small contractor's records, with each kind of record in each of its states. */
+export async function loadStandardSample(sample: SampleContext): Promise<void> {
+  const units = await createSampleUnits(sample);
+  await createSampleAudits(sample, units);
+}
