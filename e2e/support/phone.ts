@@ -1,0 +1,65 @@
+import { expect, type Page } from '@playwright/test';
+import { SETTINGS_STORAGE_KEY, type PreviewSettings } from '../../dev/previewSettings';
+
+interface LaunchOptions extends Partial<PreviewSettings> {
+  /** A data set from dev/sampleData. Without it a new phone starts on the welcome screen. */
+  sample?: string;
+}
+
+/** Drives the app in one browser context, which stands for one phone. */
+export class Phone {
+  constructor(readonly page: Page) {}
+
+  /** Starts or restarts the app. Stored records and earlier settings remain. */
+  async launch({ sample, ...settings }: LaunchOptions = {}) {
+    // Any page of the preview's origin gives access to its storage.
+    await this.page.goto(`${process.env.PREVIEW_URL}/webpack-dev-server`);
+    await this.simulate(settings);
+    await this.page.goto(
+      `${process.env.PREVIEW_URL}/phone.html${sample ? `?sample=${sample}` : ''}`,
+    );
+    await expect(this.page.locator('#root > *')).toBeAttached();
+  }
+
+  /** Changes the simulated conditions, as the preview's panel does. */
+  async simulate(settings: Partial<PreviewSettings>) {
+    await this.page.evaluate(
+      ({ key, changes }) => {
+        localStorage.setItem(
+          key,
+          JSON.stringify({ ...JSON.parse(localStorage.getItem(key)), ...changes }),
+        );
+        window.dispatchEvent(new Event('storage'));
+      },
+      { key: SETTINGS_STORAGE_KEY, changes: settings },
+    );
+  }
+
+  /** A string matches the whole name. The name of a card is all of its text, so use a RegExp. */
+  getControl(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  /** Ignores the hidden screens below the top one. */
+  getText(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  async tap(...control: Parameters<Phone['getControl']>) {
+    await this.getControl(...control).click();
+  }
+
+  async fillField(label: string | RegExp, text: string) {
+    await this.getControl(label, 'textbox').fill(text);
+  }
+
+  async expectText(text: string | RegExp) {
+    await expect(this.getText(text).first()).toBeVisible();
+  }
+
+  /** From the home screen, opens a tab of the unit. */
+  async openUnitTab(tabName: string, unitName: string) {
+    await this.getText(unitName).click();
+    await this.tap(tabName, 'tab');
+  }
+}
