@@ -3,6 +3,7 @@ export * from './auth';
 export * from './common';
 export * from './home';
 export * from './photos';
+export * from './prescription';
 export * from './states';
 export * from './unitDetail';
 export * from './units';

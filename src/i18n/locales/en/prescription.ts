@@ -1,0 +1,57 @@
+export const prescription = {
+  title: 'Prescription',
+  parameters: {
+    temperature: { label: 'Temperature', subject: 'Temperature', short: 'temperature' },
+    rh: { label: 'Relative humidity', subject: 'RH', short: 'RH' },
+    wind: { label: 'Wind speed', subject: 'Wind', short: 'wind' },
+    gust: { label: 'Gusts', subject: 'Gust', short: 'gust' },
+    wind_direction: { label: 'Wind from', subject: 'Wind direction', short: 'wind direction' },
+    fuel_moisture: {
+      label: 'Fine fuel moisture',
+      subject: 'Fuel moisture',
+      short: 'fuel moisture',
+    },
+    mixing_height: { label: 'Mixing height', subject: 'Mixing height', short: 'mixing height' },
+  },
+  labelWithHeight: '{{label}} ({{height}})',
+  windHeight: 'Wind height',
+  windHeightHint:
+    'The height your wind and gust limits are written for. Station and forecast wind is converted to it.',
+  windHeights: {
+    as_reported: { label: 'As reported', short: 'as reported' },
+    twenty_foot: { label: '20 ft', short: '20 ft' },
+    eye_level_open: { label: 'Eye level, open', short: 'eye level, open' },
+    eye_level_sheltered: { label: 'Eye level, sheltered', short: 'eye level, sheltered' },
+  },
+  atLeast: 'At least {{value}}',
+  atMost: 'Up to {{value}}',
+  bounds: {
+    min: { label: 'Minimum {{parameter}}', placeholder: 'Min' },
+    max: { label: 'Maximum {{parameter}}', placeholder: 'Max' },
+  },
+  rangeSeparator: 'to',
+  inverted: 'Minimum {{parameter}} {{min}} is above maximum {{max}}',
+  directionsHint: 'Tap every direction the wind may come from.',
+  smokeMoves: 'Smoke moves {{directions}}',
+  violation: {
+    over: '{{subject}} {{value}} is over the {{limit}} maximum',
+    under: '{{subject}} {{value}} is under the {{limit}} minimum',
+    direction: 'Wind from {{direction}} is not a prescribed direction',
+    directionWithAllowed: 'Wind from {{direction}} is outside the prescribed {{allowed}}',
+  },
+  shortViolation: {
+    over: '{{parameter}} {{difference}} over',
+    under: '{{parameter}} {{difference}} under',
+    direction: 'wind from {{direction}}',
+  },
+  directions: {
+    N: 'North',
+    NE: 'Northeast',
+    E: 'East',
+    SE: 'Southeast',
+    S: 'South',
+    SW: 'Southwest',
+    W: 'West',
+    NW: 'Northwest',
+  },
+} as const;
