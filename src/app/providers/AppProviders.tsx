@@ -47,9 +47,9 @@ function InterfaceProviders({ children }: { children: ReactNode }): ReactElement
       <ThemeContext value={theme}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ErrorBoundary FallbackComponent={CrashScreen}>
-              <FeedbackProvider>{children}</FeedbackProvider>
-            </ErrorBoundary>
+            <FeedbackProvider>
+              <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+            </FeedbackProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </ThemeContext>
