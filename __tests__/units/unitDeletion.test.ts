@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import { createTestAudit } from '../../test/auditHelpers';
+import { renderApp, tap } from '../../test/renderApp';
+import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
+
+let device;
+
+beforeEach(async () => {
+  device = await createTestDevice();
+  const unit = await createTestUnit(device);
+  await createTestAudit(device, unit.id);
+  await createTestAudit(device, unit.id);
+  await renderApp(device);
+  await tap('North Pasture');
+  await tap('More actions');
+  await tap('Delete unit');
+});
+
+test('the confirmation says what goes with the unit', async () => {
+  expect(await screen.findByText(/These go with it: 2 audits\./)).toBeVisible();
+});
+
+test('cancelling keeps the unit', async () => {
+  await tap('Cancel');
+
+  expect(await listRows(device, 'units')).toMatchObject([{ deleted: false }]);
+});
+
+test('a deleted unit leaves the home screen', async () => {
+  await tap('Delete unit');
+
+  expect(await screen.findByText('No burn units yet')).toBeVisible();
+});
+
+test('Undo brings the unit back with its records', async () => {
+  await tap('Delete unit');
+  await screen.findByText('No burn units yet');
+
+  await tap('Undo');
+
+  expect(await screen.findByRole('button', { name: 'North Pasture' })).toHaveTextContent(/Green/);
+});
