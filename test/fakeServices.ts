@@ -39,6 +39,7 @@ function createFakeShareSheet() {
   const sharedFiles = [];
   return {
     sharedFiles,
+    stageFile: async file => ({ ...file, uri: `file:///cache/${file.name}` }),
     async shareFiles(files) {
       sharedFiles.push(...files);
       return 'shared';

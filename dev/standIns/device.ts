@@ -32,15 +32,15 @@ export const browserNetwork: NetworkStatus = {
 
 /** Downloads each file. */
 export const browserShareSheet: ShareSheet = {
+  async stageFile({ name, mimeType, content, encoding }) {
+    const blob = new Blob([encoding === 'base64' ? decodeBase64(content) : content], {
+      type: mimeType,
+    });
+    return { name, mimeType, uri: URL.createObjectURL(blob) };
+  },
   async shareFiles(files) {
-    for (const { name, mimeType, content, encoding } of files) {
-      const blob = new Blob([encoding === 'base64' ? decodeBase64(content) : content], {
-        type: mimeType,
-      });
-      Object.assign(document.createElement('a'), {
-        href: URL.createObjectURL(blob),
-        download: name,
-      }).click();
+    for (const { name, uri } of files) {
+      Object.assign(document.createElement('a'), { href: uri, download: name }).click();
     }
     return 'shared';
   },

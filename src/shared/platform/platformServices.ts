@@ -48,8 +48,15 @@ export interface SharedFile {
   encoding: 'utf8' | 'base64';
 }
 
+/** A file in temporary storage that other apps can be given. */
+export interface StagedFile extends Pick<SharedFile, 'name' | 'mimeType'> {
+  uri: string;
+}
+
 export interface ShareSheet {
-  shareFiles(files: SharedFile[]): Promise<'shared' | 'cancelled'>;
+  /** Stores `file`, so that an export of many files holds only one in memory. */
+  stageFile(file: SharedFile): Promise<StagedFile>;
+  shareFiles(files: StagedFile[]): Promise<'shared' | 'cancelled'>;
 }
 
 export interface Coordinates {
