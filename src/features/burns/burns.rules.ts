@@ -1,0 +1,48 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { Burn, LogEntryKind } from '../../services/records';
+import type { BurnProgress, BurnStatus, ChecklistItem } from './burns.types';
+
+export type TransitionError = 'not_allowed' | 'has_ignition' | 'no_smoke_report';
+
+const NEXT_STATUSES: Record<BurnStatus, BurnStatus[]> = {
+  active: ['mopup', 'cancelled'],
+  mopup: ['complete'],
+  complete: [],
+  cancelled: ['active'],
+};
+
+export const IGNITION_KINDS: LogEntryKind[] = ['ignition_start', 'ignition_end'];
+
+/** Allows for a watch that runs ahead of the device's clock. */
+const FUTURE_TOLERANCE_MS = 5 * millisecondsInMinute;
+
+export function isBurnOpen({ status }: Pick<Burn, 'status'>): boolean {
+  return status === 'active' || status === 'mopup';
+}
+
+/** Returns why a burn cannot move from `status` to `nextStatus`, or null if it can. */
+export function getTransitionError(
+  status: BurnStatus,
+  nextStatus: BurnStatus,
+  { ignitedAt, hasSmokeReport }: Pick<BurnProgress, 'ignitedAt' | 'hasSmokeReport'>,
+): TransitionError | null {
+  if (!NEXT_STATUSES[status].includes(nextStatus)) {
+    return 'not_allowed';
+  }
+  if (nextStatus === 'cancelled' && ignitedAt !== null) {
+    return 'has_ignition';
+  }
+  return nextStatus === 'complete' && !hasSmokeReport ? 'no_smoke_report' : null;
+}
+
+export function isFutureTime(at: string, now: string): boolean {
+  return Date.parse(at) - Date.parse(now) > FUTURE_TOLERANCE_MS;
+}
+
+export function countAnswers(items: ChecklistItem[], answer: ChecklistItem['answer']): number {
+  return items.filter(item => item.answer === answer).length;
+}
+
+export function hasAnyAnswer(items: ChecklistItem[]): boolean {
+  return items.some(item => item.answer !== null);
+}

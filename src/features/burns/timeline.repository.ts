@@ -1,0 +1,134 @@
+import type { SelectQueryBuilder } from 'kysely';
+import type { Tables } from '../../services/database/tables';
+import type { Database, LogEntry, LogEntryKind } from '../../services/records';
+import { IGNITION_KINDS } from './burns.rules';
+import type { BurnProgress } from './burns.types';
+import type { CorrectionLink } from './timeline.rules';
+
+type EntryQuery<Row = {}> = SelectQueryBuilder<Tables, 'logEntries', Row>;
+type SortDirection = 'asc' | 'desc';
+
+function selectEntries(database: Database, burnId: string, direction: SortDirection): EntryQuery {
+  return database
+    .selectFrom('logEntries')
+    .where('burnId', '=', burnId)
+    .orderBy('at', direction)
+    .orderBy('recordedAt', direction)
+    .orderBy('id', direction);
+}
+
+function selectCorrections(database: Database, burnId: string): EntryQuery {
+  return database
+    .selectFrom('logEntries')
+    .where('burnId', '=', burnId)
+    .where('correctsEntryId', 'is not', null);
+}
+
+/** Selects the entries of the given kinds that no entry corrects. */
+function selectCurrentEntries(
+  database: Database,
+  burnId: string,
+  kinds: LogEntryKind[],
+  direction: SortDirection,
+): EntryQuery {
+  return selectEntries(database, burnId, direction)
+    .where('kind', 'in', kinds)
+    .where('id', 'not in', selectCorrections(database, burnId).select('correctsEntryId'));
+}
+
+/** Returns all of the burn's entries, corrected ones included, oldest first. */
+export function listLogEntries(database: Database, burnId: string): Promise<LogEntry[]> {
+  return selectEntries(database, burnId, 'asc').selectAll().execute();
+}
+
+/** Returns the burn's uncorrected entries of one kind, oldest first. */
+export function listCurrentEntries(
+  database: Database,
+  burnId: string,
+  kind: LogEntryKind,
+): Promise<LogEntry[]> {
+  return selectCurrentEntries(database, burnId, [kind], 'asc').selectAll().execute();
+}
+
+/**
+ * Returns the burn's `limit` newest entries. Entries never change, so only those absent from
+ * `entryCache` are read in full; they are added to it.
+ */
+export async function listNewestEntries(
+  database: Database,
+  burnId: string,
+  limit: number,
+  entryCache: Map<string, LogEntry>,
+): Promise<LogEntry[]> {
+  const rows = await selectEntries(database, burnId, 'desc').select('id').limit(limit).execute();
+  const ids = rows.map(row => row.id);
+  const uncachedIds = ids.filter(id => !entryCache.has(id));
+  if (uncachedIds.length > 0) {
+    const entries = await database
+      .selectFrom('logEntries')
+      .selectAll()
+      .where('id', 'in', uncachedIds)
+      .execute();
+    entries.forEach(entry => entryCache.set(entry.id, entry));
+  }
+  return ids.flatMap(id => entryCache.get(id) ?? []);
+}
+
+export function listCorrectionLinks(database: Database, burnId: string): Promise<CorrectionLink[]> {
+  return selectCorrections(database, burnId).select(['id', 'correctsEntryId']).execute();
+}
+
+export async function findLatestLiveReading(
+  database: Database,
+  burnId: string,
+): Promise<LogEntry | null> {
+  const entry = await selectCurrentEntries(database, burnId, ['weather'], 'desc')
+    .selectAll()
+    .where('weatherSource', '=', 'live')
+    .limit(1)
+    .executeTakeFirst();
+  return entry ?? null;
+}
+
+/** Returns the elevation of the burn's latest wet-bulb reading, or null if it has none. */
+export async function findLatestElevationFt(
+  database: Database,
+  burnId: string,
+): Promise<number | null> {
+  const entry = await selectCurrentEntries(database, burnId, ['weather'], 'desc')
+    .select('kindDetails')
+    .where('kindDetails', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
+  return entry?.kindDetails?.kind === 'weather' ? entry.kindDetails.elevationFt : null;
+}
+
+export async function getBurnProgress(database: Database, burnId: string): Promise<BurnProgress> {
+  function selectTime(kinds: LogEntryKind[], direction: SortDirection): EntryQuery<{ at: string }> {
+    return selectCurrentEntries(database, burnId, kinds, direction).select('at').limit(1);
+  }
+
+  const { lastSmokeAt, ...times } = await database
+    .selectNoFrom([
+      selectTime(IGNITION_KINDS, 'asc').as('ignitedAt'),
+      selectTime(['smoke'], 'desc').as('lastSmokeAt'),
+      selectTime(['weather'], 'desc').as('lastReadingAt'),
+      selectTime(['note'], 'desc').as('lastNoteAt'),
+    ])
+    .executeTakeFirstOrThrow();
+  return { ...times, hasSmokeReport: lastSmokeAt !== null };
+}
+
+/** Has no key for a photo whose record is not on this device. */
+export async function getPhotoSha256ById(
+  database: Database,
+  burnId: string,
+): Promise<Map<string, string | null>> {
+  const photos = await database
+    .selectFrom('logEntries')
+    .innerJoin('photos', 'photos.id', 'logEntries.photoId')
+    .select(['photos.id', 'photos.sha256'])
+    .where('burnId', '=', burnId)
+    .execute();
+  return new Map(photos.map(({ id, sha256 }) => [id, sha256]));
+}
