@@ -1,9 +1,11 @@
 import { createSampleAudits } from './sampleAudits';
 import type { SampleContext } from './sampleContext';
+import { createSampleStewardship } from './sampleStewardship';
 import { createSampleUnits } from './sampleUnits';
 
 /** A small contractor's records, with each kind of record in each of its states. */
 export async function loadStandardSample(sample: SampleContext): Promise<void> {
   const units = await createSampleUnits(sample);
   await createSampleAudits(sample, units);
+  await createSampleStewardship(sample, units);
 }

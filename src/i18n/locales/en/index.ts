@@ -7,5 +7,6 @@ export * from './logEntries';
 export * from './photos';
 export * from './prescription';
 export * from './states';
+export * from './stewardship';
 export * from './unitDetail';
 export * from './units';
