@@ -1,5 +1,5 @@
 // Checks the phone build as far as possible without Xcode or the Android SDK.
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
@@ -27,11 +27,16 @@ function readJson<Content>(filePath: string): Content {
 /** Returns the standard output of the command. */
 function runReactNative(command: string, options: Record<string, string> = {}): string {
   const cliPath = path.join(MODULES_DIRECTORY, 'react-native', 'cli.js');
-  return execFileSync(process.execPath, [cliPath, command, ...Object.entries(options).flat()], {
+  const cliArguments = [cliPath, command, ...Object.entries(options).flat()];
+  const { status, stdout } = spawnSync(process.execPath, cliArguments, {
     cwd: PROJECT_DIRECTORY,
     encoding: 'utf8',
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  if (status !== 0) {
+    throw new Error(`react-native ${command} exited with status ${status}:\n${stdout}`);
+  }
+  return stdout;
 }
 
 function listNativeLibraries(): string[] {
