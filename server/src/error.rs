@@ -34,6 +34,10 @@ pub enum ApiError {
     UnsupportedMediaType(String),
     #[error("too many requests; retry after {retry_after_seconds} s")]
     RateLimited { retry_after_seconds: u64 },
+    #[error("the National Weather Service does not cover this point")]
+    OutsideCoverage,
+    #[error("the National Weather Service returned no usable data")]
+    WeatherUnavailable,
     #[error("the database is unavailable")]
     DatabaseUnavailable(#[source] sqlx::Error),
     #[error("the mail server did not accept the message")]
@@ -68,6 +72,8 @@ impl ApiError {
                 (Status::UNSUPPORTED_MEDIA_TYPE, "unsupported_media_type")
             }
             Self::RateLimited { .. } => (Status::TOO_MANY_REQUESTS, "rate_limited"),
+            Self::OutsideCoverage => (Status::NOT_FOUND, "outside_coverage"),
+            Self::WeatherUnavailable => (Status::SERVICE_UNAVAILABLE, "weather_unavailable"),
             Self::DatabaseUnavailable(_) => (Status::SERVICE_UNAVAILABLE, "database_unavailable"),
             Self::MailUnavailable => (Status::SERVICE_UNAVAILABLE, "mail_unavailable"),
             Self::Internal(_) => (Status::INTERNAL_SERVER_ERROR, "internal_error"),

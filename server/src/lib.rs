@@ -17,6 +17,7 @@ pub mod rate_limit;
 mod receipts;
 mod records;
 mod sync;
+mod weather;
 
 use std::net::SocketAddr;
 

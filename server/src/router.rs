@@ -21,6 +21,9 @@ fn register_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(crate::health::check_health))
         .routes(routes!(crate::auth::routes::request_code))
         .routes(routes!(crate::auth::routes::verify_code))
+        .routes(routes!(crate::weather::routes::get_weather_observation))
+        .routes(routes!(crate::weather::routes::get_weather_forecast))
+        .routes(routes!(crate::weather::routes::get_fire_alerts))
         // The socket authenticates with its first message.
         .routes(routes!(crate::sync::events::open_event_socket))
         // Routes whose handler extracts a `Session`.

@@ -7,6 +7,7 @@ use crate::config::Config;
 use crate::database::connect_database;
 use crate::photos::PhotoStorage;
 use crate::sync::ChangeNotifier;
+use crate::weather::WeatherService;
 
 /// The services that handlers and jobs share. It is cloned per request, so every field is a handle.
 #[derive(Clone)]
@@ -15,6 +16,7 @@ pub struct AppState {
     pub mailer: Arc<Mailer>,
     pub photo_storage: Arc<PhotoStorage>,
     pub change_notifier: ChangeNotifier,
+    pub weather_service: Arc<WeatherService>,
     pub config: Arc<Config>,
     pub pool: PgPool,
 }
@@ -28,6 +30,7 @@ impl AppState {
             mailer: Arc::new(Mailer::new(&config)?),
             photo_storage: Arc::new(PhotoStorage::new(&config.photo_directory)?),
             change_notifier: ChangeNotifier::start(&pool).await?,
+            weather_service: Arc::new(WeatherService::new(&config.weather_api_url, &pool)?),
             pool,
             config: Arc::new(config),
         })
