@@ -1,5 +1,6 @@
 export {
   formatDirections,
+  formatDistinctValues,
   formatParameterLabel,
   formatPrescriptionRows,
   formatRange,

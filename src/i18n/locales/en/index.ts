@@ -10,3 +10,4 @@ export * from './states';
 export * from './stewardship';
 export * from './unitDetail';
 export * from './units';
+export * from './weather';
