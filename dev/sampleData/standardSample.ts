@@ -1,5 +1,6 @@
 import { createSampleAudits } from './sampleAudits';
 import type { SampleContext } from './sampleContext';
+import { createSamplePlans } from './samplePlans';
 import { createSampleStewardship } from './sampleStewardship';
 import { createSampleUnits } from './sampleUnits';
 
@@ -7,5 +8,6 @@ import { createSampleUnits } from './sampleUnits';
 export async function loadStandardSample(sample: SampleContext): Promise<void> {
   const units = await createSampleUnits(sample);
   await createSampleAudits(sample, units);
+  await createSamplePlans(sample, units);
   await createSampleStewardship(sample, units);
 }

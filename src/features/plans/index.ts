@@ -25,3 +25,28 @@ export {
 } from './prescription/prescription.rules';
 export { RangeBar } from './prescription/RangeBar';
 export { WindRose, WindRoseInput } from './prescription/WindRose';
+export type { DraftChanges } from './draft.rules';
+export { getPlanPhotoIds } from './fieldValues';
+export { usePlan } from './hooks/usePlans';
+export { getPlanDigestContent } from './plans.digest';
+export { formatPlanStatus, formatPlanTitle, formatSignatureRole } from './plans.format';
+export {
+  createDraft,
+  finalizePlan,
+  findPlanByDigest,
+  listFinalPlans,
+  listPlans,
+  setDraftDeleted,
+  setPlanArchived,
+  updateDraft,
+  type SignatureInput,
+} from './plans.repository';
+export {
+  getPlanContacts,
+  listSignatureBlocks,
+  type PlanContact,
+  type SignatureBlock,
+} from './plans.rules';
+export { buildPlanSections, type PlanItem, type PlanSection } from './planSections';
+export { SIGNATURE_BOX } from './signing/signaturePath';
+export { getPlanTemplate, isTemplateKnown, type PlanTemplate } from './templates';

@@ -5,6 +5,7 @@ export * from './common';
 export * from './home';
 export * from './logEntries';
 export * from './photos';
+export * from './plans';
 export * from './prescription';
 export * from './states';
 export * from './stewardship';

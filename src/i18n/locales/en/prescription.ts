@@ -14,9 +14,6 @@ export const prescription = {
     mixing_height: { label: 'Mixing height', subject: 'Mixing height', short: 'mixing height' },
   },
   labelWithHeight: '{{label}} ({{height}})',
-  windHeight: 'Wind height',
-  windHeightHint:
-    'The height your wind and gust limits are written for. Station and forecast wind is converted to it.',
   windHeights: {
     as_reported: { label: 'As reported', short: 'as reported' },
     twenty_foot: { label: '20 ft', short: '20 ft' },
@@ -30,8 +27,6 @@ export const prescription = {
     max: { label: 'Maximum {{parameter}}', placeholder: 'Max' },
   },
   rangeSeparator: 'to',
-  inverted: 'Minimum {{parameter}} {{min}} is above maximum {{max}}',
-  directionsHint: 'Tap every direction the wind may come from.',
   smokeMoves: 'Smoke moves {{directions}}',
   violation: {
     over: '{{subject}} {{value}} is over the {{limit}} maximum',

@@ -1,0 +1,106 @@
+import { MAX_NAME_LENGTH } from '../../config/limits';
+import { i18n } from '../../i18n';
+import type { Plan, PlanFieldValue, Prescription, Unit } from '../../services/records';
+import { formatCoordinates } from '../../shared/utils/coordinates.utils';
+import { countCodePoints, toComparisonKey } from '../../shared/utils/text.utils';
+import { formatUnitLocation } from '../units';
+import { getPhotoId, isValueFilled } from './fieldValues';
+import { getPlanContent, type PlanContent } from './plans.digest';
+import { formatPlanTitle } from './plans.format';
+import {
+  getPlanTemplate,
+  listTemplateFields,
+  RELEASED_TEMPLATES,
+  type PlanTemplate,
+  type PrefillSource,
+} from './templates';
+
+/** A null value clears the field. */
+export type FieldChanges = Record<string, PlanFieldValue | null>;
+
+/** The edited parts of a Draft. */
+export interface DraftChanges extends Partial<Prescription> {
+  title?: string | null;
+  fields?: FieldChanges;
+}
+
+const UNIT_SPECIFIC_KEYS = new Set(
+  RELEASED_TEMPLATES.flatMap(listTemplateFields)
+    .filter(field => field.isUnitSpecific)
+    .map(field => field.key),
+);
+
+function omitEmptyFields(fields: FieldChanges): Plan['fields'] {
+  return Object.fromEntries(
+    Object.entries(fields).flatMap(([key, value]) =>
+      value !== null && isValueFilled(value) ? [[key, value]] : [],
+    ),
+  );
+}
+
+export function mergeDraftChanges(earlier: DraftChanges, later: DraftChanges): DraftChanges {
+  return { ...earlier, ...later, fields: { ...earlier.fields, ...later.fields } };
+}
+
+export function applyDraftChanges(plan: Plan, changes: DraftChanges): Plan {
+  return { ...plan, ...changes, fields: omitEmptyFields({ ...plan.fields, ...changes.fields }) };
+}
+
+function getPrefilledFields(template: PlanTemplate, unit: Unit): Plan['fields'] {
+  const values: Record<PrefillSource, PlanFieldValue | null> = {
+    owner: unit.clientName,
+    county: unit.county,
+    location: [formatUnitLocation(unit), formatCoordinates(unit)].filter(Boolean).join('\n'),
+    acres: unit.acres,
+  };
+  const entries = listTemplateFields(template).flatMap(({ key, prefill }) =>
+    prefill ? [[key, values[prefill]]] : [],
+  );
+  return omitEmptyFields(Object.fromEntries(entries));
+}
+
+/** Returns the template's default lists and the values known from `unit`. */
+export function createInitialFields(template: PlanTemplate, unit: Unit): Plan['fields'] {
+  const defaultEntries = listTemplateFields(template).flatMap(field =>
+    field.type === 'list' && field.defaultRows ? [[field.key, field.defaultRows]] : [],
+  );
+  return { ...Object.fromEntries(defaultEntries), ...getPrefilledFields(template, unit) };
+}
+
+function mentionsUnit(
+  title: string,
+  { name, clientName }: Pick<Unit, 'name' | 'clientName'>,
+): boolean {
+  return [name, clientName].some(
+    text => text && toComparisonKey(title).includes(toComparisonKey(text)),
+  );
+}
+
+/**
+ * Returns the content of a duplicate of `plan`. A duplicate for another unit has no value that
+ * identifies `sourceUnit`, and no photo, because photos are purged with their unit.
+ */
+export function createDuplicateContent(
+  plan: Plan,
+  sourceUnit: Unit,
+  targetUnit: Unit,
+): PlanContent {
+  const content = getPlanContent(plan);
+  const title = formatPlanTitle(plan);
+  if (targetUnit.id === sourceUnit.id) {
+    const copyTitle = i18n.t('plans:copyTitle', { title });
+    return { ...content, title: countCodePoints(copyTitle) > MAX_NAME_LENGTH ? title : copyTitle };
+  }
+  const reusableEntries = Object.entries(plan.fields).filter(
+    ([key, value]) => !UNIT_SPECIFIC_KEYS.has(key) && getPhotoId(value) === null,
+  );
+  return {
+    ...content,
+    unitId: targetUnit.id,
+    title: mentionsUnit(title, plan.unitSnapshot ?? sourceUnit) ? null : plan.title,
+    fields: {
+      ...Object.fromEntries(reusableEntries),
+      ...getPrefilledFields(getPlanTemplate(plan), targetUnit),
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { findRecord, useRecordQuery, type PlanRow } from '../../../services/records';
+import { countBurnsByPlanDigest, listPlans } from '../plans.repository';
+
+export type PlanListItem = PlanRow & { burnCount: number };
+
+export function usePlanList(unitId: string): UseQueryResult<PlanListItem[]> {
+  return useRecordQuery({
+    queryKey: ['planList', unitId],
+    tables: ['plans', 'burns'],
+    async read(database) {
+      const plans = await listPlans(database, unitId);
+      const burnCounts = await countBurnsByPlanDigest(database, unitId);
+      return plans.map(plan => ({ ...plan, burnCount: burnCounts.get(plan.digest) ?? 0 }));
+    },
+  });
+}
+
+/** The data is null if the plan is missing or deleted. */
+export function usePlan(planId: string): UseQueryResult<PlanRow | null> {
+  return useRecordQuery({
+    queryKey: ['plan', planId],
+    tables: ['plans'],
+    async read(database) {
+      const plan = await findRecord(database, 'plans', planId);
+      return plan?.deleted ? null : plan;
+    },
+  });
+}

@@ -1,0 +1,77 @@
+import { i18n } from '../../i18n';
+import type { Plan } from '../../services/records';
+import {
+  FEET,
+  PERCENT,
+  type DisplayUnit,
+  type UnitPreferences,
+} from '../../shared/preferences/unitPreferences';
+import type { FieldIssue } from './finalization.rules';
+import { formatDistinctValues, getRxUnit } from './prescription/prescription.format';
+import type { RxLimits } from './prescription/prescription.rules';
+import type { NumberTemplateField, RxRangeTemplateField, SignatureRole } from './templates';
+
+const t = i18n.getFixedT(null, 'plans');
+
+export function formatPlanTitle({ title }: Pick<Plan, 'title'>): string {
+  return title || t('defaultTitle');
+}
+
+export function formatPlanStatus(status: Plan['status']): string {
+  return t(`statuses.${status}`);
+}
+
+export function formatSignatureRole(role: SignatureRole): string {
+  return t(`signatures.roles.${role}`);
+}
+
+/** Returns undefined for a count or an index, which has no unit. */
+export function getFieldUnit(
+  field: NumberTemplateField | RxRangeTemplateField,
+  preferences: UnitPreferences,
+): DisplayUnit | undefined {
+  if (field.type === 'rx_range') {
+    return getRxUnit(field.parameter, preferences);
+  }
+  switch (field.unit) {
+    case undefined:
+      return undefined;
+    case 'mph':
+      return preferences.speed;
+    case 'feet':
+      return FEET;
+    case 'percent':
+      return PERCENT;
+    default:
+      return { symbol: t(`unitSymbols.${field.unit}`), toDisplay: Number, toStored: Number };
+  }
+}
+
+/** Formats as "Minimum RH". */
+export function formatBoundLabel(
+  { parameter }: RxRangeTemplateField,
+  bound: keyof RxLimits,
+): string {
+  return i18n.t(`prescription:bounds.${bound}.label`, {
+    parameter: i18n.t(`prescription:parameters.${parameter}.short`),
+  });
+}
+
+/** Formats as "Objectives is empty" or "Minimum RH 60% is above maximum 55%". */
+export function formatIssue(issue: FieldIssue, preferences: UnitPreferences): string {
+  switch (issue.kind) {
+    case 'empty':
+      return t('issues.empty', { label: issue.field.label });
+    case 'empty_bound':
+      return t('issues.empty', { label: formatBoundLabel(issue.field, issue.bound) });
+    case 'inverted': {
+      const { field } = issue;
+      const unit = getFieldUnit(field, preferences);
+      const [min, max] = unit
+        ? formatDistinctValues(issue.min, issue.max, unit)
+        : [issue.min, issue.max];
+      const label = field.type === 'rx_range' ? formatBoundLabel(field, 'min') : field.label;
+      return t('issues.inverted', { label, min, max });
+    }
+  }
+}
