@@ -56,6 +56,8 @@ export async function createFakeServices() {
     files,
     shareSheet: createFakeShareSheet(),
     network: createFakeNetwork(),
+    // A socket that never connects.
+    createWebSocket: () => ({ close() {} }),
     location: {
       getCurrentLocation: async () => ({
         status: 'found',

@@ -15,6 +15,7 @@ export async function createBrowserServices(): Promise<PlatformServices> {
     shareSheet: browserShareSheet,
     location: browserLocation,
     network: browserNetwork,
+    createWebSocket: url => new WebSocket(url),
     photoLibrary: browserPhotoLibrary,
     imageResizer: browserImageResizer,
     CameraView: BrowserCameraView,

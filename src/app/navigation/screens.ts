@@ -1,6 +1,7 @@
 import { auditScreens } from '../../features/audits';
 import { authScreens } from '../../features/auth';
 import { homeScreens } from '../../features/home';
+import { settingsScreens } from '../../features/settings';
 import { unitDetailScreens } from '../../features/unit-detail';
 import { unitScreens } from '../../features/units';
 import type { ScreenRegistry } from '../../shared/navigation/routes';
@@ -9,6 +10,7 @@ export const SCREENS: Partial<ScreenRegistry> = {
   ...auditScreens,
   ...authScreens,
   ...homeScreens,
+  ...settingsScreens,
   ...unitDetailScreens,
   ...unitScreens,
 };

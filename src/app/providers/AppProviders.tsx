@@ -15,6 +15,7 @@ import { CrashScreen } from '../FailureScreens';
 import { DatabaseProvider } from './DatabaseProvider';
 import { PreferencesProvider } from './PreferencesProvider';
 import { QueryProvider } from './QueryProvider';
+import { SyncProvider } from './SyncProvider';
 
 /** Everything that differs between the phone, the preview and the tests. */
 export interface AppDependencies {
@@ -63,7 +64,9 @@ export function AppProviders({ children, ...dependencies }: AppProvidersProps): 
       <InterfaceProviders>
         <DatabaseProvider>
           <QueryProvider>
-            <PreferencesProvider>{children}</PreferencesProvider>
+            <PreferencesProvider>
+              <SyncProvider>{children}</SyncProvider>
+            </PreferencesProvider>
           </QueryProvider>
         </DatabaseProvider>
       </InterfaceProviders>

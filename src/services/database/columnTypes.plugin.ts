@@ -21,6 +21,7 @@ const BOOLEAN_COLUMNS = [
   'isConflictCopy',
   'isCurrent',
   'isEnabled',
+  'isPurged',
   'isRestoring',
 ];
 

@@ -1,4 +1,4 @@
-import type { Generated, Kysely } from 'kysely';
+import type { Generated, Kysely, Selectable } from 'kysely';
 import type {
   Audit,
   Burn,
@@ -61,23 +61,49 @@ export interface SyncQueueTable extends Owner {
   op: 'upsert' | 'delete';
   /** The account's cursor when the record was first edited; null before the first pull. */
   baseCursor: string | null;
+  /** How often the server has rejected this item, and its latest reason. */
   attempts: Generated<number>;
   lastError: string | null;
 }
 
-export interface AccountRow {
+interface AccountTable {
   id: string;
   email: string;
   /** At most one account is current. Another's unsynced records stay hidden until it returns. */
   isCurrent: boolean;
   cursor: string | null;
   isRestoring: boolean;
+  /** How many records an unfinished pull has stored so far. */
+  pulledCount: Generated<number>;
   lastSyncedAt: string | null;
+}
+
+export type AccountRow = Selectable<AccountTable>;
+
+/** An outcome of a sync that is shown until the user dismisses it. */
+export interface SyncNoticeRow {
+  recordId: string;
+  unitId: string;
+  kind: 'completion_superseded' | 'deletion_cancelled' | 'unit_restored';
+}
+
+/** A record on this device that the server holds as deleted. */
+export interface ServerDeletionRow {
+  recordId: string;
+  recordTable: RecordTable;
+  unitId: string;
+  /** Server time. The retention period starts here. */
+  receivedAt: string;
+  /** True for a tombstone, which is applied at the end of the pull. */
+  isPurged: boolean;
 }
 
 export interface Tables extends RecordRows {
   syncQueue: SyncQueueTable;
-  accounts: AccountRow;
+  accounts: AccountTable;
+  syncNotices: SyncNoticeRow;
+  serverDeletions: ServerDeletionRow;
+  orphanedPhotos: { photoId: string; foundAt: string };
   lockOverride: { isEnabled: boolean };
   settings: { key: string; json: string };
   weatherCache: { key: string; json: string; fetchedAt: string };

@@ -23,6 +23,7 @@ export function createNativeServices(): PlatformServices {
     shareSheet,
     location: locationProvider,
     network: createNetworkStatus(),
+    createWebSocket: url => new WebSocket(url),
     photoLibrary,
     imageResizer,
     CameraView,

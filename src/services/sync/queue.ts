@@ -1,6 +1,6 @@
+import type { SelectQueryBuilder } from 'kysely';
 import { v4 as createUuid } from 'uuid';
-import type { Database } from '../database/tables';
-import { getCurrentAccount } from '../records/ownership';
+import type { Database, Tables } from '../database/tables';
 import type { RecordTable, SyncedRecord } from '../records/schemas';
 
 /**
@@ -12,7 +12,14 @@ export async function enqueueChange(
   recordTable: RecordTable,
   record: SyncedRecord,
 ): Promise<void> {
-  const account = await getCurrentAccount(transaction);
+  const unitId = 'unitId' in record ? record.unitId : record.id;
+  // The unit's owner, not the current account: an autosave can finish after a sign-out.
+  const owner = await transaction
+    .selectFrom('units')
+    .innerJoin('accounts', 'accounts.id', 'units.ownerId')
+    .select(['accounts.id', 'accounts.cursor'])
+    .where('units.id', '=', unitId)
+    .executeTakeFirst();
   const isUnitDeletion = recordTable === 'units' && record.deleted;
   const oldestItem = await transaction
     .selectFrom('syncQueue')
@@ -27,12 +34,29 @@ export async function enqueueChange(
     .insertInto('syncQueue')
     .values({
       id: createUuid(),
-      ownerId: account?.id,
+      ownerId: owner?.id,
       recordTable,
       recordId: record.id,
-      unitId: 'unitId' in record ? record.unitId : record.id,
+      unitId,
       op: record.deleted ? 'delete' : 'upsert',
-      baseCursor: oldestItem ? oldestItem.baseCursor : account?.cursor,
+      baseCursor: oldestItem ? oldestItem.baseCursor : owner?.cursor,
     })
     .execute();
+}
+
+export function selectQueueItems(
+  database: Database,
+  accountId: string,
+): SelectQueryBuilder<Tables, 'syncQueue', {}> {
+  return database.selectFrom('syncQueue').where('syncQueue.ownerId', '=', accountId);
+}
+
+/** Whether the account has a queue item that the server has not rejected. */
+export async function hasUnsentChanges(database: Database, accountId: string): Promise<boolean> {
+  const item = await selectQueueItems(database, accountId)
+    .select('id')
+    .where('lastError', 'is', null)
+    .limit(1)
+    .executeTakeFirst();
+  return item !== undefined;
 }

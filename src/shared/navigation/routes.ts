@@ -23,6 +23,8 @@ export type ExportScope =
 export type RootStackParams = {
   // auth
   Welcome: undefined;
+  SignIn: undefined;
+  SignInCode: { email: string };
 
   // home, unit-detail and units
   Home: undefined;
@@ -50,6 +52,8 @@ export type RootStackParams = {
 
   // settings
   Settings: undefined;
+  RecentlyDeleted: undefined;
+  DeleteAccount: undefined;
 };
 
 export type RouteName = keyof RootStackParams;

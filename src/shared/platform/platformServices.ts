@@ -130,6 +130,7 @@ export interface PlatformServices {
   shareSheet: ShareSheet;
   location: LocationProvider;
   network: NetworkStatus;
+  createWebSocket(url: string): WebSocket;
   photoLibrary: PhotoLibrary;
   imageResizer: ImageResizer;
   CameraView: ComponentType<CameraViewProps>;

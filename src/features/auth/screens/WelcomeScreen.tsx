@@ -43,6 +43,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <ItemSummary icon="cloud-offline" title={t('welcome.offline')} />
         <ItemSummary icon="lock-closed" title={t('welcome.locked')} />
         <View style={styles.buttons}>
+          <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
           <Button
             variant="secondary"
             label={t('welcome.continueWithoutAccount')}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, SearchField, type EmptyStateProps } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
+import { SyncBanners, useIsRestoring } from '../../auth';
 import type { HomeOverview } from '../home.types';
 import { useUnitFilter } from '../hooks/useUnitFilter';
 import { ClientChips } from './ClientChips';
@@ -9,15 +10,16 @@ import { OpenBurnBanner } from './OpenBurnBanner';
 import { UnitCard } from './UnitCard';
 
 export function UnitList({ overview }: { overview: HomeOverview }): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'auth']);
   const navigation = useAppNavigation();
   const { units, openBurns } = overview;
+  const isRestoring = useIsRestoring();
   const filter = useUnitFilter(units);
 
   const noUnitsState: EmptyStateProps = {
     icon: 'map',
-    title: t('empty.title'),
-    message: t('empty.message'),
+    title: t(isRestoring ? 'auth:restore.emptyTitle' : 'empty.title'),
+    message: t(isRestoring ? 'auth:restore.emptyMessage' : 'empty.message'),
   };
   const noMatchState: EmptyStateProps = {
     icon: 'search',
@@ -41,6 +43,7 @@ export function UnitList({ overview }: { overview: HomeOverview }): ReactElement
           {openBurns.map(burn => (
             <OpenBurnBanner key={burn.id} burn={burn} />
           ))}
+          <SyncBanners />
           {units.length > 0 && (
             <SearchField
               placeholder={t('search')}

@@ -1,28 +1,47 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText, HeroHeader, QueryView, Row, Screen } from '../../../shared/components';
-import { maxFontScale, touchTarget } from '../../../theme';
+import { StyleSheet, View } from 'react-native';
+import {
+  AppText,
+  HeroHeader,
+  IconButton,
+  QueryView,
+  Row,
+  Screen,
+} from '../../../shared/components';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { maxFontScale, spacing, touchTarget } from '../../../theme';
+import { SyncBadge } from '../../auth';
 import { HomeTotals } from '../components/HomeTotals';
 import { UnitList } from '../components/UnitList';
 import { useHomeOverview } from '../hooks/useHomeOverview';
 
-export function UnitListScreen(): ReactElement {
-  const { t } = useTranslation('home');
+export function UnitListScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+  const { t } = useTranslation(['home', 'settings']);
   const overviewQuery = useHomeOverview();
   return (
     <Screen>
       <HeroHeader>
-        <Row isSpread style={styles.titleRow}>
-          <AppText
-            role="heading"
-            variant="display"
+        <View style={styles.topRow}>
+          <Row isSpread style={styles.titleRow}>
+            <AppText
+              role="heading"
+              variant="display"
+              color="onHero"
+              maxFontSizeMultiplier={maxFontScale.chrome}
+              style={styles.title}
+            >
+              {t('title')}
+            </AppText>
+            <SyncBadge />
+          </Row>
+          <IconButton
+            icon="settings-outline"
             color="onHero"
-            maxFontSizeMultiplier={maxFontScale.chrome}
-          >
-            {t('title')}
-          </AppText>
-        </Row>
+            label={t('settings:title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </View>
         <HomeTotals overview={overviewQuery.data} />
       </HeroHeader>
       <QueryView query={overviewQuery}>{overview => <UnitList overview={overview} />}</QueryView>
@@ -31,5 +50,7 @@ export function UnitListScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { minHeight: touchTarget.standard },
+  topRow: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.md },
+  titleRow: { flex: 1, rowGap: 0 },
+  title: { lineHeight: touchTarget.standard },
 });

@@ -7,6 +7,7 @@ export * from './logEntries';
 export * from './photos';
 export * from './plans';
 export * from './prescription';
+export * from './settings';
 export * from './states';
 export * from './stewardship';
 export * from './unitDetail';

@@ -19,9 +19,26 @@ export const DEVICE_TABLE_STATEMENTS = [
     is_current INTEGER NOT NULL,
     cursor TEXT,
     is_restoring INTEGER NOT NULL,
+    pulled_count INTEGER NOT NULL DEFAULT 0,
     last_synced_at TEXT
   ) STRICT`,
   'CREATE UNIQUE INDEX one_current_account ON accounts (is_current) WHERE is_current',
+
+  `CREATE TABLE sync_notices (
+    record_id TEXT PRIMARY KEY,
+    unit_id TEXT NOT NULL,
+    kind TEXT NOT NULL
+  ) STRICT`,
+
+  `CREATE TABLE server_deletions (
+    record_id TEXT PRIMARY KEY,
+    record_table TEXT NOT NULL,
+    unit_id TEXT NOT NULL,
+    received_at TEXT NOT NULL,
+    is_purged INTEGER NOT NULL
+  ) STRICT`,
+
+  'CREATE TABLE orphaned_photos (photo_id TEXT PRIMARY KEY, found_at TEXT NOT NULL) STRICT',
 
   'CREATE TABLE settings (key TEXT PRIMARY KEY, json TEXT NOT NULL) STRICT',
 

@@ -104,6 +104,9 @@ export const RECORD_TABLE_STATEMENTS = [
     observed_at TEXT
   ) STRICT`,
   'CREATE INDEX log_entries_by_burn ON log_entries (burn_id, at)',
+  'CREATE INDEX log_entries_by_kind ON log_entries (burn_id, kind, at)',
+  `CREATE INDEX log_entry_corrections ON log_entries (burn_id, corrects_entry_id)
+    WHERE corrects_entry_id IS NOT NULL`,
   'CREATE INDEX log_entries_by_unit ON log_entries (unit_id)',
 
   `CREATE TABLE trees (${CHILD_ENVELOPE_COLUMNS},

@@ -1,0 +1,10 @@
+export type { Account } from './accounts.repository';
+export { dismissNotice, listNotices, type SyncNotice } from './notices.repository';
+export { DELETABLE_TABLES, RETENTION_DAYS } from './purge';
+export { createPurgeScheduler } from './purgeScheduler';
+export { getUnitIdColumn } from './removeRecords';
+export { restoreUnit } from './restoreUnit';
+export { SyncEngine } from './syncEngine';
+export type { SyncActivity } from './syncSession';
+export type { SyncSummary } from './syncSummary';
+export * from './useSyncEngine';

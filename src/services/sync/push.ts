@@ -1,0 +1,56 @@
+import { HttpStatusCode } from 'axios';
+import { sendChanges, type PushChange, type PushResult } from '../api/endpoints/sync.api';
+import { getHttpStatus } from '../api/httpStatus';
+import { readBatch, type BatchItem } from './pushBatch';
+import { applyPushResults } from './pushResults';
+import { writeInSession, type SyncContext } from './syncContext';
+
+/** Halves a request that the server or a proxy finds too large, down to a single change. */
+async function sendWithinSizeLimit(
+  sync: SyncContext,
+  changes: PushChange[],
+): Promise<PushResult[]> {
+  try {
+    return await sendChanges(sync.apiClient, changes, sync.signal);
+  } catch (error) {
+    if (getHttpStatus(error) !== HttpStatusCode.PayloadTooLarge) {
+      throw error;
+    }
+  }
+  if (changes.length === 1) {
+    const error = { code: 'invalid_record', message: 'record: exceeds the size limit' } as const;
+    return changes.map(({ changeId }) => ({ changeId, status: 'rejected', error }));
+  }
+  const middleIndex = Math.ceil(changes.length / 2);
+  return [
+    ...(await sendWithinSizeLimit(sync, changes.slice(0, middleIndex))),
+    ...(await sendWithinSizeLimit(sync, changes.slice(middleIndex))),
+  ];
+}
+
+/** Sends each queue item of the account once, in order. The next batch is read while one is sent. */
+export async function pushChanges(sync: SyncContext, includesRejected: boolean): Promise<void> {
+  const { store, accountId } = sync;
+
+  function readNextBatch(previousBatch: BatchItem[]): Promise<BatchItem[]> {
+    const afterSequenceNumber = previousBatch.at(-1)?.sequenceNumber ?? 0;
+    return store.database
+      .transaction()
+      .execute(transaction =>
+        readBatch(transaction, accountId, { afterSequenceNumber, includesRejected }),
+      );
+  }
+
+  let batch = await readNextBatch([]);
+  while (batch.length > 0) {
+    const changes = batch.map(item => item.change);
+    const [results, nextBatch] = await Promise.all([
+      sendWithinSizeLimit(sync, changes),
+      readNextBatch(batch),
+    ]);
+    const hasRestoredUnit = await writeInSession(sync, context =>
+      applyPushResults(context, accountId, batch, results),
+    );
+    batch = hasRestoredUnit ? await readNextBatch(batch) : nextBatch;
+  }
+}

@@ -1,0 +1,14 @@
+import { TEST_EMAIL } from './accountHelpers';
+import { fillField, tap } from './renderApp';
+
+/** From the email screen, continues to the code screen. */
+export async function submitEmail(email = TEST_EMAIL) {
+  await fillField('Email', email);
+  await tap('Send code');
+}
+
+/** From the email screen, signs in with the code that `server` sends. */
+export async function completeSignIn(server, email = TEST_EMAIL) {
+  await submitEmail(email);
+  await fillField('Code', server.getLastCode(email));
+}
