@@ -1,6 +1,6 @@
 import { selectIds } from '../database/bulkQueries';
-import type { AccountRow } from '../database/tables';
 import { runWithLockOverride } from '../database/lockOverride';
+import type { AccountRow } from '../database/tables';
 import { RECORD_TABLES, type WriteContext } from '../records';
 import { removeUnits } from './removeRecords';
 import { enqueueWholeUnits } from './restoreUnit';
