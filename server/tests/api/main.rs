@@ -17,3 +17,4 @@ mod sessions;
 mod support;
 mod unit_deletion;
 mod validation;
+mod weather;
