@@ -4,6 +4,7 @@ import { homeScreens } from '../../features/home';
 import { settingsScreens } from '../../features/settings';
 import { unitDetailScreens } from '../../features/unit-detail';
 import { unitScreens } from '../../features/units';
+import { weatherScreens } from '../../features/weather';
 import type { ScreenRegistry } from '../../shared/navigation/routes';
 
 export const SCREENS: Partial<ScreenRegistry> = {
@@ -13,4 +14,5 @@ export const SCREENS: Partial<ScreenRegistry> = {
   ...settingsScreens,
   ...unitDetailScreens,
   ...unitScreens,
+  ...weatherScreens,
 };

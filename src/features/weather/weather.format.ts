@@ -1,4 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { i18n } from '../../i18n';
 import type { FireAlert, WeatherForecast } from '../../services/api/endpoints/weather.api';
 import type { ForecastHour } from '../../services/records';
@@ -16,18 +15,16 @@ import { getAgeMs, getLocalDate } from './weather.rules';
 
 const t = i18n.getFixedT(null, 'weather');
 
-/** Beyond this distance from now, a weekday alone could be read as one of the past days. */
-const MAX_WEEKDAY_DISTANCE_MS = 6 * millisecondsInDay;
-
 type ForecastValueKey = Exclude<keyof ForecastHour, 'startsAt'>;
 
-/** Formats a current or future day as "Today", "Tue" or "Jan 16". */
+/** Formats a day of the coming week as "Today", "Tue" or, seven days from now, "Next Sat". */
 function formatDay(instant: string, timeZone: string, now: Date): string {
-  if (getLocalDate(instant, timeZone) === getLocalDate(now, timeZone)) {
-    return t('today');
+  const weekday = formatInstant(instant, 'weekday', timeZone);
+  if (weekday !== formatInstant(now, 'weekday', timeZone)) {
+    return weekday;
   }
-  const isDistant = -getAgeMs(instant, now) > MAX_WEEKDAY_DISTANCE_MS;
-  return formatInstant(instant, isDistant ? 'monthDay' : 'weekday', timeZone);
+  const isToday = getLocalDate(instant, timeZone) === getLocalDate(now, timeZone);
+  return isToday ? t('today') : t('nextWeekday', { weekday });
 }
 
 /** Formats as "4 PM" or "4:30 PM". */
