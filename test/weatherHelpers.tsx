@@ -28,3 +28,7 @@ export async function advanceMinutes({ clock }, minutes) {
 export async function setOnline({ services }, isOnline) {
   await act(async () => services.network.setOnline(isOnline));
 }
+
+export async function expectText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}

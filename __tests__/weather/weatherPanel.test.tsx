@@ -10,6 +10,7 @@ import { tap } from '../../test/renderApp';
 import {
   advanceMinutes,
   createWeatherDevice,
+  expectText,
   renderWithProviders,
   setOnline,
 } from '../../test/weatherHelpers';
@@ -46,10 +47,6 @@ async function renderPanelThenFail() {
   await screen.findByText(WIND_VIOLATION);
   device.weather.isFailing = true;
   return device;
-}
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 describe('prescription flags', () => {

@@ -36,7 +36,9 @@ export function getSampleTimeZone({ lon }: SamplePoint): string {
 
 function createSampleHours(point: SamplePoint, now: Date): SampleHour[] {
   const timeZone = getSampleTimeZone(point);
-  const localHour = Number(now.toLocaleString('en-US', { hour: 'numeric', hourCycle: 'h23', timeZone }));
+  const localHour = Number(
+    now.toLocaleString('en-US', { hour: 'numeric', hourCycle: 'h23', timeZone }),
+  );
   const midnight = subHours(startOfHour(now), localHour);
   const hours = SAMPLE_DAYS.flatMap((day, dayIndex) =>
     Array.from({ length: 24 }, (_, hour) => {
@@ -59,7 +61,10 @@ function createSampleHours(point: SamplePoint, now: Date): SampleHour[] {
 export function createSampleGrid(point: SamplePoint, now: Date): object {
   const hours = createSampleHours(point, now);
   const createValues = (getValue: (hour: SampleHour) => number): object[] =>
-    hours.map(hour => ({ validTime: `${hour.startsAt.toISOString()}/PT1H`, value: getValue(hour) }));
+    hours.map(hour => ({
+      validTime: `${hour.startsAt.toISOString()}/PT1H`,
+      value: getValue(hour),
+    }));
   const createLayer = (unit: string, getValue: (hour: SampleHour) => number): object => ({
     uom: `wmoUnit:${unit}`,
     values: createValues(getValue),
@@ -75,7 +80,9 @@ export function createSampleGrid(point: SamplePoint, now: Date): object {
     mixingHeight: createLayer('m', hour => hour.mixingHeightFt * METERS_PER_FOOT),
     transportWindSpeed: createLayer('km_h-1', hour => toKmh(hour.windMph * 1.3)),
     transportWindDirection: createLayer('degree_(angle)', hour => hour.windDirDeg),
-    dispersionIndex: { values: createValues(hour => Math.round((hour.mixingHeightFt * hour.windMph) / 900)) },
+    dispersionIndex: {
+      values: createValues(hour => Math.round((hour.mixingHeightFt * hour.windMph) / 900)),
+    },
   };
 }
 

@@ -1,7 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { createSampleAlerts, createSampleGrid, createSampleReport, getSampleTimeZone, type SamplePoint } from './weatherSamples';
+import {
+  createSampleAlerts,
+  createSampleGrid,
+  createSampleReport,
+  getSampleTimeZone,
+  type SamplePoint,
+} from './weatherSamples';
 
 const HOST = '127.0.0.1';
 /** A grid cell encodes its position, so the stand-in keeps no state. */
@@ -36,7 +42,10 @@ function createStation(gridCell: string): object {
   const { lat, lon } = parseGridCell(gridCell);
   return {
     geometry: { coordinates: [lon + 0.05, lat + 0.08] },
-    properties: { stationIdentifier: `SAMPLE-${gridCell.replace(',', '-')}`, name: 'Sample data, not a real station' },
+    properties: {
+      stationIdentifier: `SAMPLE-${gridCell.replace(',', '-')}`,
+      name: 'Sample data, not a real station',
+    },
   };
 }
 

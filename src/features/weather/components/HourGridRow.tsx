@@ -56,7 +56,11 @@ export const HourGridRow = memo(
                 key={hour.startsAt}
                 role="radio"
                 aria-checked={hour.startsAt === selectedStartsAt}
-                aria-label={t(`windows.cellLabels.${row.period}`, { weekday, time, findings: formatHourFindings(hour, units).join(', ') })}
+                aria-label={t(`windows.cellLabels.${row.period}`, {
+                  weekday,
+                  time,
+                  findings: formatHourFindings(hour, units).join(', '),
+                })}
                 onPress={() => onSelectHour(hour.startsAt)}
                 style={styles.cell}
               >

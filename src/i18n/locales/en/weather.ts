@@ -64,7 +64,10 @@ export const weather = {
     outdatedTitle: 'Couldn’t get a newer forecast',
     period: 'Hours shown',
     periods: { day: 'Day', night: 'Night' },
-    cellLabels: { day: '{{weekday}} {{time}}: {{findings}}', night: '{{weekday}} night, {{time}}: {{findings}}' },
+    cellLabels: {
+      day: '{{weekday}} {{time}}: {{findings}}',
+      night: '{{weekday}} night, {{time}}: {{findings}}',
+    },
     hourCount: '{{count}} h',
     rowLabel_one: '{{day}}: {{count}} hour in Rx',
     rowLabel_other: '{{day}}: {{count}} hours in Rx',
