@@ -24,6 +24,8 @@ fn register_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(crate::weather::routes::get_weather_observation))
         .routes(routes!(crate::weather::routes::get_weather_forecast))
         .routes(routes!(crate::weather::routes::get_fire_alerts))
+        .routes(routes!(crate::receipts::routes::show_receipt))
+        .routes(routes!(crate::receipts::routes::show_receipt_form))
         // The socket authenticates with its first message.
         .routes(routes!(crate::sync::events::open_event_socket))
         // Routes whose handler extracts a `Session`.

@@ -1,9 +1,17 @@
 //! The time at which the server first received each digest.
 
-use sqlx::PgConnection;
+pub mod routes;
+
+use chrono::{DateTime, Utc};
+use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use crate::records::{Record, RecordTable};
+
+struct Receipt {
+    record_table: RecordTable,
+    received_at: DateTime<Utc>,
+}
 
 /// A record that loses a conflict gets a receipt too, because its digest may already be on paper.
 pub async fn insert_receipts(
@@ -29,4 +37,16 @@ pub async fn insert_receipts(
     .execute(connection)
     .await?;
     Ok(())
+}
+
+/// Returns the earliest receipt, because several accounts may have sent one digest.
+async fn find_receipt(pool: &PgPool, digest: &str) -> sqlx::Result<Option<Receipt>> {
+    sqlx::query_as!(
+        Receipt,
+        r#"SELECT record_table AS "record_table: _", received_at FROM digest_receipts
+           WHERE digest = $1 ORDER BY received_at LIMIT 1"#,
+        digest,
+    )
+    .fetch_optional(pool)
+    .await
 }

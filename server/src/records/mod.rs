@@ -8,6 +8,7 @@ mod tables;
 mod validation;
 
 pub use content::Content;
+pub use schemas::is_sha256;
 pub use tables::{NullableTableRecord, RecordTable, TableRecord};
 pub use validation::{ValidationError, validate_record};
 

@@ -13,6 +13,7 @@ mod pull;
 mod purge;
 mod push;
 mod rate_limit;
+mod receipts;
 mod sessions;
 mod support;
 mod unit_deletion;

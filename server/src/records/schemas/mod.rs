@@ -18,6 +18,7 @@ pub use log_entry::LogEntry;
 pub use photo::Photo;
 pub use plan::Plan;
 pub use prescription::Prescription;
+pub use scalars::is_sha256;
 pub use stewardship::{SpeciesEntry, Tree, WaterObservation};
 pub use unit::Unit;
 
