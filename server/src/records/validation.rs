@@ -1,3 +1,4 @@
+use std::cell::LazyCell;
 use std::fmt::Display;
 
 use serde_json::value::to_raw_value;
@@ -64,11 +65,19 @@ pub(super) fn check_schema<Schema: RecordSchema>(value: &Value) -> Result<(), Va
         }
     })?;
     record.check_consistency()?;
+    check_container_types(&record, value)
+}
 
-    // Serde also reads a struct from an array and an enum from an object. The app reads neither.
-    let typed_value = serde_json::to_value(record).expect("every schema has string keys");
-    let mut members = value.as_object().into_iter().flatten();
-    match members.find(|(name, member)| !has_same_types(&typed_value[name], member)) {
+/// Serde also reads a struct from an array and an enum from an object. The app reads neither.
+fn check_container_types(record: &impl RecordSchema, value: &Value) -> Result<(), ValidationError> {
+    let typed_value =
+        LazyCell::new(|| serde_json::to_value(record).expect("every schema has string keys"));
+    let members = value.as_object().into_iter().flatten();
+    let mut containers = members.filter(|(_, member)| match member {
+        Value::Array(items) => !items.is_empty(),
+        _ => member.is_object(),
+    });
+    match containers.find(|(name, member)| !has_same_types(&typed_value[name], member)) {
         Some((name, _)) => Err(ValidationError::new(name, "has the wrong JSON type")),
         None => Ok(()),
     }

@@ -1,11 +1,17 @@
+use anyhow::Context;
+use futures_util::{StreamExt, TryStreamExt, stream};
 use serde::de::DeserializeOwned;
 use serde::{Deserialize, Serialize};
 use serde_json::value::RawValue;
+use tokio::task::spawn_blocking;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::Cursor;
 use crate::records::{Record, RecordTable, TableRecord, ValidationError, validate_record};
+
+const CHANGES_PER_TASK: usize = 125;
+const MAX_PARALLEL_TASKS: usize = 4;
 
 /// `delete` if the record's `deleted` is true.
 #[derive(PartialEq, Serialize, Deserialize, ToSchema)]
@@ -61,7 +67,20 @@ impl ValidChange {
     }
 }
 
-pub fn validate_change(change: RawChange) -> Result<ValidChange, ValidationError> {
+/// Validates the chunks of a large batch in parallel, off the async runtime, and keeps their order.
+pub async fn validate_changes(
+    changes: Vec<RawChange>,
+) -> anyhow::Result<Vec<Result<ValidChange, ValidationError>>> {
+    stream::iter(changes)
+        .chunks(CHANGES_PER_TASK)
+        .map(|chunk| spawn_blocking(|| chunk.into_iter().map(validate_change).collect::<Vec<_>>()))
+        .buffered(MAX_PARALLEL_TASKS)
+        .try_concat()
+        .await
+        .context("a validation task panicked")
+}
+
+fn validate_change(change: RawChange) -> Result<ValidChange, ValidationError> {
     let table = parse_member("table", &change.table)?;
     let operation: Operation = parse_member("op", &change.op)?;
     let base_cursor: Option<Cursor> = parse_member("baseCursor", &change.base_cursor)?;

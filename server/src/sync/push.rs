@@ -2,12 +2,11 @@ use anyhow::Context;
 use axum::extract::State;
 use serde::{Deserialize, Serialize};
 use sqlx::PgConnection;
-use tokio::task::spawn_blocking;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::batch::Batch;
-use super::change::{PushChange, RawChange, ValidChange, validate_change};
+use super::change::{PushChange, RawChange, ValidChange, validate_changes};
 use super::push_result::{Outcome, PushResult};
 use super::store::{StoredByteCounter, read_versions, write_versions};
 use super::{lock_account, publish_cursor};
@@ -59,9 +58,7 @@ pub async fn push_changes(
         )));
     }
     let change_ids: Vec<Uuid> = changes.iter().map(|change| change.change_id).collect();
-    let changes = spawn_blocking(|| changes.into_iter().map(validate_change).collect())
-        .await
-        .context("the validation task panicked")?;
+    let changes = validate_changes(changes).await?;
 
     let mut transaction = state.pool.begin().await?;
     let outcomes = apply_changes(&mut transaction, session, changes).await?;
