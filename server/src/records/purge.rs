@@ -41,16 +41,15 @@ async fn write_tombstones(
 ) -> sqlx::Result<Option<Cursor>> {
     override_record_locks(connection).await?;
     sqlx::query_scalar!(
-        r#"WITH expired_deletions AS (
-               SELECT id, record_table FROM records
-               WHERE account_id = $1 AND deleted
+        r#"WITH expired_units AS (
+               SELECT id FROM records
+               WHERE account_id = $1 AND record_table = 'units' AND deleted
                    AND (content IS NULL OR server_updated_at < now() - make_interval(days => $2))
            ), candidates AS (
                SELECT id, record_table,
                    jsonb_path_query_array(content, 'strict $.**.photoId') AS photo_ids,
-                   (id IN (SELECT id FROM expired_deletions)
-                       OR unit_id IN (SELECT id FROM expired_deletions WHERE record_table = 'units')
-                   ) IS TRUE AS is_expired
+                   (deleted AND server_updated_at < now() - make_interval(days => $2))
+                       OR (unit_id IN (SELECT id FROM expired_units)) IS TRUE AS is_expired
                FROM records WHERE account_id = $1 AND content IS NOT NULL
            ), photo_references AS (
                SELECT photo_id, bool_and(is_expired) AS are_all_expired

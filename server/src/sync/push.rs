@@ -85,6 +85,10 @@ async fn apply_changes(
     let records: Vec<_> = valid_changes.iter().map(|change| &change.record).collect();
     insert_receipts(connection, account_id, &records).await?;
     let stored_versions = read_versions(connection, session, &valid_changes).await?;
+    let stored_ids = stored_versions
+        .iter()
+        .map(|version| version.record.id)
+        .collect();
 
     let mut batch = Batch::new(session.id, cursor, stored_versions);
     let mut outcomes = Vec::with_capacity(changes.len());
@@ -104,7 +108,7 @@ async fn apply_changes(
 
     let new_versions = batch.into_new_versions();
     if let Some(last_version) = new_versions.last() {
-        write_versions(connection, account_id, &new_versions).await?;
+        write_versions(connection, account_id, &new_versions, &stored_ids).await?;
         publish_cursor(connection, account_id, last_version.server_updated_at).await?;
     }
     Ok(outcomes)

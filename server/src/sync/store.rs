@@ -1,5 +1,7 @@
 //! The read and the write of a push.
 
+use std::collections::HashSet;
+
 use futures_util::TryStreamExt;
 use sqlx::PgConnection;
 use uuid::Uuid;
@@ -90,15 +92,31 @@ pub async fn write_versions(
     connection: &mut PgConnection,
     account_id: Uuid,
     versions: &[StoredVersion],
+    stored_ids: &HashSet<Uuid>,
 ) -> sqlx::Result<()> {
+    // A plain INSERT is faster than ON CONFLICT. The id of a conflict copy was not looked up.
+    let may_exist = |version: &StoredVersion| {
+        version.session_id.is_none() || stored_ids.contains(&version.record.id)
+    };
     sqlx::query!(
-        "INSERT INTO records (
-             account_id, id, record_table, unit_id, deleted, digest, content, content_length,
-             server_updated_at, session_id
+        "WITH versions AS (
+             SELECT unnest($2::uuid[]) AS id, unnest($3::record_table[]) AS record_table,
+                 unnest($4::uuid[]) AS unit_id, unnest($5::boolean[]) AS deleted,
+                 unnest($6::text[]) AS digest, unnest($7::text[]) AS json_text,
+                 unnest($8::timestamptz[]) AS server_updated_at, unnest($9::uuid[]) AS session_id,
+                 unnest($10::boolean[]) AS may_exist
+         ), inserted AS (
+             INSERT INTO records (account_id, id, record_table, unit_id, deleted, digest, content,
+                 content_length, server_updated_at, session_id)
+             SELECT $1, id, record_table, unit_id, deleted, digest, json_text::jsonb,
+                 octet_length(json_text), server_updated_at, session_id
+             FROM versions WHERE NOT may_exist
          )
-         SELECT $1, unnest($2::uuid[]), unnest($3::record_table[]), unnest($4::uuid[]),
-             unnest($5::boolean[]), unnest($6::text[]), unnest($7::text[])::jsonb,
-             unnest($8::bigint[]), unnest($9::timestamptz[]), unnest($10::uuid[])
+         INSERT INTO records (account_id, id, record_table, unit_id, deleted, digest, content,
+             content_length, server_updated_at, session_id)
+         SELECT $1, id, record_table, unit_id, deleted, digest, json_text::jsonb,
+             octet_length(json_text), server_updated_at, session_id
+         FROM versions WHERE may_exist
          ON CONFLICT (account_id, id) DO UPDATE
          SET record_table = excluded.record_table, unit_id = excluded.unit_id,
              deleted = excluded.deleted, digest = excluded.digest, content = excluded.content,
@@ -112,9 +130,9 @@ pub async fn write_versions(
         &collect_column(versions, |version| version.record.deleted),
         collect_column(versions, |version| version.record.digest.as_deref()) as _,
         collect_column(versions, |version| version.record.get_json_text()) as _,
-        &collect_column(versions, |version| version.record.get_json_length() as i64),
         collect_column(versions, |version| version.server_updated_at) as _,
         collect_column(versions, |version| version.session_id) as _,
+        &collect_column(versions, may_exist),
     )
     .execute(connection)
     .await?;

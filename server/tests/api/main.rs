@@ -9,6 +9,7 @@ mod locks;
 mod openapi;
 mod photos;
 mod plan_conflicts;
+mod process;
 mod pull;
 mod purge;
 mod push;

@@ -73,15 +73,15 @@ pub enum FireType {
 #[derive(Serialize, Deserialize, ToSchema)]
 pub enum FlameLength {
     #[serde(rename = "under_1_ft")]
-    Under1Ft,
+    Under1,
     #[serde(rename = "1_to_2_ft")]
-    From1To2Ft,
+    From1To2,
     #[serde(rename = "2_to_4_ft")]
-    From2To4Ft,
+    From2To4,
     #[serde(rename = "4_to_8_ft")]
-    From4To8Ft,
+    From4To8,
     #[serde(rename = "over_8_ft")]
-    Over8Ft,
+    Over8,
 }
 
 #[derive(Serialize, Deserialize, ToSchema)]
