@@ -12,7 +12,7 @@ import { formatNumber } from '../../shared/utils/number.utils';
 import { formatShortViolation, formatWindHeight } from '../plans';
 import type { CheckedHour } from './burnWindows.rules';
 import { COLUMN_COUNT, PERIOD_START_HOURS, type DayPeriod } from './hourGrid.rules';
-import { formatConditions, formatParameterNames, formatWind } from './weather.format';
+import { formatParameterNames, formatWind } from './weather.format';
 
 const t = i18n.getFixedT(null, 'weather');
 
