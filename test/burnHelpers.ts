@@ -7,6 +7,12 @@ import {
   startBurn,
 } from '../src/features/burns';
 import { importPhoto } from '../src/services/photos/importPhoto';
+import { SPEED_UNITS, TEMPERATURE_UNITS } from '../src/shared/preferences/unitPreferences';
+import { createTestFinalPlan } from './planHelpers';
+import { createTestDevice, createTestUnit } from './testDevice';
+
+export const US_UNITS = { temperature: TEMPERATURE_UNITS.fahrenheit, speed: SPEED_UNITS.mph };
+export const METRIC_UNITS = { temperature: TEMPERATURE_UNITS.celsius, speed: SPEED_UNITS.kmh };
 
 export const TEST_LIVE_READING = {
   tempF: 58.4,
@@ -61,4 +67,31 @@ export async function completeTestBurn(device, burnId, acresBurned = null) {
   await addTestEntry(device, burnId, { kind: 'smoke', text: 'No smoke off site' });
   await setTestBurnStatus(device, burnId, 'mopup');
   return device.store.write(context => completeBurn(context, burnId, acresBurned));
+}
+
+const BURN_PRESCRIPTION = {
+  rxTempMinF: 40,
+  rxTempMaxF: 70,
+  rxRhMin: 30,
+  rxRhMax: 55,
+  rxWindMinMph: 5,
+  rxWindMaxMph: 15,
+  rxWindDirs: ['S', 'SW', 'W'],
+  rxFuelMoistureMin: null,
+  rxFuelMoistureMax: null,
+  rxGustMaxMph: null,
+  rxMixingHeightMinFt: null,
+  rxWindHeight: null,
+};
+
+/** Returns a new device with an Active burn under a Final plan. */
+export async function createBurnFixture({
+  planOverrides = {},
+  unitOverrides = {},
+  endpoints = [],
+} = {}) {
+  const device = await createTestDevice({ endpoints });
+  const unit = await createTestUnit(device, unitOverrides);
+  const plan = await createTestFinalPlan(device, unit, { ...BURN_PRESCRIPTION, ...planOverrides });
+  return { device, unit, plan, burn: await createTestBurn(device, unit.id, { planId: plan.id }) };
 }

@@ -1,4 +1,5 @@
 import { createSampleAudits } from './sampleAudits';
+import { createSampleBurns } from './sampleBurns';
 import type { SampleContext } from './sampleContext';
 import { createSamplePlans } from './samplePlans';
 import { createSampleStewardship } from './sampleStewardship';
@@ -8,6 +9,7 @@ import { createSampleUnits } from './sampleUnits';
 export async function loadStandardSample(sample: SampleContext): Promise<void> {
   const units = await createSampleUnits(sample);
   await createSampleAudits(sample, units);
-  await createSamplePlans(sample, units);
+  const plans = await createSamplePlans(sample, units);
+  await createSampleBurns(sample, plans);
   await createSampleStewardship(sample, units);
 }

@@ -1,5 +1,6 @@
 import { auditScreens } from '../../features/audits';
 import { authScreens } from '../../features/auth';
+import { burnScreens } from '../../features/burns';
 import { homeScreens } from '../../features/home';
 import { settingsScreens } from '../../features/settings';
 import { unitDetailScreens } from '../../features/unit-detail';
@@ -10,6 +11,7 @@ import type { ScreenRegistry } from '../../shared/navigation/routes';
 export const SCREENS: Partial<ScreenRegistry> = {
   ...auditScreens,
   ...authScreens,
+  ...burnScreens,
   ...homeScreens,
   ...settingsScreens,
   ...unitDetailScreens,

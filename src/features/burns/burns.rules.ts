@@ -13,6 +13,18 @@ const NEXT_STATUSES: Record<BurnStatus, BurnStatus[]> = {
 
 export const IGNITION_KINDS: LogEntryKind[] = ['ignition_start', 'ignition_end'];
 
+/** The kinds that record an event on the fire. A correction may change an entry to any of them. */
+export const OBSERVATION_KINDS = [
+  'weather',
+  'note',
+  'ignition_start',
+  'ignition_end',
+  'behavior',
+  'spot',
+  'mopup',
+  'smoke',
+] as const;
+
 /** Allows for a watch that runs ahead of the device's clock. */
 const FUTURE_TOLERANCE_MS = 5 * millisecondsInMinute;
 
@@ -45,4 +57,8 @@ export function countAnswers(items: ChecklistItem[], answer: ChecklistItem['answ
 
 export function hasAnyAnswer(items: ChecklistItem[]): boolean {
   return items.some(item => item.answer !== null);
+}
+
+export function isAwaitingIgnition({ status }: Burn, { ignitedAt }: BurnProgress): boolean {
+  return status === 'active' && ignitedAt === null;
 }

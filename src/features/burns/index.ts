@@ -1,7 +1,18 @@
+import { BurnCallListScreen } from './screens/BurnCallListScreen';
+import { BurnCompletionScreen } from './screens/BurnCompletionScreen';
+import { BurnDetailsEditorScreen } from './screens/BurnDetailsEditorScreen';
+import { BurnDetailsScreen } from './screens/BurnDetailsScreen';
+import { BurnLogScreen } from './screens/BurnLogScreen';
+import { BurnStartScreen } from './screens/BurnStartScreen';
+import { LogEntryCorrectionScreen } from './screens/LogEntryCorrectionScreen';
+import { LogEntryEditorScreen } from './screens/LogEntryEditorScreen';
+import { LogEntryScreen } from './screens/LogEntryScreen';
+
 export { getBurnDigestContent, type BurnDigestResult } from './burns.digest';
 export { createChecklist, formatBurnStatus } from './burns.format';
 export { changeBurnStatus, completeBurn, listBurns, startBurn } from './burns.repository';
 export type { LogEntryInput } from './burns.types';
+export { BurnsTab } from './components/BurnsTab';
 export {
   formatEntryDetails,
   formatEntrySummary,
@@ -14,3 +25,15 @@ export { getReadingStatus } from './readings.rules';
 export { getPhotoSha256ById, listLogEntries } from './timeline.repository';
 export { buildTimeline, getCurrentEntries, type TimelineItem } from './timeline.rules';
 export { buildWeatherChart, type ChartPanel } from './weatherChart';
+
+export const burnScreens = {
+  BurnCallList: BurnCallListScreen,
+  BurnCompletion: BurnCompletionScreen,
+  BurnDetails: BurnDetailsScreen,
+  BurnDetailsEditor: BurnDetailsEditorScreen,
+  BurnLog: BurnLogScreen,
+  BurnStart: BurnStartScreen,
+  LogEntry: LogEntryScreen,
+  LogEntryCorrection: LogEntryCorrectionScreen,
+  LogEntryEditor: LogEntryEditorScreen,
+};

@@ -141,7 +141,10 @@ function formatRecordedAt(at: string, recordedAt: string, timeZone: string | nul
 }
 
 /** Lists what a reviewer must know about how and when the entry was written. */
-export function formatTimelineLabels(item: TimelineItem, timeZone: string | null): string[] {
+export function formatTimelineLabels(
+  item: Omit<TimelineItem, 'replacementIds'>,
+  timeZone: string | null,
+): string[] {
   const { at, recordedAt, correctsEntryId, correctionReason } = item.entry;
   const isCorrection = correctsEntryId !== null;
   return [

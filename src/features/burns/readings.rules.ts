@@ -1,7 +1,7 @@
 import type { LogEntry, Prescription } from '../../services/records';
 import { roundNumber } from '../../shared/utils/number.utils';
 import { checkPrescription, type RxParameter } from '../plans';
-import type { LiveReading, ReadingStation, ReadingValues } from './burns.types';
+import type { BurnProgress, LiveReading, ReadingStation, ReadingValues } from './burns.types';
 
 /** `partial`: no measured value is out of range, but a prescribed parameter was not measured. */
 export type ReadingStatus = 'out' | 'partial' | 'in' | 'unchecked';
@@ -135,4 +135,13 @@ export function getReadingStatus(
     return 'unchecked';
   }
   return listUnmeasuredParameters(entry, prescription).length > 0 ? 'partial' : 'in';
+}
+
+/** True if `entry` is the burn's latest reading, is Out of Rx, and no note follows it. */
+export function needsResponseNote(
+  entry: LogEntry,
+  { lastReadingAt, lastNoteAt }: BurnProgress,
+): boolean {
+  const hasLaterNote = lastNoteAt !== null && lastNoteAt >= entry.at;
+  return isOutOfRx(entry) && entry.at === lastReadingAt && !hasLaterNote;
 }

@@ -20,6 +20,21 @@ export type ExportScope =
   | { kind: 'unit'; unitId: string }
   | { kind: 'client'; clientName: string };
 
+/** The kinds of log entry that a user writes. */
+export type ManualEntryKind =
+  | 'ignition_start'
+  | 'ignition_end'
+  | 'weather'
+  | 'behavior'
+  | 'spot'
+  | 'mopup'
+  | 'smoke'
+  | 'note'
+  | 'checklist'
+  | 'notification';
+
+export type CallContact = { name: string; role: string | null; phone: string | null };
+
 export type RootStackParams = {
   // auth
   Welcome: undefined;
@@ -41,6 +56,13 @@ export type RootStackParams = {
   // burns
   BurnStart: { unitId: string; planId?: string };
   BurnLog: { burnId: string };
+  BurnCallList: { burnId: string };
+  BurnDetails: { burnId: string };
+  BurnDetailsEditor: { burnId: string };
+  BurnCompletion: { burnId: string };
+  LogEntry: { entryId: string };
+  LogEntryEditor: { burnId: string; kind: ManualEntryKind; contact?: CallContact };
+  LogEntryCorrection: { entryId: string };
 
   // weather
   BurnWindows: { planId: string };

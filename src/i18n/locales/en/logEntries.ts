@@ -119,7 +119,7 @@ export const logEntries = {
   checklist: {
     questions: {
       permits: 'Are the permits and clearances in hand?',
-      notifications: 'Has everyone on the call list been told?',
+      notifications: 'Have dispatch and the neighbors been told?',
       preparation: 'Are the firebreaks and other prep finished?',
       forecast: 'Is the forecast acceptable through mop-up?',
       prescription: 'Is every value within the prescription?',
@@ -155,6 +155,8 @@ export const logEntries = {
     noOutcome: 'Choose how the call went.',
     gustBelowWind: 'Gusts can’t be below the wind speed. Leave this empty if there are none.',
     noDryBulb: 'Enter the dry-bulb temperature to get RH.',
+    noWetBulb: 'Enter the wet-bulb temperature to get RH.',
+    noElevation: 'Enter the elevation to get RH. The nearest 500 ft will do.',
     wetAboveDry: 'Wet bulb can’t be above the dry-bulb temperature.',
     wetTooLow: 'Wet bulb is too far below the dry bulb. Check both.',
   },

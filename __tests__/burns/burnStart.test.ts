@@ -1,0 +1,136 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { completeTestBurn, createTestBurn } from '../../test/burnHelpers';
+import { TEST_COORDINATES } from '../../test/fakeServices';
+import { createFakeWeather, createTestAlert } from '../../test/fakeWeather';
+import { createTestFinalPlan } from '../../test/planHelpers';
+import { fillField, openUnitTab, renderApp, tap } from '../../test/renderApp';
+import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
+
+const FIRST_QUESTION = 'Are the permits and clearances in hand?';
+
+let weather;
+let device;
+let unit;
+
+beforeEach(async () => {
+  weather = createFakeWeather({ isFailing: true });
+  device = await createTestDevice({ endpoints: [weather.endpoint] });
+  unit = await createTestUnit(device, TEST_COORDINATES);
+});
+
+async function openStartScreen() {
+  await renderApp(device);
+  await openUnitTab('Burns');
+  await tap('Start burn');
+  await screen.findByLabelText('Permit number');
+}
+
+async function answerFirstQuestion(answer) {
+  const radio = within(screen.getByLabelText(FIRST_QUESTION)).getByRole('radio', { name: answer });
+  await act(async () => fireEvent.press(radio));
+}
+
+async function finishStart(buttonLabel = 'Start burn') {
+  await tap(buttonLabel);
+  await screen.findByText('Timeline');
+}
+
+test('a burn starts with no plan, details, checklist or forecast', async () => {
+  await openStartScreen();
+
+  await finishStart();
+
+  expect(await listRows(device, 'burns')).toMatchObject([
+    { status: 'active', planId: null, managerName: null, timeZone: 'America/Chicago' },
+  ]);
+});
+
+test('the Final plan is selected by default, and the details are stored', async () => {
+  const plan = await createTestFinalPlan(device, unit);
+  await openStartScreen();
+
+  await fillField('Person in charge', ' Burn  boss ');
+  await fillField('Permit number', 'MO-17');
+  await finishStart();
+
+  expect(await listRows(device, 'burns')).toMatchObject([
+    { planDigest: plan.digest, managerName: 'Burn boss', permitNumber: 'MO-17' },
+  ]);
+});
+
+test('"No plan" can be chosen although a Final plan exists', async () => {
+  await createTestFinalPlan(device, unit);
+  await openStartScreen();
+
+  await tap('No plan', 'radio');
+  await finishStart();
+
+  expect(await listRows(device, 'burns')).toMatchObject([{ prescriptionSnapshot: null }]);
+});
+
+test('the person in charge is prefilled from the last burn, but not its permit', async () => {
+  const burn = await createTestBurn(device, unit.id, {
+    managerName: 'Burn boss',
+    permitNumber: '7',
+  });
+  await completeTestBurn(device, burn.id);
+
+  await openStartScreen();
+
+  expect(screen.getByLabelText('Person in charge')).toHaveDisplayValue('Burn boss');
+  expect(screen.getByLabelText('Permit number')).toHaveDisplayValue('');
+});
+
+test('a partly answered checklist is logged with its skipped questions', async () => {
+  await openStartScreen();
+
+  await answerFirstQuestion('Yes');
+  await finishStart();
+
+  expect(screen.getByText('1 yes · 8 not answered')).toBeVisible();
+});
+
+test.each([
+  ['Record a no-go day', 'cancelled'],
+  ['Start anyway', 'active'],
+])('after a No answer, "%s" stores the burn as %s', async (choice, expectedStatus) => {
+  await openStartScreen();
+  await answerFirstQuestion('No');
+  await tap('Start burn');
+
+  await finishStart(choice);
+
+  expect(await listRows(device, 'burns')).toMatchObject([{ status: expectedStatus }]);
+  expect(await listRows(device, 'logEntries')).toMatchObject([{ kind: 'checklist' }]);
+});
+
+test('the forecast of the day is logged', async () => {
+  weather.isFailing = false;
+  await openStartScreen();
+  await screen.findByText('Today’s forecast will be saved in the log.');
+
+  await finishStart();
+
+  expect(await listRows(device, 'logEntries')).toMatchObject([
+    { kind: 'forecast', kindDetails: { issuedAt: weather.forecast.issuedAt } },
+  ]);
+});
+
+test('a Red Flag Warning is shown before and after the start, and does not block it', async () => {
+  Object.assign(weather, { isFailing: false, alerts: [createTestAlert()] });
+  await openStartScreen();
+  expect(await screen.findByText('Red Flag Warning')).toBeVisible();
+
+  await finishStart();
+
+  expect(await screen.findByText('Red Flag Warning')).toBeVisible();
+});
+
+test('a burn that is already in progress is offered instead', async () => {
+  await createTestBurn(device, unit.id);
+  await openStartScreen();
+
+  await finishStart('Open its log');
+
+  expect(await listRows(device, 'burns')).toHaveLength(1);
+});

@@ -1,0 +1,124 @@
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { routeWeather } from '../support/weatherRoutes';
+
+async function openActiveBurn(phone) {
+  await routeWeather(phone);
+  await phone.launch({ sample: 'standard' });
+  await phone.tap(/North Pasture is burning/);
+  await phone.expectText('Timeline');
+}
+
+async function scrollToText(phone, text) {
+  await expect(async () => {
+    await phone.page.mouse.move(195, 400);
+    await phone.page.mouse.wheel(0, 300);
+    await expect(phone.getText(text).first()).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await phone
+    .getText(text)
+    .first()
+    .evaluate(element => element.scrollIntoView({ block: 'center' }));
+}
+
+test('burn start', async ({ phone }) => {
+  await routeWeather(phone);
+  await phone.launch({ sample: 'standard' });
+  await phone.openUnitTab('Burns', 'Highway 90 Flatwoods');
+  await phone.expectText('No burns yet');
+  await captureScreen(phone, 'burns-empty');
+  await phone.tap('Start burn');
+  await phone.expectText('Burn day');
+  await captureScreen(phone, 'burn-start');
+  await phone.getControl('Yes', 'radio').nth(2).click();
+  await phone.getControl('No', 'radio').nth(3).click();
+  await captureScreen(phone, 'burn-start-checklist');
+  await phone.tap('Start burn');
+  await captureScreen(phone, 'burn-start-no-go');
+  await phone.tap('Record a no-go day');
+  await phone.expectText('Timeline');
+  await captureScreen(phone, 'burn-cancelled');
+  await phone.tap('Reopen burn');
+  await phone.expectText('Not lit yet');
+  await captureScreen(phone, 'burn-before-ignition');
+  await phone.tap('Call list');
+  await phone.tap('Log outcome for Highway Patrol');
+  await phone.tap('Reached', 'radio');
+  await captureScreen(phone, 'burn-entry-notification');
+  await phone.tap('Save entry');
+  await phone.expectText(/^1 of \d reached$/);
+  await expect(phone.page.getByRole('status')).toBeHidden();
+  await captureScreen(phone, 'burn-call-list');
+});
+
+test('active burn', async ({ phone }) => {
+  await openActiveBurn(phone);
+  await captureScreen(phone, 'burn-log');
+  await scrollToText(phone, 'Fire behavior');
+  await captureScreen(phone, 'burn-timeline');
+  await phone.tap(/Weather.*Out of Rx/);
+  await phone.expectText('Happened');
+  await captureScreen(phone, 'burn-entry-details');
+  await phone.tap('Correct entry');
+  await phone.tap('Save correction');
+  await captureScreen(phone, 'burn-entry-correction');
+  await phone.tap('Close');
+  await phone.tap('Back');
+  await phone.tap('Mop-up', 'radio');
+  await phone.tap('Start mop-up');
+  await expect(phone.getControl('Mop-up', 'radio')).toBeChecked();
+  await phone.tap('Complete', 'radio');
+  await captureScreen(phone, 'burn-smoke-report-needed');
+  await phone.tap('Add smoke report');
+  await phone.tap('NE', 'radio');
+  await phone.tap('Clear', 'radio');
+  await captureScreen(phone, 'burn-entry-smoke');
+  await phone.tap('Save entry');
+  await phone.expectText('Moving toward NE · Roads clear');
+  await expect(phone.page.getByRole('status')).toBeHidden();
+  await phone.tap('Complete', 'radio');
+  await phone.fillField('Acres burned', '45');
+  await phone.tap('Complete and lock');
+  await captureScreen(phone, 'burn-completion');
+});
+
+test('entry forms', async ({ phone }) => {
+  await openActiveBurn(phone);
+  await phone.tap('Behavior');
+  await phone.expectText('Fire type');
+  await captureScreen(phone, 'burn-entry-behavior');
+  await phone.tap('Close');
+  await phone.tap('More');
+  await captureScreen(phone, 'burn-entry-menu');
+  await phone.tap('Manual weather');
+  await phone.expectText('Wind from');
+  await captureScreen(phone, 'burn-entry-weather');
+  await phone.tap('Get RH from wet bulb', 'checkbox');
+  await phone.fillField('Temperature', '62');
+  await phone.fillField('Wet bulb', '50');
+  await phone.fillField('Elevation', '750');
+  await captureScreen(phone, 'burn-entry-wet-bulb');
+});
+
+test('complete burn', async ({ phone }) => {
+  await phone.launch({ sample: 'standard' });
+  await phone.openUnitTab('Burns', 'Longleaf Block 4');
+  await phone.expectText('Burn history');
+  await captureScreen(phone, 'burns');
+  await phone.tap(/208 acres burned/);
+  await phone.expectText('Complete and locked');
+  await captureScreen(phone, 'burn-complete');
+  await phone.tap('Burn details');
+  await phone.expectText('Checked against');
+  await captureScreen(phone, 'burn-details');
+  await phone.tap('Back');
+  await phone.tap('Show weather chart');
+  await scrollToText(phone, 'Relative humidity, %');
+  await captureScreen(phone, 'burn-chart');
+  await scrollToText(phone, 'Corrected');
+  await captureScreen(phone, 'burn-timeline-correction');
+  await scrollToText(phone, 'Forecast');
+  await phone.tap(/Forecast/);
+  await phone.expectText('Happened');
+  await captureScreen(phone, 'burn-entry-forecast');
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Burn } from '../../../services/records';
+import {
+  Card,
+  CardList,
+  ItemSummary,
+  Pill,
+  QueryView,
+  Row,
+  SectionCaption,
+} from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation/routes';
+import { formatInstant } from '../../../shared/utils/date.utils';
+import { formatAcres } from '../../../shared/utils/format.utils';
+import { formatBurnStatus } from '../burns.format';
+import { isBurnOpen } from '../burns.rules';
+import { useBurns } from '../hooks/useBurns';
+import { STATUS_APPEARANCES } from './burnAppearance';
+
+function BurnCard({ burn }: { burn: Burn }): ReactElement {
+  const { t } = useTranslation('burns');
+  const navigation = useAppNavigation();
+  const { status, startedAt, timeZone, acresBurned, permitNumber } = burn;
+  const facts = [
+    acresBurned !== null && t('tab.acresBurned', { acres: formatAcres(acresBurned) }),
+    permitNumber && t('tab.permit', { permitNumber }),
+    burn.planDigest === null && t('noPlan'),
+  ].flatMap(fact => fact || []);
+  return (
+    <Card onPress={() => navigation.navigate('BurnLog', { burnId: burn.id })}>
+      <ItemSummary
+        icon={status === 'cancelled' ? 'flame-outline' : 'flame'}
+        iconTone={isBurnOpen(burn) ? 'brand' : 'neutral'}
+        title={formatInstant(startedAt, 'date', timeZone)}
+        subtitle={burn.managerName ?? formatInstant(startedAt, 'timeWithZone', timeZone)}
+        badge={<Pill label={formatBurnStatus(status)} {...STATUS_APPEARANCES[status]} />}
+      />
+      {facts.length > 0 && (
+        <Row>
+          {facts.map(fact => (
+            <Pill key={fact} label={fact} />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+export function BurnsTab({ unitId }: { unitId: string }): ReactElement {
+  const { t } = useTranslation('burns');
+  const navigation = useAppNavigation();
+  return (
+    <QueryView query={useBurns(unitId)}>
+      {burns => (
+        <CardList
+          items={burns}
+          renderItem={burn => <BurnCard burn={burn} />}
+          header={burns.length > 0 && <SectionCaption title={t('tab.history')} />}
+          emptyState={{ icon: 'flame', title: t('tab.emptyTitle'), message: t('tab.emptyMessage') }}
+          createAction={{
+            label: t('startBurn'),
+            icon: 'flame',
+            onPress: () => navigation.navigate('BurnStart', { unitId }),
+          }}
+        />
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,113 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import type { Burn } from '../../../services/records';
+import { Button, Footnote, Row, SectionCaption } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation/routes';
+import { spacing, touchTarget } from '../../../theme';
+import { formatDateHeading } from '../burns.format';
+import { isBurnOpen } from '../burns.rules';
+import type { TimelineData } from '../hooks/useTimeline';
+import { needsResponseNote } from '../readings.rules';
+import { buildTimeline, type TimelineItem } from '../timeline.rules';
+import { TimelineRow } from './TimelineRow';
+import { WeatherChart } from './WeatherChart';
+
+function TimelineToolbar({ burn }: { burn: Burn }): ReactElement {
+  const { t } = useTranslation('burns');
+  const navigation = useAppNavigation();
+  const [isChartVisible, setIsChartVisible] = useState(false);
+  const buttonProps = { variant: 'link', isCompact: true, style: styles.toolbarButton } as const;
+  return (
+    <View>
+      <Row style={styles.toolbar}>
+        <View style={styles.caption}>
+          <SectionCaption title={t('log.timeline')} />
+        </View>
+        <Button
+          icon={isChartVisible ? 'chevron-up' : 'analytics'}
+          label={t('log.chart')}
+          accessibilityLabel={t(isChartVisible ? 'chart.hide' : 'chart.show')}
+          onPress={() => setIsChartVisible(!isChartVisible)}
+          {...buttonProps}
+        />
+        <Button
+          icon="information-circle-outline"
+          label={t('log.details')}
+          accessibilityLabel={t('details.title')}
+          onPress={() => navigation.navigate('BurnDetails', { burnId: burn.id })}
+          {...buttonProps}
+        />
+      </Row>
+      {isChartVisible && <WeatherChart burn={burn} />}
+    </View>
+  );
+}
+
+interface TimelineProps {
+  burn: Burn;
+  data: TimelineData;
+  onEndReached(): void;
+  /** Scrolls with the list, above the entries. */
+  children: ReactNode;
+}
+
+/** A virtualized list of the loaded entries, newest first. */
+export function Timeline({ burn, data, onEndReached, children }: TimelineProps): ReactElement {
+  const { t } = useTranslation('burns');
+  const items = useMemo(
+    () => buildTimeline(burn, data.entries, data.correctionLinks).reverse(),
+    [burn, data],
+  );
+
+  function renderRow({ item, index }: ListRenderItemInfo<TimelineItem>): ReactElement {
+    const newerEntry = items[index - 1]?.entry;
+    const dateHeading = formatDateHeading(item.entry.at, burn.timeZone);
+    const isSameDay = newerEntry && formatDateHeading(newerEntry.at, burn.timeZone) === dateHeading;
+    return (
+      <TimelineRow
+        burn={burn}
+        entry={item.entry}
+        isCorrected={item.isCorrected}
+        hasCompetingCorrection={item.hasCompetingCorrection}
+        isLate={item.isLate}
+        afterCompletion={item.afterCompletion}
+        dateHeading={isSameDay ? null : dateHeading}
+        isLast={index === items.length - 1}
+        needsResponse={
+          isBurnOpen(burn) && !item.isCorrected && needsResponseNote(item.entry, data.progress)
+        }
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      testID="timeline"
+      data={items}
+      keyExtractor={item => item.entry.id}
+      renderItem={renderRow}
+      ListHeaderComponent={
+        <>
+          <View style={styles.header}>{children}</View>
+          <TimelineToolbar burn={burn} />
+        </>
+      }
+      ListEmptyComponent={<Footnote>{t('log.emptyTimeline')}</Footnote>}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      initialNumToRender={5}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  header: { gap: spacing.md },
+  toolbar: { gap: 0, marginRight: -spacing.sm },
+  caption: { flexGrow: 1, paddingBottom: spacing.sm },
+  toolbarButton: { gap: spacing.xs, minHeight: touchTarget.large, paddingHorizontal: spacing.sm },
+});

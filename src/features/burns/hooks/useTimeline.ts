@@ -1,0 +1,90 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import {
+  findRecord,
+  useRecordQuery,
+  useRecordStore,
+  type Burn,
+  type LogEntry,
+  type LogEntryKind,
+} from '../../../services/records';
+import type { BurnProgress } from '../burns.types';
+import {
+  getBurnProgress,
+  listCorrectionLinks,
+  listCurrentEntries,
+  listNewestEntries,
+} from '../timeline.repository';
+import { buildTimeline, type CorrectionLink, type TimelineItem } from '../timeline.rules';
+
+const PAGE_SIZE = 30;
+
+export interface TimelineData {
+  /** The loaded entries, newest first. */
+  entries: LogEntry[];
+  correctionLinks: CorrectionLink[];
+  progress: BurnProgress;
+}
+
+interface PagedTimeline {
+  query: UseQueryResult<TimelineData>;
+  loadNextPage(): void;
+}
+
+export interface BurnTimelineItem {
+  burn: Burn;
+  item: TimelineItem;
+}
+
+/** Reads the newest entries a page at a time. After a write it decodes only the new ones. */
+export function useTimeline(burnId: string): PagedTimeline {
+  const { database } = useRecordStore();
+  const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
+  const [entryCache] = useState(() => new Map<string, LogEntry>());
+  const query = useQuery({
+    queryKey: ['timeline', burnId, entryLimit],
+    queryFn: async () => ({
+      entries: await listNewestEntries(database, burnId, entryLimit, entryCache),
+      correctionLinks: await listCorrectionLinks(database, burnId),
+      progress: await getBurnProgress(database, burnId),
+    }),
+    meta: { tables: ['logEntries'] },
+    staleTime: Infinity,
+    placeholderData: keepPreviousData,
+    // Sharing compares by index and would copy every entry after an insertion at the start.
+    structuralSharing: false,
+  });
+  return {
+    query,
+    loadNextPage() {
+      if (query.data?.entries.length === entryLimit) {
+        setEntryLimit(entryLimit + PAGE_SIZE);
+      }
+    },
+  };
+}
+
+export function useTimelineItem(entryId: string): UseQueryResult<BurnTimelineItem | null> {
+  return useRecordQuery({
+    queryKey: ['timelineItem', entryId],
+    tables: ['logEntries', 'burns'],
+    async read(database) {
+      const entry = await findRecord(database, 'logEntries', entryId);
+      const burn = entry && (await findRecord(database, 'burns', entry.burnId));
+      if (!entry || !burn) {
+        return null;
+      }
+      const [item] = buildTimeline(burn, [entry], await listCorrectionLinks(database, burn.id));
+      return item ? { burn, item } : null;
+    },
+  });
+}
+
+/** Returns the burn's uncorrected entries of one kind, oldest first. */
+export function useCurrentEntries(burnId: string, kind: LogEntryKind): UseQueryResult<LogEntry[]> {
+  return useRecordQuery({
+    queryKey: ['currentEntries', burnId, kind],
+    tables: ['logEntries'],
+    read: database => listCurrentEntries(database, burnId, kind),
+  });
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecordStore, type BurnRow } from '../../../services/records';
+import { QueryScreen, Screen } from '../../../shared/components';
+import { useAppNavigation, type ScreenProps } from '../../../shared/navigation/routes';
+import { toCoordinates } from '../../../shared/utils/coordinates.utils';
+import { useUnit } from '../../units';
+import { RedFlagNotice, useLiveWeather, WeatherPanel } from '../../weather';
+import { isBurnOpen } from '../burns.rules';
+import { BurnActionBar } from '../components/BurnActionBar';
+import { BurnHero } from '../components/BurnHero';
+import { BurnStatusCard } from '../components/BurnStatusCard';
+import { Timeline } from '../components/Timeline';
+import { useBurn } from '../hooks/useBurns';
+import { useEntryFeedback } from '../hooks/useEntryFeedback';
+import { useStatusActions } from '../hooks/useStatusActions';
+import { useTimeline, type TimelineData } from '../hooks/useTimeline';
+import { recordLiveReading } from '../logEntries.repository';
+
+interface BurnLogProps {
+  burn: BurnRow;
+  timeline: TimelineData;
+  onEndReached(): void;
+}
+
+function BurnLog({ burn, timeline, onEndReached }: BurnLogProps): ReactElement {
+  const navigation = useAppNavigation();
+  const store = useRecordStore();
+  const confirmEntry = useEntryFeedback();
+  const { progress } = timeline;
+  const actions = useStatusActions(burn, progress);
+  const isOpen = isBurnOpen(burn);
+  // The unit may have gained its position after the burn started.
+  const unit = useUnit(burn.unitId).data ?? burn.unitSnapshot;
+  const coordinates = isOpen && unit ? toCoordinates(unit) : null;
+  const weather = useLiveWeather(coordinates);
+
+  function openReadingForm(): void {
+    navigation.navigate('LogEntryEditor', { burnId: burn.id, kind: 'weather' });
+  }
+
+  async function recordWeather(): Promise<void> {
+    const reading = weather.getFreshReading();
+    if (reading) {
+      confirmEntry(await store.write(context => recordLiveReading(context, burn.id, reading)));
+    } else {
+      openReadingForm();
+    }
+  }
+
+  return (
+    <Screen>
+      <BurnHero burn={burn} ignitedAt={progress.ignitedAt} actions={actions} />
+      <Timeline burn={burn} data={timeline} onEndReached={onEndReached}>
+        {isOpen && <RedFlagNotice coordinates={coordinates} />}
+        <BurnStatusCard burn={burn} progress={progress} />
+        {isOpen && (
+          <WeatherPanel
+            weather={weather}
+            prescription={burn.prescriptionSnapshot}
+            lastRecordedAt={progress.lastReadingAt}
+            onSetPosition={() => navigation.navigate('UnitEditor', { unitId: burn.unitId })}
+            onEnterManually={openReadingForm}
+          />
+        )}
+      </Timeline>
+      <BurnActionBar
+        burn={burn}
+        progress={progress}
+        actions={actions}
+        onRecordWeather={recordWeather}
+      />
+    </Screen>
+  );
+}
+
+export function BurnLogScreen({ route }: ScreenProps<'BurnLog'>): ReactElement {
+  const { t } = useTranslation('burns');
+  const burnQuery = useBurn(route.params.burnId);
+  const { query: timelineQuery, loadNextPage } = useTimeline(route.params.burnId);
+  return (
+    <QueryScreen query={timelineQuery} title={t('title')}>
+      {timeline => (
+        <QueryScreen query={burnQuery} title={t('title')}>
+          {burn => <BurnLog burn={burn} timeline={timeline} onEndReached={loadNextPage} />}
+        </QueryScreen>
+      )}
+    </QueryScreen>
+  );
+}

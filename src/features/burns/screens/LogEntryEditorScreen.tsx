@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useRecordQuery, type Burn } from '../../../services/records';
+import { QueryScreen } from '../../../shared/components';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { EntryForm } from '../components/EntryForm';
+import { useBurn } from '../hooks/useBurns';
+import { formatEntryTitle } from '../logEntries.format';
+import { findLatestElevationFt } from '../timeline.repository';
+
+/** Prefills the elevation from the burn's previous wet-bulb reading. */
+function ReadingForm({ burn, title }: { burn: Burn; title: string }): ReactElement {
+  const query = useRecordQuery({
+    queryKey: ['latestElevation', burn.id],
+    tables: ['logEntries'],
+    read: async database => ({ elevationFt: await findLatestElevationFt(database, burn.id) }),
+  });
+  return (
+    <QueryScreen query={query} title={title} isEditor>
+      {({ elevationFt }) => <EntryForm burn={burn} source={{ kind: 'weather', elevationFt }} />}
+    </QueryScreen>
+  );
+}
+
+export function LogEntryEditorScreen({ route }: ScreenProps<'LogEntryEditor'>): ReactElement {
+  const { burnId, ...source } = route.params;
+  const title = formatEntryTitle(source);
+  return (
+    <QueryScreen query={useBurn(burnId)} title={title} isEditor>
+      {burn =>
+        source.kind === 'weather' ? (
+          <ReadingForm burn={burn} title={title} />
+        ) : (
+          <EntryForm burn={burn} source={source} />
+        )
+      }
+    </QueryScreen>
+  );
+}
