@@ -15,6 +15,7 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/__tests__', '<rootDir>/src'],
   testMatch: ['**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: ['<rootDir>/__tests__/integration/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],

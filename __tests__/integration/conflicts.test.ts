@@ -1,0 +1,193 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import { findPlanByDigest } from '../../src/features/plans';
+import { listRejectedRecords } from '../../src/features/settings/settings.repository';
+import { addTestEntry, completeTestBurn, createTestBurn } from '../../test/burnHelpers';
+import { createFakeClock } from '../../test/fakeClock';
+import { readAllRecords, setUpRealServer } from '../../test/integrationHelpers';
+import { createFilledTestDraft, finalizeTestDraft, updateTestDraft } from '../../test/planHelpers';
+import { createTestTree } from '../../test/stewardshipHelpers';
+import {
+  deleteTestRecord,
+  findRow,
+  getPendingCount,
+  listNoticeKinds,
+  listUnitNames,
+  syncInOrder,
+  updateTestRecord,
+} from '../../test/syncHelpers';
+import { createTestUnit, listRows } from '../../test/testDevice';
+
+const fixture = setUpRealServer();
+let deviceA;
+let deviceB;
+let unit;
+let draft;
+
+beforeEach(async () => {
+  deviceA = await fixture.addDevice();
+  unit = await createTestUnit(deviceA);
+  draft = await createFilledTestDraft(deviceA, unit);
+  await syncInOrder(deviceA);
+  deviceB = await fixture.addDevice({ clock: createFakeClock('2027-01-09T18:00:00.000Z') });
+});
+
+async function expectConvergence() {
+  expect(await getPendingCount(deviceA)).toBe(0);
+  expect(await getPendingCount(deviceB)).toBe(0);
+  expect(await readAllRecords(deviceB)).toEqual(await readAllRecords(deviceA));
+}
+
+async function listConflictCopies(device) {
+  return (await listRows(device, 'plans')).filter(plan => plan.isConflictCopy);
+}
+
+test('an entry logged offline at 10:00 and pushed at 18:00 reaches a device that pulled at noon', async () => {
+  deviceA.services.network.setOnline(false);
+  const burn = await createTestBurn(deviceA, unit.id);
+  const entry = await addTestEntry(deviceA, burn.id, { kind: 'ignition_start' });
+  await createTestTree(deviceB, unit.id);
+  await syncInOrder(deviceB);
+
+  deviceA.clock.advance(8 * millisecondsInHour);
+  deviceA.services.network.setOnline(true);
+  await syncInOrder(deviceA, deviceB);
+
+  expect(await findRow(deviceB, 'logEntries', entry.id)).toEqual(entry);
+});
+
+test('a clock that is a year ahead blocks neither later changes nor a rename', async () => {
+  const fastDevice = await fixture.addDevice({
+    clock: createFakeClock('2028-01-09T16:00:00.000Z'),
+  });
+  await updateTestRecord(fastDevice, 'units', unit.id, { name: 'From next year' });
+  await syncInOrder(fastDevice, deviceB);
+
+  await createTestUnit(deviceA, { name: 'Later' });
+  await updateTestRecord(deviceB, 'units', unit.id, { name: 'Renamed' });
+  await syncInOrder(deviceA, deviceB, fastDevice);
+
+  expect(await listUnitNames(deviceB)).toEqual(['Later', 'Renamed']);
+  expect(await listUnitNames(fastDevice)).toEqual(['Later', 'Renamed']);
+});
+
+describe.each([
+  { firstName: 'A', expectedNotices: [[], ['unit_restored']] },
+  { firstName: 'B', expectedNotices: [['deletion_cancelled'], []] },
+])('when $firstName pushes first', ({ firstName, expectedNotices }) => {
+  const syncBoth = () =>
+    firstName === 'A'
+      ? syncInOrder(deviceA, deviceB, deviceA)
+      : syncInOrder(deviceB, deviceA, deviceB);
+
+  test('A’s Final plan is intact, and B’s later edit is a conflict copy', async () => {
+    const { digest, title } = await finalizeTestDraft(deviceA, draft);
+    await updateTestDraft(deviceB, draft.id, { title: 'Edited on B' });
+
+    await syncBoth();
+
+    expect(await findRow(deviceB, 'plans', draft.id)).toMatchObject({
+      status: 'final',
+      digest,
+      title,
+    });
+    expect(await listConflictCopies(deviceB)).toMatchObject([
+      { title: 'Edited on B', status: 'draft' },
+    ]);
+    await expectConvergence();
+  });
+
+  test('B’s burn keeps B’s version of a plan that both finalized', async () => {
+    await finalizeTestDraft(deviceA, draft);
+    await finalizeTestDraft(
+      deviceB,
+      await updateTestDraft(deviceB, draft.id, { title: 'Signed on B' }),
+    );
+    const burn = await createTestBurn(deviceB, unit.id, { planId: draft.id });
+
+    await syncBoth();
+
+    const plan = await findPlanByDigest(deviceB.store.database, unit.id, burn.planDigest);
+    expect(plan).toMatchObject({
+      title: 'Signed on B',
+      status: 'final',
+      digestReceivedAt: expect.any(String),
+    });
+    await expectConvergence();
+  });
+
+  test('A’s edit survives B’s later deletion of the Draft', async () => {
+    await updateTestDraft(deviceA, draft.id, { title: 'Edited on A' });
+    await deleteTestRecord(deviceB, 'plans', draft.id);
+
+    await syncBoth();
+
+    expect(await listConflictCopies(deviceA)).toMatchObject([
+      { title: 'Edited on A', deleted: false },
+    ]);
+    await expectConvergence();
+  });
+
+  test('B’s burn survives A’s deletion of the unit', async () => {
+    deviceA.clock.advance(8 * millisecondsInHour);
+    await deleteTestRecord(deviceA, 'units', unit.id);
+    await createTestBurn(deviceB, unit.id);
+
+    await syncBoth();
+
+    expect(await listUnitNames(deviceA)).toEqual(['North Pasture']);
+    expect(await listRows(deviceA, 'burns')).toHaveLength(1);
+    expect(await Promise.all([deviceA, deviceB].map(listNoticeKinds))).toEqual(expectedNotices);
+    await expectConvergence();
+  });
+});
+
+test('the device whose completion lost is told, and keeps its entries', async () => {
+  const burn = await createTestBurn(deviceA, unit.id);
+  await syncInOrder(deviceA, deviceB);
+  await completeTestBurn(deviceA, burn.id, 30);
+  await completeTestBurn(deviceB, burn.id, 35);
+
+  await syncInOrder(deviceA, deviceB, deviceA);
+
+  expect(await listNoticeKinds(deviceB)).toEqual(['completion_superseded']);
+  expect(await listRows(deviceB, 'burns')).toMatchObject([{ acresBurned: 30 }]);
+  expect(
+    (await listRows(deviceB, 'logEntries')).filter(entry => entry.kind === 'smoke'),
+  ).toHaveLength(2);
+  await expectConvergence();
+});
+
+test('an invalid change stays visible and pending, and the changes around it sync', async () => {
+  await createTestUnit(deviceA, { name: '1' });
+  const { id } = await createTestUnit(deviceA, { name: '2' });
+  await createTestUnit(deviceA, { name: '3' });
+  await deviceA.store.database
+    .updateTable('units')
+    .set({ acres: -1 })
+    .where('id', '=', id)
+    .execute();
+
+  await syncInOrder(deviceA, deviceB);
+
+  expect(await listUnitNames(deviceB)).toEqual(['1', '3', 'North Pasture']);
+  expect(await listUnitNames(deviceA)).toContain('2');
+  expect(await getPendingCount(deviceA)).toBe(1);
+  expect(await listRejectedRecords(deviceA.store.database)).toMatchObject([
+    { id, reason: expect.stringContaining('acres') },
+  ]);
+});
+
+test('a batch that is sent five times at once leaves one version of each record', async () => {
+  await updateTestDraft(deviceA, draft.id, { title: 'Edited on A' });
+  await updateTestDraft(deviceB, draft.id, { title: 'Edited on B' });
+  await createTestTree(deviceB, unit.id);
+  const { post } = deviceB.apiClient;
+  deviceB.apiClient.post = async (url, body) =>
+    (await Promise.all(Array.from({ length: 5 }, () => post(url, body))))[4];
+
+  await syncInOrder(deviceA, deviceB, deviceA);
+
+  expect(await listRows(deviceA, 'trees')).toHaveLength(1);
+  expect(await listConflictCopies(deviceA)).toHaveLength(1);
+  await expectConvergence();
+});
