@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { findPlanByDigest } from '../../src/features/plans';
 import { listRejectedRecords } from '../../src/features/settings/settings.repository';
+import { markChangeConcurrent } from '../../src/services/sync';
 import { addTestEntry, completeTestBurn, createTestBurn } from '../../test/burnHelpers';
 import { createFakeClock } from '../../test/fakeClock';
 import { readAllRecords, setUpRealServer } from '../../test/integrationHelpers';
@@ -139,6 +140,17 @@ describe.each([
     expect(await Promise.all([deviceA, deviceB].map(listNoticeKinds))).toEqual(expectedNotices);
     await expectConvergence();
   });
+});
+
+test('a pulled edit that an open editor overwrites is kept as a conflict copy', async () => {
+  await updateTestDraft(deviceA, draft.id, { title: 'Edited on A' });
+  await syncInOrder(deviceA, deviceB);
+
+  await updateTestDraft(deviceB, draft.id, { title: 'Typed on B' });
+  await markChangeConcurrent(deviceB.store.database, draft.id);
+  await syncInOrder(deviceB);
+
+  expect(await listConflictCopies(deviceB)).toMatchObject([{ title: 'Edited on A' }]);
 });
 
 test('the device whose completion lost is told, and keeps its entries', async () => {

@@ -2,6 +2,7 @@ export type { Account } from './accounts.repository';
 export { dismissNotice, listNotices, type SyncNotice } from './notices.repository';
 export { DELETABLE_TABLES, RETENTION_DAYS } from './purge';
 export { createPurgeScheduler } from './purgeScheduler';
+export { markChangeConcurrent } from './queue';
 export { getUnitIdColumn } from './removeRecords';
 export { restoreUnit } from './restoreUnit';
 export { SyncEngine } from './syncEngine';

@@ -44,6 +44,18 @@ export async function enqueueChange(
     .execute();
 }
 
+/**
+ * Call after an edit that overwrites a pulled version which the user has not seen. The server then
+ * treats the two as concurrent, and keeps the pulled version of a plan as a conflict copy.
+ */
+export async function markChangeConcurrent(transaction: Database, recordId: string): Promise<void> {
+  await transaction
+    .updateTable('syncQueue')
+    .set({ baseCursor: null })
+    .where('recordId', '=', recordId)
+    .execute();
+}
+
 export function selectQueueItems(
   database: Database,
   accountId: string,
