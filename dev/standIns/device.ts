@@ -30,6 +30,9 @@ export const browserNetwork: NetworkStatus = {
   },
 };
 
+// Chromium drops downloads beyond ten a second.
+const DOWNLOAD_INTERVAL_MS = 120;
+
 /** Downloads each file. */
 export const browserShareSheet: ShareSheet = {
   async stageFile({ name, mimeType, content, encoding }) {
@@ -41,6 +44,7 @@ export const browserShareSheet: ShareSheet = {
   async shareFiles(files) {
     for (const { name, uri } of files) {
       Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+      await new Promise(resolve => setTimeout(resolve, DOWNLOAD_INTERVAL_MS));
     }
     return 'shared';
   },

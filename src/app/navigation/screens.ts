@@ -1,6 +1,7 @@
 import { auditScreens } from '../../features/audits';
 import { authScreens } from '../../features/auth';
 import { burnScreens } from '../../features/burns';
+import { exportScreens } from '../../features/export';
 import { homeScreens } from '../../features/home';
 import { settingsScreens } from '../../features/settings';
 import { unitDetailScreens } from '../../features/unit-detail';
@@ -12,6 +13,7 @@ export const SCREENS: Partial<ScreenRegistry> = {
   ...auditScreens,
   ...authScreens,
   ...burnScreens,
+  ...exportScreens,
   ...homeScreens,
   ...settingsScreens,
   ...unitDetailScreens,

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionBar, Notice } from '../../../shared/components';
+import { usePlatform } from '../../../shared/platform/usePlatform';
+import type { ExportControls } from '../hooks/useExport';
+import type { ExportChoices } from '../hooks/useExportChoices';
+
+interface ExportActionsProps {
+  choices: ExportChoices;
+  controls: ExportControls;
+}
+
+export function ExportActions({
+  choices: { summary, format, isEmpty },
+  controls: { state, shareExport, resetExport },
+}: ExportActionsProps): ReactElement {
+  const { t } = useTranslation(['exporting', 'common']);
+  const { shareSheet } = usePlatform();
+  const startExport = (): Promise<void> => shareExport(summary.scope, format);
+  const showOptions = { label: t('changeOptions'), onPress: resetExport };
+  switch (state.status) {
+    case 'idle':
+      return (
+        <ActionBar
+          primary={{
+            label: t('share', { format: t(`formats.${format}.name`) }),
+            icon: 'share-outline',
+            isDisabled: isEmpty,
+            onPress: startExport,
+          }}
+        >
+          {isEmpty && <Notice icon="leaf" title={t('empty.title')} message={t('empty.message')} />}
+        </ActionBar>
+      );
+    case 'running':
+      return (
+        <ActionBar
+          secondary={{ label: t('common:cancel'), onPress: resetExport }}
+          primary={{ label: t('progress.action'), isDisabled: true, onPress: startExport }}
+        />
+      );
+    case 'ready':
+      return (
+        <ActionBar
+          secondary={showOptions}
+          primary={{
+            label: t(state.result.problems.length > 0 ? 'shareAnyway' : 'shareAgain'),
+            icon: 'share-outline',
+            onPress: () => shareSheet.shareFiles(state.result.stagedFiles),
+          }}
+        />
+      );
+    case 'failed':
+      return (
+        <ActionBar
+          secondary={showOptions}
+          primary={{ label: t('common:tryAgain'), icon: 'refresh', onPress: startExport }}
+        />
+      );
+  }
+}

@@ -1,0 +1,3 @@
+import { ExportScreen } from './screens/ExportScreen';
+
+export const exportScreens = { Export: ExportScreen };

@@ -1,0 +1,99 @@
+import { i18n } from '../../../../i18n';
+import type { LogEntry, LogEntryKind } from '../../../../services/records';
+import { formatDateTime } from '../../../../shared/utils/date.utils';
+import { formatNumber } from '../../../../shared/utils/number.utils';
+import { joinDetails } from '../../../../shared/utils/text.utils';
+import { formatEntryTitle } from '../../../burns';
+import { formatPlanTitle } from '../../../plans';
+import { formatAuditResult, joinLines } from '../../export.format';
+import { createFactGrid } from '../blocks/factGrid';
+import { createFieldTable, type LabeledText } from '../blocks/tableBlocks';
+import { SEPARATOR } from '../blocks/textBlocks';
+import type { PdfBlock } from '../PdfCanvas';
+import { formatEntryNumbers, type NumberedBurn } from './burnTimeline';
+import { createFact } from './unitFacts';
+
+const t = i18n.getFixedT(null, 'pdf', 'burn.summary');
+
+/** More entry numbers than this are no longer a summary. */
+const MAX_LISTED_ENTRY_COUNT = 12;
+/** Leaves room for a 64-digit fingerprint on one line. */
+const LABEL_WIDTH = 124;
+
+export function isOutOfPrescription({ rxViolations }: LogEntry): boolean {
+  return rxViolations !== null && rxViolations.length > 0;
+}
+
+/** Formats as "2 (entries 4, 9)", or "None". */
+export function formatEntryCount(numberedBurn: NumberedBurn, entries: LogEntry[]): string {
+  if (entries.length === 0) {
+    return i18n.t('pdf:none');
+  }
+  const entryIds = entries.map(entry => entry.id);
+  return entries.length > MAX_LISTED_ENTRY_COUNT
+    ? formatNumber(entries.length)
+    : `${entries.length} (${formatEntryNumbers(numberedBurn, entryIds)})`;
+}
+
+function formatPlanSummary({ burn, plan }: NumberedBurn): string {
+  if (!burn.planDigest) {
+    return i18n.t('pdf:none');
+  }
+  const signerNames = plan?.signatures
+    ?.filter(signature => signature.path)
+    .map(signature => signature.name)
+    .join(', ');
+  return joinLines([
+    plan ? formatPlanTitle(plan) : t('planNotRestored'),
+    joinDetails([
+      plan?.finalizedAt &&
+        t('finalized', { time: formatDateTime(plan.finalizedAt, burn.timeZone) }),
+      signerNames && t('signedBy', { names: signerNames }),
+    ]),
+  ]);
+}
+
+function listLogFacts(numberedBurn: NumberedBurn): LabeledText[] {
+  const { burn, timeline, currentEntries, entries } = numberedBurn;
+  const listKind = (kind: LogEntryKind): LogEntry[] =>
+    currentEntries.filter(entry => entry.kind === kind);
+  const createTimeFact = (kind: LogEntryKind, index: number): LabeledText => {
+    const at = listKind(kind).at(index)?.at;
+    return createFact(formatEntryTitle({ kind }), at && formatDateTime(at, burn.timeZone));
+  };
+  const countedEntries = {
+    notifications: listKind('notification'),
+    readings: listKind('weather'),
+    outOfRx: currentEntries.filter(isOutOfPrescription),
+    spotFires: listKind('spot'),
+    smokeReports: listKind('smoke'),
+    corrections: entries.filter(entry => entry.correctsEntryId !== null),
+    afterCompletion: timeline.filter(item => item.afterCompletion).map(item => item.entry),
+  };
+  return [
+    createTimeFact('ignition_start', 0),
+    createTimeFact('ignition_end', -1),
+    ...Object.entries(countedEntries).map(([key, matchingEntries]) =>
+      createFact(
+        t(key as keyof typeof countedEntries),
+        formatEntryCount(numberedBurn, matchingEntries),
+      ),
+    ),
+  ];
+}
+
+export function createSummaryBlocks(numberedBurn: NumberedBurn): PdfBlock[] {
+  const { burn, audit } = numberedBurn;
+  const auditSummary =
+    audit && joinLines([formatAuditResult(audit), formatDateTime(audit.auditedAt, burn.timeZone)]);
+  const fields = [
+    createFact(t('plan'), formatPlanSummary(numberedBurn)),
+    ...(burn.planDigest ? [createFact(t('planFingerprint'), burn.planDigest)] : []),
+    createFact(t('audit'), auditSummary ?? i18n.t('pdf:none')),
+  ];
+  return [
+    ...createFieldTable(fields, LABEL_WIDTH),
+    SEPARATOR,
+    ...createFactGrid(listLogFacts(numberedBurn)),
+  ];
+}
