@@ -3,6 +3,7 @@ import { authScreens } from '../../features/auth';
 import { burnScreens } from '../../features/burns';
 import { exportScreens } from '../../features/export';
 import { homeScreens } from '../../features/home';
+import { planScreens } from '../../features/plans';
 import { settingsScreens } from '../../features/settings';
 import { unitDetailScreens } from '../../features/unit-detail';
 import { unitScreens } from '../../features/units';
@@ -15,6 +16,7 @@ export const SCREENS: Partial<ScreenRegistry> = {
   ...burnScreens,
   ...exportScreens,
   ...homeScreens,
+  ...planScreens,
   ...settingsScreens,
   ...unitDetailScreens,
   ...unitScreens,

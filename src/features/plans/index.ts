@@ -1,3 +1,10 @@
+import { PlanCreateScreen } from './screens/PlanCreateScreen';
+import { PlanDuplicateScreen } from './screens/PlanDuplicateScreen';
+import { PlanFinalizeScreen } from './screens/PlanFinalizeScreen';
+import { PlanScreen } from './screens/PlanScreen';
+import { PlanSectionScreen } from './screens/PlanSectionScreen';
+
+export { PlansTab } from './components/PlansTab';
 export {
   formatDirections,
   formatDistinctValues,
@@ -50,3 +57,11 @@ export {
 export { buildPlanSections, type PlanItem, type PlanSection } from './planSections';
 export { SIGNATURE_BOX } from './signing/signaturePath';
 export { getPlanTemplate, isTemplateKnown, type PlanTemplate } from './templates';
+
+export const planScreens = {
+  Plan: PlanScreen,
+  PlanCreate: PlanCreateScreen,
+  PlanDuplicate: PlanDuplicateScreen,
+  PlanFinalize: PlanFinalizeScreen,
+  PlanSection: PlanSectionScreen,
+};

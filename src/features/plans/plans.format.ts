@@ -1,3 +1,5 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
 import { i18n } from '../../i18n';
 import type { Plan } from '../../services/records';
 import {
@@ -6,10 +8,16 @@ import {
   type DisplayUnit,
   type UnitPreferences,
 } from '../../shared/preferences/unitPreferences';
+import { formatInstant } from '../../shared/utils/date.utils';
 import type { FieldIssue } from './finalization.rules';
 import { formatDistinctValues, getRxUnit } from './prescription/prescription.format';
 import type { RxLimits } from './prescription/prescription.rules';
-import type { NumberTemplateField, RxRangeTemplateField, SignatureRole } from './templates';
+import type {
+  NumberTemplateField,
+  PlanTemplate,
+  RxRangeTemplateField,
+  SignatureRole,
+} from './templates';
 
 const t = i18n.getFixedT(null, 'plans');
 
@@ -19,6 +27,31 @@ export function formatPlanTitle({ title }: Pick<Plan, 'title'>): string {
 
 export function formatPlanStatus(status: Plan['status']): string {
   return t(`statuses.${status}`);
+}
+
+export function formatSectionTitle(template: PlanTemplate, number: number, title: string): string {
+  return template.hasNumberedSections ? t('sections.numberedTitle', { number, title }) : title;
+}
+
+function formatRecentDate(instant: string, now: Date): string {
+  switch (differenceInCalendarDays(now, instant)) {
+    case 0:
+      return t('card.today');
+    case 1:
+      return t('card.yesterday');
+    default:
+      return formatInstant(instant, isSameYear(now, instant) ? 'monthDay' : 'date');
+  }
+}
+
+/** Formats as "edited yesterday", "finalized Jan 6" or "used for 1 burn". */
+export function formatPlanActivity(plan: Plan, burnCount: number, now: Date): string {
+  if (plan.status === 'archived' && burnCount > 0) {
+    return t('card.burnCount', { count: burnCount });
+  }
+  return plan.finalizedAt
+    ? t('card.finalized', { date: formatRecentDate(plan.finalizedAt, now) })
+    : t('card.edited', { date: formatRecentDate(plan.updatedAt, now) });
 }
 
 export function formatSignatureRole(role: SignatureRole): string {

@@ -12,6 +12,7 @@ import {
   type Plan,
   type PlanRow,
   type Signature,
+  type Unit,
   type WriteContext,
 } from '../../services/records';
 import { UserFacingError } from '../../shared/utils/errors';
@@ -42,6 +43,16 @@ function selectUnitPlans(
     .where('deleted', '=', false)
     .orderBy('finalizedAt', 'desc')
     .orderBy('updatedAt', 'desc');
+}
+
+/** Returns null if the plan is missing or deleted. */
+export async function findPlan(database: Database, planId: string): Promise<PlanRow | null> {
+  const plan = await findRecord(database, 'plans', planId);
+  return plan?.deleted ? null : plan;
+}
+
+export function listOtherUnits(database: Database, excludedUnitId: string): Promise<Unit[]> {
+  return selectVisibleUnits(database).selectAll().where('id', '!=', excludedUnitId).execute();
 }
 
 /** Returns the unit's Final plans, then its Drafts, then its Archived plans, each newest first. */

@@ -48,6 +48,10 @@ export type RootStackParams = {
 
   // plans
   Plan: { planId: string };
+  PlanCreate: { unitId: string };
+  PlanDuplicate: { planId: string; sourceUnitId: string };
+  PlanFinalize: { planId: string };
+  PlanSection: { planId: string; sectionKey: string; fieldKey?: string };
 
   // audits
   AuditWizard: { unitId: string };

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { findRecord, useRecordQuery, type PlanRow } from '../../../services/records';
-import { countBurnsByPlanDigest, listPlans } from '../plans.repository';
+import { useRecordQuery, type PlanRow } from '../../../services/records';
+import { countBurnsByPlanDigest, findPlan, listPlans } from '../plans.repository';
 
 export type PlanListItem = PlanRow & { burnCount: number };
 
@@ -21,9 +21,6 @@ export function usePlan(planId: string): UseQueryResult<PlanRow | null> {
   return useRecordQuery({
     queryKey: ['plan', planId],
     tables: ['plans'],
-    async read(database) {
-      const plan = await findRecord(database, 'plans', planId);
-      return plan?.deleted ? null : plan;
-    },
+    read: database => findPlan(database, planId),
   });
 }

@@ -26,6 +26,7 @@ import {
 const t = i18n.getFixedT(null, 'prescription');
 
 const MAX_DECIMALS = 12;
+const MAX_TYPED_DECIMALS = 3;
 
 export interface PrescriptionRow {
   parameter: RxParameter;
@@ -125,9 +126,16 @@ export function formatShortViolation(
   });
 }
 
+/** Shows a limit as it was typed, or with one decimal if a unit conversion made it inexact. */
+function formatLimit(limit: number, unit: DisplayUnit): string {
+  const value = unit.toDisplay(limit);
+  const isExact = roundNumber(value, MAX_TYPED_DECIMALS) === roundNumber(value, MAX_DECIMALS);
+  return formatNumber(value, isExact ? MAX_TYPED_DECIMALS : 1);
+}
+
 /** Formats without the unit symbol: "40–70", "≥ 1,700" or "≤ 20". Two open bounds are "". */
 export function formatShortRange({ min, max }: RxLimits, unit: DisplayUnit): string {
-  const formatBound = (bound: number): string => formatNumber(unit.toDisplay(bound), 1);
+  const formatBound = (bound: number): string => formatLimit(bound, unit);
   if (min === null) {
     return max === null ? '' : `≤ ${formatBound(max)}`;
   }
@@ -142,10 +150,10 @@ export function formatShortRange({ min, max }: RxLimits, unit: DisplayUnit): str
 /** Formats as "40–70 °F", "At least 1,700 ft" or "Up to 20 mph". Two open bounds are "". */
 export function formatRange({ min, max }: RxLimits, unit: DisplayUnit): string {
   if (min === null) {
-    return max === null ? '' : t('atMost', { value: formatMeasurement(max, unit) });
+    return max === null ? '' : t('atMost', { value: appendSymbol(formatLimit(max, unit), unit) });
   }
   return max === null
-    ? t('atLeast', { value: formatMeasurement(min, unit) })
+    ? t('atLeast', { value: appendSymbol(formatLimit(min, unit), unit) })
     : appendSymbol(formatShortRange({ min, max }, unit), unit);
 }
 

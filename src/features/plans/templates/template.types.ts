@@ -101,5 +101,7 @@ export interface PlanTemplate {
   basis: string;
   signatureRoles: SignatureRole[];
   signatureHelp?: string;
+  /** True if users refer to the sections by number. */
+  hasNumberedSections?: boolean;
   sections: TemplateSection[];
 }

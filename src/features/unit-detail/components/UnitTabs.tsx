@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import type { UnitTabParams } from '../../../shared/navigation/routes';
 import { AuditsTab } from '../../audits';
 import { BurnsTab } from '../../burns';
+import { PlansTab } from '../../plans';
 import { UnitTabBar } from './UnitTabBar';
 
 const Tab = createBottomTabNavigator<UnitTabParams>();
@@ -27,6 +28,7 @@ export const UnitTabs = memo(({ unitId }: { unitId: string }): ReactElement => {
       screenLayout={renderTabLayout}
       screenOptions={{ headerShown: false }}
     >
+      <Tab.Screen name="Plans">{() => <PlansTab unitId={unitId} />}</Tab.Screen>
       <Tab.Screen name="Audits">{() => <AuditsTab unitId={unitId} />}</Tab.Screen>
       <Tab.Screen name="Burns">{() => <BurnsTab unitId={unitId} />}</Tab.Screen>
     </Tab.Navigator>

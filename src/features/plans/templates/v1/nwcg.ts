@@ -10,6 +10,7 @@ export const NWCG_V1: PlanTemplate = {
   state: null,
   basis: 'Follows the content list of NWCG’s 21-element prescribed fire plan, PMS 484-1.',
   signatureRoles: ['burn_manager', 'technical_reviewer', 'agency_administrator'],
+  hasNumberedSections: true,
   sections: [
     ...NWCG_PLANNING_ELEMENTS,
     {

@@ -107,7 +107,7 @@ export const OPERATIONS = {
     type: 'list',
     kind: 'smoke_areas',
     key: 'smoke_sensitive_areas',
-    label: 'Smoke-sensitive area list',
+    label: 'Smoke-sensitive areas',
     help: 'Roads, homes, schools, hospitals, airports and poultry houses. If there are none, say so.',
     rowLabel: 'Sensitive area',
     columns: [
@@ -125,7 +125,7 @@ export const OPERATIONS = {
   emergencyContacts: {
     ...CONTACT_LIST,
     key: 'emergency_contacts',
-    label: 'Emergency contact list',
+    label: 'Emergency contacts',
     help: 'These contacts are on your call list on burn day.',
     rowLabel: 'Emergency contact',
   },
