@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use crate::database::override_record_locks;
 use crate::state::AppState;
-use crate::sync::{Cursor, lock_account, publish_cursor};
+use crate::sync::{Cursor, lock_account, store_cursor};
 
 /// How long a deleted record stays restorable after the server received its deletion.
 pub const RETENTION_DAYS: i32 = 30;
@@ -25,7 +25,7 @@ pub async fn purge_deleted_records(state: AppState) -> anyhow::Result<()> {
         if let Some(cursor) = lock_account(&mut transaction, account_id).await?
             && let Some(cursor) = write_tombstones(&mut transaction, account_id, cursor).await?
         {
-            publish_cursor(&mut transaction, account_id, cursor).await?;
+            store_cursor(&mut transaction, account_id, cursor).await?;
         }
         transaction.commit().await?;
     }

@@ -4,8 +4,6 @@ use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::notifier::CHANGE_CHANNEL;
-
 /// A position in an account's history: server time in RFC 3339, with microseconds.
 #[derive(
     Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
@@ -56,17 +54,15 @@ pub async fn lock_account(
     .await
 }
 
-/// Stores the account's latest cursor, and notifies every server instance at the commit.
-pub async fn publish_cursor(
+pub async fn store_cursor(
     connection: &mut PgConnection,
     account_id: Uuid,
     cursor: Cursor,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE accounts SET cursor = $2 WHERE id = $1 RETURNING pg_notify($3, id::text)",
+        "UPDATE accounts SET cursor = $2 WHERE id = $1",
         account_id,
         cursor as Cursor,
-        CHANGE_CHANNEL,
     )
     .execute(connection)
     .await?;

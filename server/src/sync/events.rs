@@ -15,7 +15,8 @@ use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
 const AUTHENTICATION_TIMEOUT: Duration = Duration::from_secs(10);
-/// Shorter than the idle timeout of common proxies.
+/// Shorter than the idle timeout of common proxies. It also bounds the delay of a change whose
+/// notification was lost.
 const PING_INTERVAL: Duration = Duration::from_secs(30);
 const MAX_MESSAGE_BYTES: usize = 4096;
 const UNAUTHORIZED_CLOSE_CODE: u16 = 4401;

@@ -12,5 +12,5 @@ mod push_result;
 mod store;
 mod version;
 
-pub use cursor::{Cursor, lock_account, publish_cursor};
+pub use cursor::{Cursor, lock_account, store_cursor};
 pub use notifier::ChangeNotifier;

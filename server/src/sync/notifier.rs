@@ -8,8 +8,23 @@ use tokio::sync::watch;
 use uuid::Uuid;
 
 /// The payload of a notification is the id of the account that changed.
-pub const CHANGE_CHANNEL: &str = "account_changes";
+const CHANGE_CHANNEL: &str = "account_changes";
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
+
+/// Notifies every server instance in the background. Call it after the commit: inside a transaction,
+/// NOTIFY holds a global lock during the disk flush, which would serialize all accounts.
+pub fn notify_change(pool: PgPool, account_id: Uuid) {
+    tokio::spawn(async move {
+        let query = sqlx::query!(
+            "SELECT pg_notify($1, $2)",
+            CHANGE_CHANNEL,
+            account_id.to_string()
+        );
+        if let Err(error) = query.execute(&pool).await {
+            tracing::warn!(%error, "cannot send a change notification");
+        }
+    });
+}
 
 /// Forwards PostgreSQL's change notifications to this instance's WebSockets.
 #[derive(Clone, Default)]

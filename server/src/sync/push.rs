@@ -7,9 +7,10 @@ use uuid::Uuid;
 
 use super::batch::Batch;
 use super::change::{PushChange, RawChange, ValidChange, validate_changes};
+use super::notifier::notify_change;
 use super::push_result::{Outcome, PushResult};
 use super::store::{StoredByteCounter, read_versions, write_versions};
-use super::{lock_account, publish_cursor};
+use super::{lock_account, store_cursor};
 use crate::auth::Session;
 use crate::error::{ApiError, ApiResult, ErrorResponse};
 use crate::extract::Json;
@@ -63,6 +64,7 @@ pub async fn push_changes(
     let mut transaction = state.pool.begin().await?;
     let outcomes = apply_changes(&mut transaction, session, changes).await?;
     transaction.commit().await?;
+    notify_change(state.pool, session.account_id);
 
     let results = change_ids
         .into_iter()
@@ -109,7 +111,7 @@ async fn apply_changes(
     let new_versions = batch.into_new_versions();
     if let Some(last_version) = new_versions.last() {
         write_versions(connection, account_id, &new_versions, &stored_ids).await?;
-        publish_cursor(connection, account_id, last_version.server_updated_at).await?;
+        store_cursor(connection, account_id, last_version.server_updated_at).await?;
     }
     Ok(outcomes)
 }
