@@ -38,6 +38,8 @@ pub enum ApiError {
     OutsideCoverage,
     #[error("the National Weather Service returned no usable data")]
     WeatherUnavailable,
+    #[error("the species model of this category is not installed or cannot be loaded")]
+    ModelUnavailable,
     #[error("the database is unavailable")]
     DatabaseUnavailable(#[source] sqlx::Error),
     #[error("the mail server did not accept the message")]
@@ -74,6 +76,7 @@ impl ApiError {
             Self::RateLimited { .. } => (Status::TOO_MANY_REQUESTS, "rate_limited"),
             Self::OutsideCoverage => (Status::NOT_FOUND, "outside_coverage"),
             Self::WeatherUnavailable => (Status::SERVICE_UNAVAILABLE, "weather_unavailable"),
+            Self::ModelUnavailable => (Status::SERVICE_UNAVAILABLE, "model_unavailable"),
             Self::DatabaseUnavailable(_) => (Status::SERVICE_UNAVAILABLE, "database_unavailable"),
             Self::MailUnavailable => (Status::SERVICE_UNAVAILABLE, "mail_unavailable"),
             Self::Internal(_) => (Status::INTERNAL_SERVER_ERROR, "internal_error"),

@@ -11,6 +11,7 @@ mod database;
 pub mod error;
 pub mod extract;
 mod health;
+pub mod identify;
 mod middleware;
 mod photos;
 pub mod rate_limit;

@@ -35,6 +35,7 @@ fn register_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(crate::sync::pull::pull_changes))
         .routes(routes!(crate::photos::routes::upload_photo).layer(upload_body_limit))
         .routes(routes!(crate::photos::routes::download_photo))
+        .routes(routes!(crate::identify::routes::identify_species))
 }
 
 pub fn build_router(state: AppState) -> Router {

@@ -5,6 +5,7 @@ use sqlx::PgPool;
 use crate::auth::{AuthKeys, Mailer};
 use crate::config::Config;
 use crate::database::connect_database;
+use crate::identify::{IdentificationService, ModelClassifier};
 use crate::photos::PhotoStorage;
 use crate::sync::ChangeNotifier;
 use crate::weather::WeatherService;
@@ -13,6 +14,7 @@ use crate::weather::WeatherService;
 #[derive(Clone)]
 pub struct AppState {
     pub auth_keys: Arc<AuthKeys>,
+    pub identification: IdentificationService,
     pub mailer: Arc<Mailer>,
     pub photo_storage: Arc<PhotoStorage>,
     pub change_notifier: ChangeNotifier,
@@ -25,8 +27,10 @@ impl AppState {
     /// Validates `config`, connects to the database and applies the pending migrations.
     pub async fn new(config: Config) -> anyhow::Result<Self> {
         let pool = connect_database(&config.database_url).await?;
+        let classifier = ModelClassifier::new(config.species_model_directory.clone());
         Ok(Self {
             auth_keys: Arc::new(AuthKeys::new(&config.jwt_secret)?),
+            identification: IdentificationService::new(classifier),
             mailer: Arc::new(Mailer::new(&config)?),
             photo_storage: Arc::new(PhotoStorage::new(&config.photo_directory)?),
             change_notifier: ChangeNotifier::start(&pool).await?,

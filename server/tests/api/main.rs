@@ -5,6 +5,8 @@ mod auth;
 mod conflicts;
 mod events;
 mod http;
+mod identify;
+mod identify_models;
 mod locks;
 mod openapi;
 mod photos;
