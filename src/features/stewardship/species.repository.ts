@@ -1,12 +1,15 @@
 import { insertPhoto, type ImportedPhoto } from '../../services/photos/importPhoto';
 import {
+  findRecord,
   getRecord,
   insertRecord,
+  selectVisibleUnits,
   updateRecord,
+  type Database,
   type SpeciesEntry,
   type WriteContext,
 } from '../../services/records';
-import { applySpeciesEdits, type SpeciesContent, type SpeciesEdits } from './species.rules';
+import { applySpeciesEdits, getSpeciesCategory, getSpeciesStatus, hasSamePhotoAndCategory, type Identification, type IdentificationRequest, type SpeciesContent, type SpeciesEdits } from './species.rules';
 
 export interface SpeciesEntryInput extends SpeciesEdits {
   /** The file of `fields.photoId`, if that photo has no record yet. */
@@ -49,4 +52,50 @@ export async function updateSpeciesEntry(
   }
   const content = applySpeciesEdits(stored, input);
   return updateRecord(context, 'speciesEntries', entryId, { ...content, deleted: false });
+}
+
+/** Returns the request of each "Identify later" entry of the visible units. */
+export async function listPendingIdentifications(
+  database: Database,
+): Promise<Array<{ entryId: string; request: IdentificationRequest }>> {
+  const entries = await database
+    .selectFrom('speciesEntries')
+    .select(['id', 'photoId', 'category'])
+    .where('photoId', 'is not', null)
+    .$narrowType<{ photoId: string }>()
+    .where('aiSuggestions', 'is', null)
+    .where('confirmed', '=', false)
+    .where('deleted', '=', false)
+    .where('unitId', 'in', selectVisibleUnits(database).select('units.id'))
+    // An entry that always fails must not always precede the others.
+    .orderBy(({ fn }) => fn('random'))
+    .execute();
+  return entries.map(entry => ({
+    entryId: entry.id,
+    request: { photoId: entry.photoId, category: getSpeciesCategory(entry) },
+  }));
+}
+
+/**
+ * Stores suggestions that arrived in the background, unless the entry has changed meanwhile.
+ *
+ * It keeps `updatedAt` and enqueues nothing. A new version would win against an earlier edit that
+ * another device has not pushed yet, and would cancel a deletion of the unit. The suggestions sync
+ * with the user's next change to the entry, and until then each device requests its own.
+ */
+export async function storeSuggestionsLocally(
+  { transaction, changedTables }: WriteContext,
+  entryId: string,
+  identification: Identification,
+): Promise<void> {
+  const entry = await findRecord(transaction, 'speciesEntries', entryId);
+  const isPending = entry !== null && getSpeciesStatus(entry) === 'identify_later';
+  if (isPending && hasSamePhotoAndCategory(entry, identification)) {
+    await transaction
+      .updateTable('speciesEntries')
+      .set({ aiSuggestions: identification.suggestions })
+      .where('id', '=', entryId)
+      .execute();
+    changedTables.add('speciesEntries');
+  }
 }

@@ -61,7 +61,7 @@ export function getSpeciesStatus(entry: SpeciesContent): SpeciesStatus {
 }
 
 export function findConfirmedSuggestion(entry: SpeciesContent): SpeciesSuggestion | null {
-  const suggestion = entry.aiSuggestions?.find(({ name }) => name === entry.commonName);
+  const suggestion = getConfidentSuggestions(entry.aiSuggestions).find(({ name }) => name === entry.commonName);
   return entry.nameSource === 'suggested' && suggestion ? suggestion : null;
 }
 

@@ -45,3 +45,8 @@ export function formatNameSource({ nameSource }: SpeciesEntry): string {
 export function formatConfidence(confidence: number): string {
   return `${formatNumber(confidence * 100, 0)}%`;
 }
+
+/** Formats 0.87 as "87% match". */
+export function formatMatch(confidence: number): string {
+  return t('speciesEntries.match', { confidence: formatConfidence(confidence) });
+}

@@ -72,6 +72,9 @@ export type RootStackParams = {
   BurnWindows: { planId: string };
 
   // stewardship
+  TreeEditor: { unitId: string; recordId?: string };
+  WaterEditor: { unitId: string; recordId?: string };
+  SpeciesEditor: { unitId: string; recordId?: string };
 
   // export
   Export: { scope: ExportScope };

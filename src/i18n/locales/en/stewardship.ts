@@ -1,9 +1,9 @@
 export const stewardship = {
   title: 'Stewardship',
-  export: 'Export stewardship',
+  export: 'Export',
+  exportLabel: 'Export stewardship',
   lists: { trees: 'Trees', waterObservations: 'Water', speciesEntries: 'Species' },
   observed: 'Observed',
-  futureDate: 'Observed can’t be in the future',
   point: 'Point',
   addPoint: 'Add a point',
   addPointHint: 'Your location, a map pin or coordinates',
@@ -32,6 +32,7 @@ export const stewardship = {
     records: 'Tree records',
     stems: 'Stems',
     basalArea: 'Basal area',
+    basalAreaShare: '{{species}}, share of basal area',
     showAllSpecies: 'Show all {{count}} species',
     showFewerSpecies: 'Show fewer',
     dbhValue: '{{value}} in DBH',
@@ -85,6 +86,7 @@ export const stewardship = {
     match: '{{confidence}} match',
     suggestions: 'Suggestions',
     confirmHint: 'Nothing is saved as the name until you confirm it.',
+    confirmedHint: 'You confirmed this name.',
     limits:
       'Identify doesn’t know mammals, reptiles or amphibians, and some local species, such as wiregrass, are missing. Never use it to decide what is safe to eat or touch.',
     name: 'Name',
@@ -94,11 +96,13 @@ export const stewardship = {
     photoOrNameRequired: 'Type a name or add a photo',
     identify: 'Identify',
     identifying: 'Identifying…',
-    identifyingMessage: 'Sending the photo and looking for a match',
+    identifyingTitle: 'Looking for a match',
+    identifyingMessage: 'On a weak signal, save now and confirm later.',
     confirm: 'Confirm {{name}}',
     save: 'Save entry',
     saveForLater: 'Save for later',
     saveUnconfirmed: 'Save without confirming',
+    saveWithoutName: 'Remove the name and save',
     signIn: 'Sign in',
     notices: {
       no_match: {
