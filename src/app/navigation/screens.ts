@@ -5,6 +5,7 @@ import { exportScreens } from '../../features/export';
 import { homeScreens } from '../../features/home';
 import { planScreens } from '../../features/plans';
 import { settingsScreens } from '../../features/settings';
+import { stewardshipScreens } from '../../features/stewardship';
 import { unitDetailScreens } from '../../features/unit-detail';
 import { unitScreens } from '../../features/units';
 import { weatherScreens } from '../../features/weather';
@@ -18,6 +19,7 @@ export const SCREENS: Partial<ScreenRegistry> = {
   ...homeScreens,
   ...planScreens,
   ...settingsScreens,
+  ...stewardshipScreens,
   ...unitDetailScreens,
   ...unitScreens,
   ...weatherScreens,

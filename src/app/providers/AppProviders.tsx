@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { BackgroundIdentification } from '../../features/stewardship';
 import { i18n } from '../../i18n';
 import { ApiClientContext, type ApiClient } from '../../services/api/client';
 import { FeedbackProvider } from '../../shared/components';
@@ -65,7 +66,10 @@ export function AppProviders({ children, ...dependencies }: AppProvidersProps): 
         <DatabaseProvider>
           <QueryProvider>
             <PreferencesProvider>
-              <SyncProvider>{children}</SyncProvider>
+              <SyncProvider>
+                <BackgroundIdentification />
+                {children}
+              </SyncProvider>
             </PreferencesProvider>
           </QueryProvider>
         </DatabaseProvider>

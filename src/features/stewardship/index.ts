@@ -10,4 +10,8 @@ export * from './stewardship.format';
 export { listSpeciesEntries, listTrees, listWaterObservations } from './stewardship.repository';
 export { calculateBasalArea, calculateSpeciesTotals, calculateTreeTotal } from './trees.rules';
 
-export const stewardshipScreens = { SpeciesEditor: SpeciesEditorScreen, TreeEditor: TreeEditorScreen, WaterEditor: WaterEditorScreen };
+export const stewardshipScreens = {
+  SpeciesEditor: SpeciesEditorScreen,
+  TreeEditor: TreeEditorScreen,
+  WaterEditor: WaterEditorScreen,
+};

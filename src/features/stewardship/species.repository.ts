@@ -9,7 +9,16 @@ import {
   type SpeciesEntry,
   type WriteContext,
 } from '../../services/records';
-import { applySpeciesEdits, getSpeciesCategory, getSpeciesStatus, hasSamePhotoAndCategory, type Identification, type IdentificationRequest, type SpeciesContent, type SpeciesEdits } from './species.rules';
+import {
+  applySpeciesEdits,
+  getSpeciesCategory,
+  getSpeciesStatus,
+  hasSamePhotoAndCategory,
+  type Identification,
+  type IdentificationRequest,
+  type SpeciesContent,
+  type SpeciesEdits,
+} from './species.rules';
 
 export interface SpeciesEntryInput extends SpeciesEdits {
   /** The file of `fields.photoId`, if that photo has no record yet. */

@@ -61,7 +61,9 @@ export function getSpeciesStatus(entry: SpeciesContent): SpeciesStatus {
 }
 
 export function findConfirmedSuggestion(entry: SpeciesContent): SpeciesSuggestion | null {
-  const suggestion = getConfidentSuggestions(entry.aiSuggestions).find(({ name }) => name === entry.commonName);
+  const suggestion = getConfidentSuggestions(entry.aiSuggestions).find(
+    ({ name }) => name === entry.commonName,
+  );
   return entry.nameSource === 'suggested' && suggestion ? suggestion : null;
 }
 

@@ -10,7 +10,13 @@ import {
   type Tree,
   type WaterObservation,
 } from '../../services/records';
-import { createNameInput, createNumberInput, createTextInput, pointInput, requireInput } from '../../shared/forms';
+import {
+  createNameInput,
+  createNumberInput,
+  createTextInput,
+  pointInput,
+  requireInput,
+} from '../../shared/forms';
 import { formatCoordinates } from '../../shared/utils/coordinates.utils';
 import { formatNumberInput } from '../../shared/utils/number.utils';
 import { findConfirmedSuggestion, getSpeciesCategory, type SpeciesEdits } from './species.rules';
@@ -97,7 +103,12 @@ export function getSpeciesFormInput(entry: SpeciesEntry | null, now: Date): Spec
 export function getSpeciesEdits(
   entry: SpeciesEntry | null,
   { commonName, scientificName }: SpeciesFormOutput,
-  { point, commonName: _commonName, scientificName: _scientificName, ...editedValues }: Partial<SpeciesFormOutput>,
+  {
+    point,
+    commonName: _commonName,
+    scientificName: _scientificName,
+    ...editedValues
+  }: Partial<SpeciesFormOutput>,
   suggestion: SpeciesSuggestion | null,
 ): SpeciesEdits {
   const fields = { ...editedValues, ...point };
@@ -106,6 +117,7 @@ export function getSpeciesEdits(
     return { fields, confirmedSuggestion: isAlreadyConfirmed ? null : suggestion };
   }
   const names = { commonName: commonName ?? scientificName, scientificName };
-  const hasSameNames = names.commonName === entry?.commonName && scientificName === entry.scientificName;
+  const hasSameNames =
+    names.commonName === entry?.commonName && scientificName === entry.scientificName;
   return { fields: hasSameNames ? fields : { ...fields, ...names } };
 }

@@ -9,6 +9,8 @@ export interface EditorHeaderProps {
 }
 
 export function EditorHeader({ deleteAction, ...titles }: EditorHeaderProps): ReactElement {
-  const deleteButton = deleteAction && <IconButton {...deleteAction} icon="trash-outline" color="danger" />;
+  const deleteButton = deleteAction && (
+    <IconButton {...deleteAction} icon="trash-outline" color="danger" />
+  );
   return <ScreenHeader {...titles} isClose trailing={deleteButton} />;
 }

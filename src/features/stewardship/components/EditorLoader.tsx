@@ -12,7 +12,12 @@ interface EditorLoaderProps<Table extends StewardshipTable> {
   Form: ComponentType<EditorTarget<Table>>;
 }
 
-function StoredRecordEditor<Table extends StewardshipTable>({ table, unitId, recordId, Form }: Required<EditorLoaderProps<Table>>): ReactElement {
+function StoredRecordEditor<Table extends StewardshipTable>({
+  table,
+  unitId,
+  recordId,
+  Form,
+}: Required<EditorLoaderProps<Table>>): ReactElement {
   const { t } = useTranslation('stewardship');
   const query = useRecordQuery({
     queryKey: ['stewardshipRecord', recordId],
@@ -28,6 +33,14 @@ function StoredRecordEditor<Table extends StewardshipTable>({ table, unitId, rec
 }
 
 /** Renders `Form` for the stored record, or for a new record if there is no `recordId`. */
-export function EditorLoader<Table extends StewardshipTable>({ recordId, Form, ...target }: EditorLoaderProps<Table>): ReactElement {
-  return recordId ? <StoredRecordEditor {...target} recordId={recordId} Form={Form} /> : <Form {...target} record={null} />;
+export function EditorLoader<Table extends StewardshipTable>({
+  recordId,
+  Form,
+  ...target
+}: EditorLoaderProps<Table>): ReactElement {
+  return recordId ? (
+    <StoredRecordEditor {...target} recordId={recordId} Form={Form} />
+  ) : (
+    <Form {...target} record={null} />
+  );
 }

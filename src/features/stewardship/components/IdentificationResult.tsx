@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { AppText, Card, ItemSummary, Notice, Pill, RadioCard, Row, SectionCaption } from '../../../shared/components';
+import {
+  AppText,
+  Card,
+  ItemSummary,
+  Notice,
+  Pill,
+  RadioCard,
+  Row,
+  SectionCaption,
+} from '../../../shared/components';
 import { useTheme } from '../../../theme';
 import type { SpeciesEditor } from '../hooks/useSpeciesEditor';
 import { formatMatch } from '../stewardship.format';
@@ -68,6 +77,12 @@ export function IdentificationResult({ editor }: { editor: SpeciesEditor }): Rea
         </Card>
       );
     default:
-      return <Notice {...NOTICE_APPEARANCES[state]} title={t(`notices.${state}.title`)} message={t(`notices.${state}.message`)} />;
+      return (
+        <Notice
+          {...NOTICE_APPEARANCES[state]}
+          title={t(`notices.${state}.title`)}
+          message={t(`notices.${state}.message`)}
+        />
+      );
   }
 }

@@ -40,7 +40,12 @@ function ListCaption({ title, unitId }: { title: string; unitId: string }): Reac
   );
 }
 
-export function RecordList<Table extends StewardshipTable>({ table, unitId, CardContent, Summary }: RecordListProps<Table>): ReactElement {
+export function RecordList<Table extends StewardshipTable>({
+  table,
+  unitId,
+  CardContent,
+  Summary,
+}: RecordListProps<Table>): ReactElement {
   const keyPrefix: StewardshipTable = table;
   const { t } = useTranslation('stewardship', { keyPrefix });
   const navigation = useAppNavigation();
@@ -50,7 +55,8 @@ export function RecordList<Table extends StewardshipTable>({ table, unitId, Card
     read: database => listStewardshipRecords(database, table, unitId),
   });
   const { icon, editorRoute } = LIST_OPTIONS[keyPrefix];
-  const openEditor = (recordId?: string): void => navigation.navigate(editorRoute, { unitId, recordId });
+  const openEditor = (recordId?: string): void =>
+    navigation.navigate(editorRoute, { unitId, recordId });
   return (
     <QueryView query={query}>
       {records => (

@@ -8,12 +8,23 @@ import type { SpeciesEditor } from '../hooks/useSpeciesEditor';
 type ButtonProps = ComponentProps<typeof Button>;
 
 /** Returns the next step toward suggestions, in the states that have one. */
-function useIdentificationAction({ state, startIdentification }: IdentificationProgress): ButtonProps | undefined {
+function useIdentificationAction({
+  state,
+  startIdentification,
+}: IdentificationProgress): ButtonProps | undefined {
   const { t } = useTranslation(['stewardship', 'common']);
   const navigation = useAppNavigation();
   const actions: Partial<Record<IdentificationState, ButtonProps>> = {
-    available: { label: t('speciesEntries.identify'), icon: 'sparkles', onPress: startIdentification },
-    identifying: { label: t('speciesEntries.identifying'), isDisabled: true, onPress: startIdentification },
+    available: {
+      label: t('speciesEntries.identify'),
+      icon: 'sparkles',
+      onPress: startIdentification,
+    },
+    identifying: {
+      label: t('speciesEntries.identifying'),
+      isDisabled: true,
+      onPress: startIdentification,
+    },
     failed: { label: t('common:tryAgain'), icon: 'refresh', onPress: startIdentification },
     signed_out: { label: t('speciesEntries.signIn'), onPress: () => navigation.navigate('SignIn') },
   };

@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import type { SpeciesSuggestion } from '../../../services/records';
 import { AppText } from '../../../shared/components';
 
-export function SpeciesName({ name, scientificName }: Omit<SpeciesSuggestion, 'confidence'>): ReactElement {
+export function SpeciesName({
+  name,
+  scientificName,
+}: Omit<SpeciesSuggestion, 'confidence'>): ReactElement {
   return (
     <View style={styles.names}>
       <AppText variant="bodyStrong">{name}</AppText>

@@ -1,7 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Icon, ListGroup, ListRow, LocationField, SectionCaption } from '../../../shared/components';
+import {
+  Icon,
+  ListGroup,
+  ListRow,
+  LocationField,
+  SectionCaption,
+} from '../../../shared/components';
 import { formatNumber } from '../../../shared/utils/number.utils';
 import type { SpeciesEditor } from '../hooks/useSpeciesEditor';
 
@@ -13,7 +19,10 @@ interface SpeciesPointFieldProps {
 }
 
 /** One row that expands to a `LocationField` when it is tapped. */
-export function SpeciesPointField({ control, accuracyMeters }: SpeciesPointFieldProps): ReactElement {
+export function SpeciesPointField({
+  control,
+  accuracyMeters,
+}: SpeciesPointFieldProps): ReactElement {
   const { t } = useTranslation(['stewardship', 'common']);
   const [isExpanded, setIsExpanded] = useState(false);
   const point = useWatch({ control, name: 'point' });
@@ -31,7 +40,12 @@ export function SpeciesPointField({ control, accuracyMeters }: SpeciesPointField
       : t('common:location.accuracy', { feet: formatNumber(accuracyMeters / METERS_PER_FOOT, 0) });
   return (
     <ListGroup>
-      <ListRow leading={<Icon name="location" color="primary" />} title={point || t('addPoint')} subtitle={subtitle} onPress={() => setIsExpanded(true)} />
+      <ListRow
+        leading={<Icon name="location" color="primary" />}
+        title={point || t('addPoint')}
+        subtitle={subtitle}
+        onPress={() => setIsExpanded(true)}
+      />
     </ListGroup>
   );
 }

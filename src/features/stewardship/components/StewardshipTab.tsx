@@ -21,13 +21,28 @@ export function StewardshipTab({ unitId }: { unitId: string }): ReactElement {
           onChange={setTable}
         />
       </View>
-      {table === 'trees' && <RecordList table={table} unitId={unitId} CardContent={TreeCardContent} Summary={TreeTotals} />}
-      {table === 'waterObservations' && <RecordList table={table} unitId={unitId} CardContent={WaterCardContent} />}
-      {table === 'speciesEntries' && <RecordList table={table} unitId={unitId} CardContent={SpeciesCardContent} />}
+      {table === 'trees' && (
+        <RecordList
+          table={table}
+          unitId={unitId}
+          CardContent={TreeCardContent}
+          Summary={TreeTotals}
+        />
+      )}
+      {table === 'waterObservations' && (
+        <RecordList table={table} unitId={unitId} CardContent={WaterCardContent} />
+      )}
+      {table === 'speciesEntries' && (
+        <RecordList table={table} unitId={unitId} CardContent={SpeciesCardContent} />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  listSelector: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  listSelector: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
 });

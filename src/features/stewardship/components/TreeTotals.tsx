@@ -2,7 +2,14 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Tree } from '../../../services/records';
-import { AppText, Button, Card, ProgressBar, Row, SectionCaption } from '../../../shared/components';
+import {
+  AppText,
+  Button,
+  Card,
+  ProgressBar,
+  Row,
+  SectionCaption,
+} from '../../../shared/components';
 import { formatNumber } from '../../../shared/utils/number.utils';
 import { createThemedStyles, spacing } from '../../../theme';
 import { formatBasalArea, formatStemCount } from '../stewardship.format';
@@ -22,15 +29,24 @@ function TotalValue({ label, value }: { label: string; value: string }): ReactEl
   );
 }
 
-function SpeciesTotalRow({ total, unitBasalAreaSqFt }: { total: SpeciesTotal; unitBasalAreaSqFt: number }): ReactElement {
+function SpeciesTotalRow({
+  total,
+  unitBasalAreaSqFt,
+}: {
+  total: SpeciesTotal;
+  unitBasalAreaSqFt: number;
+}): ReactElement {
   const { t } = useTranslation('stewardship', { keyPrefix: 'trees' });
   const styles = useStyles();
   const { species, stemCount, deadStemCount, basalAreaSqFt } = total;
-  const deadStems = deadStemCount > 0 ? [t('deadStemCount', { value: formatNumber(deadStemCount) })] : [];
+  const deadStems =
+    deadStemCount > 0 ? [t('deadStemCount', { value: formatNumber(deadStemCount) })] : [];
   return (
     <View style={styles.speciesRow}>
       <Row isSpread>
-        <AppText variant="detailStrong" style={styles.speciesName}>{species}</AppText>
+        <AppText variant="detailStrong" style={styles.speciesName}>
+          {species}
+        </AppText>
         <AppText variant="detailStrong">{formatBasalArea(basalAreaSqFt)}</AppText>
       </Row>
       <ProgressBar
@@ -52,7 +68,9 @@ export function TreeTotals({ records }: { records: Tree[] }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const speciesTotals = useMemo(() => calculateSpeciesTotals(records), [records]);
   const { stemCount, basalAreaSqFt } = calculateTreeTotal(records);
-  const visibleTotals = isExpanded ? speciesTotals : speciesTotals.slice(0, COLLAPSED_SPECIES_COUNT);
+  const visibleTotals = isExpanded
+    ? speciesTotals
+    : speciesTotals.slice(0, COLLAPSED_SPECIES_COUNT);
   return (
     <>
       <Card>
@@ -68,7 +86,11 @@ export function TreeTotals({ records }: { records: Tree[] }): ReactElement {
           <Button
             variant="link"
             isCompact
-            label={isExpanded ? t('showFewerSpecies') : t('showAllSpecies', { count: speciesTotals.length })}
+            label={
+              isExpanded
+                ? t('showFewerSpecies')
+                : t('showAllSpecies', { count: speciesTotals.length })
+            }
             onPress={() => setIsExpanded(!isExpanded)}
             style={styles.expandButton}
           />

@@ -1,4 +1,8 @@
 import type { IconName } from '../../../shared/components';
 import type { SpeciesCategory } from '../species.rules';
 
-export const CATEGORY_ICONS: Record<SpeciesCategory, IconName> = { plant: 'flower', bird: 'binoculars', insect: 'bug' };
+export const CATEGORY_ICONS: Record<SpeciesCategory, IconName> = {
+  plant: 'flower',
+  bird: 'binoculars',
+  insect: 'bug',
+};

@@ -2,21 +2,45 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SpeciesEntry, Tree, WaterObservation } from '../../../services/records';
-import { AppText, IconTile, ItemSummary, Pill, Row, type IconName } from '../../../shared/components';
+import {
+  AppText,
+  IconTile,
+  ItemSummary,
+  Pill,
+  Row,
+  type IconName,
+} from '../../../shared/components';
 import { formatCoordinates, type OptionalPoint } from '../../../shared/utils/coordinates.utils';
 import { formatInstant } from '../../../shared/utils/date.utils';
 import { formatNumber } from '../../../shared/utils/number.utils';
 import { joinDetails } from '../../../shared/utils/text.utils';
 import { spacing, type Tone } from '../../../theme';
 import { PhotoImage } from '../../photos';
-import { getConfirmedConfidence, getSpeciesCategory, getSpeciesStatus, type SpeciesStatus } from '../species.rules';
-import { formatSpeciesName, formatSpeciesStatus, formatStemCount, formatTreeCondition, formatWaterType, formatMatch } from '../stewardship.format';
+import {
+  getConfirmedConfidence,
+  getSpeciesCategory,
+  getSpeciesStatus,
+  type SpeciesStatus,
+} from '../species.rules';
+import {
+  formatSpeciesName,
+  formatSpeciesStatus,
+  formatStemCount,
+  formatTreeCondition,
+  formatWaterType,
+  formatMatch,
+} from '../stewardship.format';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { SpeciesName } from './SpeciesName';
 
 const THUMBNAIL_SIZE = 72;
 
-const CONDITION_TONES: Record<Tree['condition'], Tone> = { good: 'green', fair: 'yellow', poor: 'brand', dead: 'neutral' };
+const CONDITION_TONES: Record<Tree['condition'], Tone> = {
+  good: 'green',
+  fair: 'yellow',
+  poor: 'brand',
+  dead: 'neutral',
+};
 
 const STATUS_APPEARANCES: Record<SpeciesStatus, { tone: Tone; icon: IconName }> = {
   confirmed: { tone: 'green', icon: 'checkmark-circle' },
@@ -26,7 +50,11 @@ const STATUS_APPEARANCES: Record<SpeciesStatus, { tone: Tone; icon: IconName }> 
   unconfirmed: { tone: 'neutral', icon: 'help-circle' },
 };
 
-function DateAndPoint({ record }: { record: OptionalPoint & { observedAt: string | null } }): ReactElement {
+function DateAndPoint({
+  record,
+}: {
+  record: OptionalPoint & { observedAt: string | null };
+}): ReactElement {
   const date = record.observedAt && formatInstant(record.observedAt, 'date');
   return (
     <AppText variant="caption" color="textSecondary">
@@ -41,7 +69,13 @@ export function TreeCardContent({ record }: { record: Tree }): ReactElement {
   const dbh = t('trees.dbhValue', { value: formatNumber(record.dbhIn) });
   return (
     <>
-      <ItemSummary icon="leaf" iconTone={tone} title={record.species} subtitle={joinDetails([dbh, formatStemCount(record.count)])} hasChevron />
+      <ItemSummary
+        icon="leaf"
+        iconTone={tone}
+        title={record.species}
+        subtitle={joinDetails([dbh, formatStemCount(record.count)])}
+        hasChevron
+      />
       <Row isSpread>
         <Pill tone={tone} label={formatTreeCondition(record.condition)} />
         <DateAndPoint record={record} />
@@ -81,7 +115,10 @@ export function SpeciesCardContent({ record }: { record: SpeciesEntry }): ReactE
       <View style={styles.speciesDetails}>
         <SpeciesName name={formatSpeciesName(record)} scientificName={record.scientificName} />
         <Row>
-          <Pill label={formatSpeciesStatus(record)} {...STATUS_APPEARANCES[getSpeciesStatus(record)]} />
+          <Pill
+            label={formatSpeciesStatus(record)}
+            {...STATUS_APPEARANCES[getSpeciesStatus(record)]}
+          />
           {confidence !== null && <Pill label={formatMatch(confidence)} />}
         </Row>
         <DateAndPoint record={record} />

@@ -17,7 +17,8 @@ export function useCaptureLocation(form: SpeciesEditor['form']): CaptureLocation
   const [result, setResult] = useState<Extract<LocationResult, { status: 'found' }> | null>(null);
   const point = useWatch({ control: form.control, name: 'point' });
   return {
-    accuracyMeters: result && formatCoordinates(result.coordinates) === point ? result.accuracyMeters : null,
+    accuracyMeters:
+      result && formatCoordinates(result.coordinates) === point ? result.accuracyMeters : null,
     async fillEmptyPoint() {
       const newResult = await location.getCurrentLocation();
       if (newResult.status === 'found' && form.getValues('point') === '') {

@@ -1,8 +1,16 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getApiErrorCode } from '../../../services/api/client';
 import type { SpeciesEntry } from '../../../services/records';
-import { getConfidentSuggestions, hasSamePhotoAndCategory, type Identification, type IdentificationRequest } from '../species.rules';
-import { useIdentificationService, type IdentificationAvailability } from './useIdentificationService';
+import {
+  getConfidentSuggestions,
+  hasSamePhotoAndCategory,
+  type Identification,
+  type IdentificationRequest,
+} from '../species.rules';
+import {
+  useIdentificationService,
+  type IdentificationAvailability,
+} from './useIdentificationService';
 
 export type IdentificationState =
   | IdentificationAvailability
@@ -19,7 +27,10 @@ export interface IdentificationProgress {
   startIdentification(): void;
 }
 
-function getPendingState(query: UseQueryResult, availability: IdentificationAvailability): IdentificationState {
+function getPendingState(
+  query: UseQueryResult,
+  availability: IdentificationAvailability,
+): IdentificationState {
   if (availability !== 'available') {
     return availability;
   }
@@ -33,10 +44,14 @@ function getPendingState(query: UseQueryResult, availability: IdentificationAvai
 }
 
 /** Tracks the identification of `request`, which is null without a photo. */
-export function useIdentification(request: IdentificationRequest | null, entry: SpeciesEntry | null): IdentificationProgress {
+export function useIdentification(
+  request: IdentificationRequest | null,
+  entry: SpeciesEntry | null,
+): IdentificationProgress {
   const { availability, getQueryOptions } = useIdentificationService();
   const query = useQuery({ ...getQueryOptions(request), enabled: false });
-  const storedSuggestions = request && entry && hasSamePhotoAndCategory(entry, request) ? entry.aiSuggestions : null;
+  const storedSuggestions =
+    request && entry && hasSamePhotoAndCategory(entry, request) ? entry.aiSuggestions : null;
   const suggestions = storedSuggestions ?? query.data;
 
   function getState(): IdentificationState {

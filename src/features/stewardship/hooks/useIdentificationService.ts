@@ -41,9 +41,14 @@ export function useIdentificationService(): IdentificationService {
 
   const getQueryOptions = useCallback(
     (request: IdentificationRequest | null): SuggestionQueryOptions => {
-      async function identifyPhoto({ photoId, category }: IdentificationRequest): Promise<SpeciesSuggestion[]> {
+      async function identifyPhoto({
+        photoId,
+        category,
+      }: IdentificationRequest): Promise<SpeciesSuggestion[]> {
         const storedPhoto = await findRecord(database, 'photos', photoId);
-        await engine.uploadPhotoNow(storedPhoto ?? { id: photoId, localUri: getPhotoPath(photoId) });
+        await engine.uploadPhotoNow(
+          storedPhoto ?? { id: photoId, localUri: getPhotoPath(photoId) },
+        );
         return fetchSpeciesSuggestions(apiClient, { photoId, category }).catch(error => {
           if (getApiErrorCode(error) === 'unauthorized') {
             // The sync gets the same 401, which makes the whole app ask for sign-in.

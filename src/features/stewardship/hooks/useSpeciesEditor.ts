@@ -7,8 +7,18 @@ import { useClock } from '../../../shared/utils/clock';
 import type { PhotoSource } from '../../photos';
 import type { EditorHeaderProps } from '../components/EditorHeader';
 import { createSpeciesEntry, updateSpeciesEntry } from '../species.repository';
-import { findConfirmedSuggestion, getConfidentSuggestions, type SpeciesCategory } from '../species.rules';
-import { getSpeciesEdits, getSpeciesFormInput, speciesFormSchema, type SpeciesFormInput, type SpeciesFormOutput } from '../stewardship.form';
+import {
+  findConfirmedSuggestion,
+  getConfidentSuggestions,
+  type SpeciesCategory,
+} from '../species.rules';
+import {
+  getSpeciesEdits,
+  getSpeciesFormInput,
+  speciesFormSchema,
+  type SpeciesFormInput,
+  type SpeciesFormOutput,
+} from '../stewardship.form';
 import { useIdentification, type IdentificationProgress } from './useIdentification';
 import { useRecordEditor, type EditorTarget } from './useRecordEditor';
 
@@ -38,7 +48,11 @@ export function useSpeciesEditor(target: EditorTarget<'speciesEntries'>): Specie
   // Edits are relative to the version that the form opened with, not to one pulled later.
   const [entry] = useState(target.record);
   const defaultValues = getSpeciesFormInput(entry, useClock().now());
-  const { form, submitForm, headerProps } = useRecordEditor(target, speciesFormSchema, defaultValues);
+  const { form, submitForm, headerProps } = useRecordEditor(
+    target,
+    speciesFormSchema,
+    defaultValues,
+  );
   const [photoId, category, commonName, scientificName] = useWatch({
     control: form.control,
     name: ['photoId', 'category', 'commonName', 'scientificName'],
@@ -51,9 +65,11 @@ export function useSpeciesEditor(target: EditorTarget<'speciesEntries'>): Specie
   const hasTypedName = `${commonName}${scientificName}`.trim() !== '';
   const visibleSuggestions = getConfidentSuggestions(identification.result?.suggestions ?? null);
   const defaultSuggestion = hasTypedName ? null : visibleSuggestions[0] ?? null;
-  const selectedSuggestion = visibleSuggestions.find(suggestion => suggestion === tappedSuggestion) ?? defaultSuggestion;
+  const selectedSuggestion =
+    visibleSuggestions.find(suggestion => suggestion === tappedSuggestion) ?? defaultSuggestion;
   const confirmedSuggestion = entry && findConfirmedSuggestion(entry);
-  const isSelectionConfirmed = confirmedSuggestion !== null && selectedSuggestion === confirmedSuggestion;
+  const isSelectionConfirmed =
+    confirmedSuggestion !== null && selectedSuggestion === confirmedSuggestion;
 
   /** Keeps a confirmed name visible and editable when its suggestion stops applying. */
   function copyConfirmedNameToFields(): void {
@@ -91,7 +107,9 @@ export function useSpeciesEditor(target: EditorTarget<'speciesEntries'>): Specie
         const edits = getSpeciesEdits(entry, values, entry ? editedValues : values, suggestion);
         const input = { ...edits, importedPhoto, identification: identification.result };
         await store.write(context =>
-          entry ? updateSpeciesEntry(context, entry.id, input) : createSpeciesEntry(context, target.unitId, input),
+          entry
+            ? updateSpeciesEntry(context, entry.id, input)
+            : createSpeciesEntry(context, target.unitId, input),
         );
         navigation.goBack();
       }),

@@ -1,11 +1,21 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { insertRecord, updateRecord, useRecordQuery, useRecordStore } from '../../../services/records';
+import {
+  insertRecord,
+  updateRecord,
+  useRecordQuery,
+  useRecordStore,
+} from '../../../services/records';
 import { useFeedback } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useClock } from '../../../shared/utils/clock';
 import type { EditorHeaderProps } from '../components/EditorHeader';
-import { getTreeFormInput, treeFormSchema, type TreeFormInput, type TreeFormOutput } from '../stewardship.form';
+import {
+  getTreeFormInput,
+  treeFormSchema,
+  type TreeFormInput,
+  type TreeFormOutput,
+} from '../stewardship.form';
 import { listTreeSpecies } from '../stewardship.repository';
 import { useRecordEditor, type EditorTarget } from './useRecordEditor';
 
@@ -35,8 +45,13 @@ export function useTreeEditor(target: EditorTarget<'trees'>): TreeEditor {
     await store.write(context => insertRecord(context, 'trees', { ...content, ...point, unitId }));
   }
 
-  async function saveEdits(treeId: string, { point, ...edits }: Partial<TreeFormOutput>): Promise<void> {
-    await store.write(context => updateRecord(context, 'trees', treeId, { ...edits, ...point, deleted: false }));
+  async function saveEdits(
+    treeId: string,
+    { point, ...edits }: Partial<TreeFormOutput>,
+  ): Promise<void> {
+    await store.write(context =>
+      updateRecord(context, 'trees', treeId, { ...edits, ...point, deleted: false }),
+    );
   }
 
   return {

@@ -3,7 +3,12 @@ import { insertRecord, updateRecord, useRecordStore } from '../../../services/re
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useClock } from '../../../shared/utils/clock';
 import type { EditorHeaderProps } from '../components/EditorHeader';
-import { getWaterFormInput, waterFormSchema, type WaterFormInput, type WaterFormOutput } from '../stewardship.form';
+import {
+  getWaterFormInput,
+  waterFormSchema,
+  type WaterFormInput,
+  type WaterFormOutput,
+} from '../stewardship.form';
 import { useRecordEditor, type EditorTarget } from './useRecordEditor';
 
 interface WaterEditor {

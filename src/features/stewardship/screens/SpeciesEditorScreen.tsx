@@ -2,7 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportedPhoto } from '../../../services/photos/importPhoto';
 import { SPECIES_CATEGORIES } from '../../../services/records';
-import { Button, Footnote, FormTextField, Screen, ScrollBody, SectionCaption, SegmentedControl } from '../../../shared/components';
+import {
+  Button,
+  Footnote,
+  FormTextField,
+  Screen,
+  ScrollBody,
+  SectionCaption,
+  SegmentedControl,
+} from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { PhotoField } from '../../photos';
 import { CATEGORY_ICONS } from '../components/categoryIcons';
@@ -36,11 +44,20 @@ function SpeciesForm(target: EditorTarget<'speciesEntries'>): ReactElement {
       <ScrollBody>
         <SegmentedControl
           accessibilityLabel={t('category')}
-          options={SPECIES_CATEGORIES.map(value => ({ value, label: t(`categories.${value}`), icon: CATEGORY_ICONS[value] }))}
+          options={SPECIES_CATEGORIES.map(value => ({
+            value,
+            label: t(`categories.${value}`),
+            icon: CATEGORY_ICONS[value],
+          }))}
           value={editor.category}
           onChange={editor.changeCategory}
         />
-        <PhotoField photo={editor.photo} prompt={t(`photoHints.${editor.category}`)} onPick={handlePickedPhoto} onRemove={() => editor.changePhoto(null)} />
+        <PhotoField
+          photo={editor.photo}
+          prompt={t(`photoHints.${editor.category}`)}
+          onPick={handlePickedPhoto}
+          onRemove={() => editor.changePhoto(null)}
+        />
         <IdentificationResult editor={editor} />
         <SectionCaption title={t(editor.hasTypedName ? 'name' : 'typeName')} />
         <FormTextField
@@ -52,11 +69,22 @@ function SpeciesForm(target: EditorTarget<'speciesEntries'>): ReactElement {
           submitBehavior="submit"
           onSubmitEditing={() => editor.form.setFocus('scientificName')}
         />
-        <FormTextField control={control} name="scientificName" label={t('scientificName')} isOptional autoCorrect={false} />
+        <FormTextField
+          control={control}
+          name="scientificName"
+          label={t('scientificName')}
+          isOptional
+          autoCorrect={false}
+        />
         <SpeciesPointField control={control} accuracyMeters={accuracyMeters} />
         <ObservedAtField control={control} name="observedAt" />
         {editor.selectedSuggestion && !editor.hasTypedName && (
-          <Button variant="link" isCompact label={t(editor.isSelectionConfirmed ? 'saveWithoutName' : 'saveUnconfirmed')} onPress={() => editor.saveEntry(null)} />
+          <Button
+            variant="link"
+            isCompact
+            label={t(editor.isSelectionConfirmed ? 'saveWithoutName' : 'saveUnconfirmed')}
+            onPress={() => editor.saveEntry(null)}
+          />
         )}
         <Footnote>{t('limits')}</Footnote>
       </ScrollBody>

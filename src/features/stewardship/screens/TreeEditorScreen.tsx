@@ -2,7 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TREE_CONDITIONS } from '../../../services/records';
-import { ActionBar, FormTextField, LocationField, Screen, ScrollBody, SectionCaption } from '../../../shared/components';
+import {
+  ActionBar,
+  FormTextField,
+  LocationField,
+  Screen,
+  ScrollBody,
+  SectionCaption,
+} from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { spacing } from '../../../theme';
 import { EditorHeader } from '../components/EditorHeader';
@@ -35,13 +42,32 @@ function TreeForm(target: EditorTarget<'trees'>): ReactElement {
         />
         <View style={styles.measurements}>
           <View style={styles.measurement}>
-            <FormTextField control={control} name="dbhIn" label={t('trees.dbh')} hint={t('trees.dbhHint')} suffix={t('trees.inchSymbol')} keyboardType="decimal-pad" />
+            <FormTextField
+              control={control}
+              name="dbhIn"
+              label={t('trees.dbh')}
+              hint={t('trees.dbhHint')}
+              suffix={t('trees.inchSymbol')}
+              keyboardType="decimal-pad"
+            />
           </View>
           <View style={styles.measurement}>
-            <FormTextField control={control} name="count" label={t('trees.count')} hint={t('trees.countHint')} keyboardType="number-pad" selectTextOnFocus />
+            <FormTextField
+              control={control}
+              name="count"
+              label={t('trees.count')}
+              hint={t('trees.countHint')}
+              keyboardType="number-pad"
+              selectTextOnFocus
+            />
           </View>
         </View>
-        <FormChoiceField control={control} name="condition" label={t('trees.condition')} options={TREE_CONDITIONS.map(value => ({ value, label: formatTreeCondition(value) }))} />
+        <FormChoiceField
+          control={control}
+          name="condition"
+          label={t('trees.condition')}
+          options={TREE_CONDITIONS.map(value => ({ value, label: formatTreeCondition(value) }))}
+        />
         <ObservedAtField control={control} name="observedAt" />
         <SectionCaption title={t('point')} />
         <LocationField control={control} name="point" />
@@ -49,7 +75,10 @@ function TreeForm(target: EditorTarget<'trees'>): ReactElement {
       {target.record ? (
         <ActionBar primary={saveAction} />
       ) : (
-        <ActionBar primary={{ label: t('trees.saveAndAdd'), onPress: editor.saveAndAddAnother }} secondary={saveAction} />
+        <ActionBar
+          primary={{ label: t('trees.saveAndAdd'), onPress: editor.saveAndAddAnother }}
+          secondary={saveAction}
+        />
       )}
     </Screen>
   );

@@ -17,9 +17,27 @@ function WaterForm(target: EditorTarget<'waterObservations'>): ReactElement {
     <Screen>
       <EditorHeader {...headerProps} />
       <ScrollBody isForm>
-        <FormChoiceField control={control} name="type" label={t('type')} options={WATER_TYPES.map(value => ({ value, label: formatWaterType(value) }))} />
-        <FormTextField control={control} name="condition" label={t('condition')} isOptional suggestions={[...t('commonConditions', { returnObjects: true })]} />
-        <FormTextField control={control} name="notes" label={t('notes')} placeholder={t('notesPlaceholder')} isOptional multiline />
+        <FormChoiceField
+          control={control}
+          name="type"
+          label={t('type')}
+          options={WATER_TYPES.map(value => ({ value, label: formatWaterType(value) }))}
+        />
+        <FormTextField
+          control={control}
+          name="condition"
+          label={t('condition')}
+          isOptional
+          suggestions={[...t('commonConditions', { returnObjects: true })]}
+        />
+        <FormTextField
+          control={control}
+          name="notes"
+          label={t('notes')}
+          placeholder={t('notesPlaceholder')}
+          isOptional
+          multiline
+        />
         <ObservedAtField control={control} name="observedAt" />
       </ScrollBody>
       <ActionBar primary={{ label: t('save'), onPress: saveObservation }} />

@@ -5,6 +5,7 @@ import type { UnitTabParams } from '../../../shared/navigation/routes';
 import { AuditsTab } from '../../audits';
 import { BurnsTab } from '../../burns';
 import { PlansTab } from '../../plans';
+import { StewardshipTab } from '../../stewardship';
 import { UnitTabBar } from './UnitTabBar';
 
 const Tab = createBottomTabNavigator<UnitTabParams>();
@@ -31,6 +32,7 @@ export const UnitTabs = memo(({ unitId }: { unitId: string }): ReactElement => {
       <Tab.Screen name="Plans">{() => <PlansTab unitId={unitId} />}</Tab.Screen>
       <Tab.Screen name="Audits">{() => <AuditsTab unitId={unitId} />}</Tab.Screen>
       <Tab.Screen name="Burns">{() => <BurnsTab unitId={unitId} />}</Tab.Screen>
+      <Tab.Screen name="Stewardship">{() => <StewardshipTab unitId={unitId} />}</Tab.Screen>
     </Tab.Navigator>
   );
 });
