@@ -2,7 +2,7 @@ import { i18n } from '../../i18n';
 import type { WeatherObservation } from '../../services/api/endpoints/weather.api';
 import { formatMeasurement, type DisplayUnit } from '../../shared/preferences/unitPreferences';
 import { getCompassDirection } from '../../shared/utils/compass.utils';
-import { formatDateTime, formatInstant } from '../../shared/utils/date.utils';
+import { formatDateTime, formatDuration, formatInstant } from '../../shared/utils/date.utils';
 import { formatNumber } from '../../shared/utils/number.utils';
 import { formatDistinctValues, type NumericRxParameter, type RxCheck } from '../plans';
 import { getLocalDate } from './weather.rules';
@@ -66,4 +66,14 @@ export function formatStation(reading: WeatherObservation, now: Date): string {
     distance: formatNumber(stationDistanceMi, 1),
     time: isToday ? formatInstant(observedAt, 'time') : formatDateTime(observedAt),
   });
+}
+
+/** `ageMs` is null if the burn has no weather entry. */
+export function formatLastRecorded(ageMs: number | null, isOverdue: boolean): string {
+  if (ageMs === null) {
+    return t('panel.neverRecorded');
+  }
+  // Non-breaking spaces keep "1 h 15 min" on one line.
+  const age = formatDuration(ageMs).replaceAll(' ', '\u00a0');
+  return t(isOverdue ? 'panel.overdue' : 'panel.lastRecorded', { age });
 }

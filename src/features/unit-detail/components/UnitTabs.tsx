@@ -6,6 +6,7 @@ import { AuditsTab } from '../../audits';
 import { BurnsTab } from '../../burns';
 import { PlansTab } from '../../plans';
 import { StewardshipTab } from '../../stewardship';
+import { UnitWeather } from '../../weather';
 import { UnitTabBar } from './UnitTabBar';
 
 const Tab = createBottomTabNavigator<UnitTabParams>();
@@ -29,7 +30,9 @@ export const UnitTabs = memo(({ unitId }: { unitId: string }): ReactElement => {
       screenLayout={renderTabLayout}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Plans">{() => <PlansTab unitId={unitId} />}</Tab.Screen>
+      <Tab.Screen name="Plans">
+        {() => <PlansTab unitId={unitId} header={<UnitWeather unitId={unitId} />} />}
+      </Tab.Screen>
       <Tab.Screen name="Audits">{() => <AuditsTab unitId={unitId} />}</Tab.Screen>
       <Tab.Screen name="Burns">{() => <BurnsTab unitId={unitId} />}</Tab.Screen>
       <Tab.Screen name="Stewardship">{() => <StewardshipTab unitId={unitId} />}</Tab.Screen>

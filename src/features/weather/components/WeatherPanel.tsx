@@ -5,9 +5,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Prescription } from '../../../services/records';
 import { AppText, Button, Card } from '../../../shared/components';
 import { useNow } from '../../../shared/hooks/useNow';
-import { formatDuration } from '../../../shared/utils/date.utils';
 import { createThemedStyles, spacing, touchTarget, useTheme } from '../../../theme';
 import type { LiveWeather } from '../hooks/useLiveWeather';
+import { formatLastRecorded } from '../reading.format';
 import { getAgeMs, isPositionFailure } from '../weather.rules';
 import { IconLine } from './IconLine';
 import { PanelBanner } from './PanelBanner';
@@ -73,13 +73,7 @@ export function WeatherPanel({
         <IconLine
           icon={isOverdue ? 'alarm' : 'time-outline'}
           tone={isOverdue ? 'yellow' : undefined}
-          text={
-            recordedAgeMs === null
-              ? t('panel.neverRecorded')
-              : t(isOverdue ? 'panel.overdue' : 'panel.lastRecorded', {
-                  age: formatDuration(recordedAgeMs),
-                })
-          }
+          text={formatLastRecorded(recordedAgeMs, isOverdue)}
           style={styles.lastRecorded}
         />
         <Button
