@@ -1,10 +1,9 @@
+import { TEST_START_TIME } from '../../test/fakeClock';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { routeWeather } from '../support/weatherRoutes';
 
 async function openActiveBurn(phone) {
-  await routeWeather(phone);
-  await phone.launch({ sample: 'standard' });
   await phone.tap(/North Pasture is burning/);
   await phone.expectText('Timeline');
 }
@@ -21,9 +20,13 @@ async function scrollToText(phone, text) {
     .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
-test('burn start', async ({ phone }) => {
+test.beforeEach(async ({ phone }) => {
+  await phone.page.clock.setSystemTime(TEST_START_TIME);
   await routeWeather(phone);
   await phone.launch({ sample: 'standard' });
+});
+
+test('burn start', async ({ phone }) => {
   await phone.openUnitTab('Burns', 'Highway 90 Flatwoods');
   await phone.expectText('No burns yet');
   await captureScreen(phone, 'burns-empty');
@@ -101,7 +104,6 @@ test('entry forms', async ({ phone }) => {
 });
 
 test('complete burn', async ({ phone }) => {
-  await phone.launch({ sample: 'standard' });
   await phone.openUnitTab('Burns', 'Longleaf Block 4');
   await phone.expectText('Burn history');
   await captureScreen(phone, 'burns');
