@@ -43,6 +43,14 @@ test('exactly four status transitions exist', () => {
   ]);
 });
 
+test('saving unedited details writes no new version', async () => {
+  const { updatedAt } = await device.store.write(context =>
+    updateBurnDetails(context, burn.id, {}),
+  );
+
+  expect(updatedAt).toBe(burn.updatedAt);
+});
+
 describe('starting', () => {
   test('stores the plan digest and snapshots of the unit and the prescription', () => {
     expect(burn).toMatchObject({

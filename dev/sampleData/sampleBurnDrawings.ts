@@ -18,8 +18,8 @@ const SMOKE = repeatMarkup(
   8,
   index =>
     `<circle cx="${70 + index * 44}" cy="${200 - index * 22}" r="${
-      28 + index * 7
-    }" fill="#f5f5f4" opacity=".55" filter="url(#blur)"/>`,
+      44 + index * 9
+    }" fill="url(#smoke)"/>`,
 );
 
 const FLAMES = repeatMarkup(34, index => {
@@ -33,7 +33,7 @@ const FLAMES = repeatMarkup(34, index => {
 
 function drawPineStand(groundColor: string, foreground: string): string {
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 400 300">
-    <filter id="blur" x="-1" y="-1" width="3" height="3"><feGaussianBlur stdDeviation="12"/></filter>
+    <radialGradient id="smoke"><stop stop-color="#f5f5f4" stop-opacity=".75"/><stop offset="1" stop-color="#f5f5f4" stop-opacity="0"/></radialGradient>
     <rect width="400" height="300" fill="#a9cbe6"/><rect y="180" width="400" height="120" fill="${groundColor}"/>
     ${PINES}${SMOKE}${foreground}</svg>`;
 }

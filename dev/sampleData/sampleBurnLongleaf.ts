@@ -9,8 +9,8 @@ import {
 } from '../../src/features/burns';
 import { getPlanContacts } from '../../src/features/plans';
 import type { ForecastDetails } from '../../src/features/weather';
-import type { Plan } from '../../src/services/records';
-import { BACKING_FIRE_DRAWING, BURNED_STAND_DRAWING } from './sampleBurnDrawings';
+import type { ImportedPhoto } from '../../src/services/photos/importPhoto';
+import type { Plan, WriteContext } from '../../src/services/records';
 import {
   getPastMorning,
   GO_CHECKLIST,
@@ -18,7 +18,6 @@ import {
   startSampleBurn,
   type SampleBurnWriter,
 } from './sampleBurnWriter';
-import type { SampleContext } from './sampleContext';
 
 const TIME_ZONE = 'America/New_York';
 
@@ -82,7 +81,11 @@ async function logPreparation(burn: SampleBurnWriter, plan: Plan, startedAt: Dat
   );
 }
 
-async function logIgnition(burn: SampleBurnWriter, startedAt: Date): Promise<void> {
+async function logIgnition(
+  burn: SampleBurnWriter,
+  startedAt: Date,
+  photo: ImportedPhoto,
+): Promise<void> {
   await burn.addEntry(35, {
     kind: 'ignition_start',
     text: 'Test fire at the southeast corner. Smoke lifted and moved away from the school.',
@@ -91,7 +94,7 @@ async function logIgnition(burn: SampleBurnWriter, startedAt: Date): Promise<voi
     kind: 'behavior',
     text: 'Backing off the south line at about one chain an hour.',
     kindDetails: { kind: 'behavior', fireType: 'backing', flameLength: '1_to_2_ft' },
-    photo: await burn.importPhoto(61, BACKING_FIRE_DRAWING),
+    photo,
   });
   const mistypedEntry = await burn.addEntry(80, createReading(45, 44, 9, 10));
   await burn.write(86, context =>
@@ -113,7 +116,7 @@ async function logIgnition(burn: SampleBurnWriter, startedAt: Date): Promise<voi
   await burn.addEntry(320, { kind: 'ignition_end', text: 'Last strip tied in at the north road.' });
 }
 
-async function logMopup(burn: SampleBurnWriter): Promise<void> {
+async function logMopup(burn: SampleBurnWriter, photo: ImportedPhoto): Promise<void> {
   await burn.write(340, context => changeBurnStatus(context, burn.burnId, 'mopup'));
   await burn.addEntry(370, createReading(57, 41, 6, 9));
   await burn.addEntry(410, {
@@ -124,16 +127,21 @@ async function logMopup(burn: SampleBurnWriter): Promise<void> {
     kind: 'smoke',
     text: 'Light smoke from interior stumps. Drove the highway in both directions.',
     kindDetails: { kind: 'smoke', direction: 'SE', roadVisibility: 'clear', hasComplaints: false },
-    photo: await burn.importPhoto(444, BURNED_STAND_DRAWING),
+    photo,
   });
   await burn.write(460, context => completeBurn(context, burn.burnId, 208));
   await burn.addEntry(21 * 60 + 30, { kind: 'mopup', text: 'Morning patrol. No heat or smoke.' });
 }
 
 /** A Complete burn with every kind of entry, a correction, a late entry and a later patrol. */
-export async function createLongleafBurn(sample: SampleContext, plan: Plan): Promise<void> {
+export async function createLongleafBurn(
+  context: WriteContext,
+  plan: Plan,
+  [firePhoto, smokePhoto]: [ImportedPhoto, ImportedPhoto],
+): Promise<void> {
   const startedAt = getPastMorning({ days: 2 });
-  const burn = await startSampleBurn(sample, startedAt, {
+  const getTime = (minute: number): string => addMinutes(startedAt, minute).toISOString();
+  const burn = await startSampleBurn(context, startedAt, {
     ...SAMPLE_MANAGER,
     unitId: plan.unitId,
     planId: plan.id,
@@ -143,6 +151,6 @@ export async function createLongleafBurn(sample: SampleContext, plan: Plan): Pro
     forecast: createForecast(startedAt),
   });
   await logPreparation(burn, plan, startedAt);
-  await logIgnition(burn, startedAt);
-  await logMopup(burn);
+  await logIgnition(burn, startedAt, { ...firePhoto, capturedAt: getTime(61) });
+  await logMopup(burn, { ...smokePhoto, capturedAt: getTime(444) });
 }

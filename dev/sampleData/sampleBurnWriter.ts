@@ -1,6 +1,5 @@
 import type { Duration } from 'date-fns';
 import { addMinutes } from 'date-fns/addMinutes';
-import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { sub } from 'date-fns/sub';
 import {
   addLogEntry,
@@ -8,11 +7,9 @@ import {
   startBurn,
   type LogEntryInput,
 } from '../../src/features/burns';
-import type { ImportedPhoto } from '../../src/services/photos/importPhoto';
 import type { LogEntry, WriteContext } from '../../src/services/records';
-import type { SampleContext } from './sampleContext';
 
-/** Each `minute` counts from the start of the burn. */
+/** Writes in one transaction, each time as if it were `minute` minutes after the burn started. */
 export interface SampleBurnWriter {
   burnId: string;
   write<Result>(
@@ -20,7 +17,6 @@ export interface SampleBurnWriter {
     operation: (context: WriteContext) => Promise<Result>,
   ): Promise<Result>;
   addEntry(minute: number, input: LogEntryInput): Promise<LogEntry>;
-  importPhoto(minute: number, svgMarkup: string): Promise<ImportedPhoto>;
 }
 
 export const SAMPLE_MANAGER = { managerName: 'Burn boss', certificationNumber: 'CBM-0142' };
@@ -34,19 +30,18 @@ export function getPastMorning(age: Duration): Date {
 }
 
 export async function startSampleBurn(
-  { writeInPast, importDrawing }: SampleContext,
+  context: WriteContext,
   startedAt: Date,
   input: Parameters<typeof startBurn>[1],
 ): Promise<SampleBurnWriter> {
-  const getAge = (minute: number): Duration => ({
-    seconds: differenceInSeconds(new Date(), addMinutes(startedAt, minute)),
+  const getContext = (minute: number): WriteContext => ({
+    ...context,
+    now: addMinutes(startedAt, minute).toISOString(),
   });
-  const { id: burnId } = await writeInPast(getAge(0), context => startBurn(context, input));
+  const { id: burnId } = await startBurn(getContext(0), input);
   return {
     burnId,
-    write: (minute, operation) => writeInPast(getAge(minute), operation),
-    addEntry: (minute, entry) =>
-      writeInPast(getAge(minute), context => addLogEntry(context, burnId, entry)),
-    importPhoto: (minute, svgMarkup) => importDrawing(getAge(minute), svgMarkup),
+    write: (minute, operation) => operation(getContext(minute)),
+    addEntry: (minute, entry) => addLogEntry(getContext(minute), burnId, entry),
   };
 }

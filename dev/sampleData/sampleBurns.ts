@@ -1,13 +1,14 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { changeBurnStatus, completeBurn } from '../../src/features/burns';
-import type { Plan } from '../../src/services/records';
+import type { Plan, WriteContext } from '../../src/services/records';
+import { BACKING_FIRE_DRAWING, BURNED_STAND_DRAWING } from './sampleBurnDrawings';
 import { createLongleafBurn } from './sampleBurnLongleaf';
 import { getPastMorning, GO_CHECKLIST, SAMPLE_MANAGER, startSampleBurn } from './sampleBurnWriter';
 import type { SampleContext } from './sampleContext';
 import type { SamplePlans } from './samplePlans';
 
-async function createActiveBurn(sample: SampleContext, plan: Plan): Promise<void> {
-  const burn = await startSampleBurn(sample, subMinutes(new Date(), 150), {
+async function createActiveBurn(baseContext: WriteContext, plan: Plan): Promise<void> {
+  const burn = await startSampleBurn(baseContext, subMinutes(new Date(), 150), {
     ...SAMPLE_MANAGER,
     unitId: plan.unitId,
     planId: plan.id,
@@ -34,8 +35,8 @@ async function createActiveBurn(sample: SampleContext, plan: Plan): Promise<void
   });
 }
 
-async function createCancelledBurn(sample: SampleContext, plan: Plan): Promise<void> {
-  const burn = await startSampleBurn(sample, getPastMorning({ days: 6 }), {
+async function createCancelledBurn(baseContext: WriteContext, plan: Plan): Promise<void> {
+  const burn = await startSampleBurn(baseContext, getPastMorning({ days: 6 }), {
     ...SAMPLE_MANAGER,
     unitId: plan.unitId,
     planId: plan.id,
@@ -55,8 +56,8 @@ async function createCancelledBurn(sample: SampleContext, plan: Plan): Promise<v
   await burn.write(13, context => changeBurnStatus(context, burn.burnId, 'cancelled'));
 }
 
-async function createBurnWithoutPlan(sample: SampleContext, unitId: string): Promise<void> {
-  const burn = await startSampleBurn(sample, getPastMorning({ years: 2, days: -3 }), {
+async function createBurnWithoutPlan(baseContext: WriteContext, unitId: string): Promise<void> {
+  const burn = await startSampleBurn(baseContext, getPastMorning({ years: 2, days: -3 }), {
     unitId,
     timeZone: 'America/New_York',
   });
@@ -68,9 +69,18 @@ async function createBurnWithoutPlan(sample: SampleContext, unitId: string): Pro
   await burn.write(410, context => completeBurn(context, burn.burnId, 190));
 }
 
-export async function createSampleBurns(sample: SampleContext, plans: SamplePlans): Promise<void> {
-  await createBurnWithoutPlan(sample, plans.longleafBlock.unitId);
-  await createCancelledBurn(sample, plans.northPasture);
-  await createLongleafBurn(sample, plans.longleafBlock);
-  await createActiveBurn(sample, plans.northPasture);
+export async function createSampleBurns(
+  { importDrawing, writeInPast }: SampleContext,
+  plans: SamplePlans,
+): Promise<void> {
+  const photos = await Promise.all([
+    importDrawing({}, BACKING_FIRE_DRAWING),
+    importDrawing({}, BURNED_STAND_DRAWING),
+  ]);
+  await writeInPast({}, async context => {
+    await createBurnWithoutPlan(context, plans.longleafBlock.unitId);
+    await createCancelledBurn(context, plans.northPasture);
+    await createLongleafBurn(context, plans.longleafBlock, photos);
+    await createActiveBurn(context, plans.northPasture);
+  });
 }

@@ -60,7 +60,7 @@ test('active burn', async ({ phone }) => {
   await scrollToText(phone, 'Fire behavior');
   await captureScreen(phone, 'burn-timeline');
   await phone.tap(/Weather.*Out of Rx/);
-  await phone.expectText('Happened');
+  await phone.expectText('Correct entry');
   await captureScreen(phone, 'burn-entry-details');
   await phone.tap('Correct entry');
   await phone.tap('Save correction');
@@ -121,6 +121,22 @@ test('complete burn', async ({ phone }) => {
   await captureScreen(phone, 'burn-timeline-correction');
   await scrollToText(phone, 'Forecast');
   await phone.tap(/Forecast/);
-  await phone.expectText('Happened');
+  await phone.expectText('Correct entry');
   await captureScreen(phone, 'burn-entry-forecast');
+});
+
+test('burn without a plan or a position', async ({ phone }) => {
+  await phone.openUnitTab(
+    'Burns',
+    'Upper Blackwater River Conservation Easement, Compartment 14 (north of the road)',
+  );
+  await phone.tap('Start burn');
+  await phone.expectText('This unit has no Final plan');
+  await captureScreen(phone, 'burn-start-no-plan');
+  await phone.tap('Start burn');
+  await phone.tap('Show weather chart');
+  await captureScreen(phone, 'burn-log-empty');
+  await phone.tap('Call list');
+  await phone.expectText('No contacts to call');
+  await captureScreen(phone, 'burn-call-list-empty');
 });

@@ -101,7 +101,8 @@ export async function updateBurnDetails(
   if (burn.status === 'complete') {
     throw new UserFacingError(t('errors.locked'));
   }
-  return updateRecord(context, 'burns', burnId, changes);
+  // An empty update would still outrank another device's edit.
+  return Object.keys(changes).length > 0 ? updateRecord(context, 'burns', burnId, changes) : burn;
 }
 
 async function assertTransition(

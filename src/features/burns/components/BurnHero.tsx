@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Burn } from '../../../services/records';
 import { AppText, BackButton, HeroHeader, Touchable } from '../../../shared/components';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
@@ -12,6 +12,9 @@ import { formatBurnStatus } from '../burns.format';
 import { isBurnOpen } from '../burns.rules';
 import type { BurnStatus } from '../burns.types';
 import type { StatusActions } from '../hooks/useStatusActions';
+
+/** Below this width, the sync badge beside the title would truncate most unit names. */
+const MIN_WIDTH_FOR_INLINE_BADGE = 375;
 
 interface StatusSegmentProps {
   status: BurnStatus;
@@ -57,6 +60,8 @@ export function BurnHero({ burn, ignitedAt, actions }: BurnHeroProps): ReactElem
   const { t } = useTranslation('burns');
   const styles = useStyles();
   const now = useNow();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_BADGE;
   const isOpen = isBurnOpen(burn);
   const ignitionText = ignitedAt
     ? t('log.sinceIgnition', { duration: formatDuration(now.getTime() - Date.parse(ignitedAt)) })
@@ -70,15 +75,19 @@ export function BurnHero({ burn, ignitedAt, actions }: BurnHeroProps): ReactElem
           <AppText role="heading" variant="subheading" color="onHero" {...textProps}>
             {burn.unitSnapshot?.name ?? t('title')}
           </AppText>
-          <AppText
-            variant="detail"
-            color={isOpen ? 'onHeroMuted' : 'onHeroSecondary'}
-            {...textProps}
-          >
-            {isOpen ? ignitionText : formatInstant(burn.startedAt, 'date', burn.timeZone)}
-          </AppText>
+          <View style={[styles.subtitleRow, isNarrow && styles.badgeRow]}>
+            <AppText
+              variant="detail"
+              color={isOpen ? 'onHeroMuted' : 'onHeroSecondary'}
+              style={styles.subtitle}
+              {...textProps}
+            >
+              {isOpen ? ignitionText : formatInstant(burn.startedAt, 'date', burn.timeZone)}
+            </AppText>
+            {isNarrow && <SyncBadge />}
+          </View>
         </View>
-        <SyncBadge />
+        {!isNarrow && <SyncBadge />}
       </View>
       {isOpen && (
         <View role="radiogroup" aria-label={t('log.status')} style={styles.segments}>
@@ -99,7 +108,11 @@ const useStyles = createThemedStyles(({ colors, tones }) =>
   StyleSheet.create({
     hero: { paddingBottom: spacing.md },
     toolbar: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.lg },
-    titles: { flex: 1, paddingRight: spacing.xs },
+    titles: { flex: 1 },
+    subtitleRow: { flexDirection: 'row', alignItems: 'center' },
+    // Offsets the empty part of the badge's touch target.
+    badgeRow: { marginVertical: -spacing.xs },
+    subtitle: { flex: 1, paddingRight: spacing.xs },
     segments: { flexDirection: 'row', gap: 6 },
     segment: {
       flex: 1,

@@ -13,6 +13,7 @@ import { EntrySummary } from './EntrySummary';
 
 const TIME_COLUMN_WIDTH = 46;
 const ICON_SIZE = 36;
+const CONNECTOR_WIDTH = 2;
 
 /** The item is spread into props, so that an unchanged row does not render again after a save. */
 interface TimelineRowProps extends Omit<TimelineItem, 'replacementIds'> {
@@ -29,13 +30,15 @@ function ResponseButton({ burnId }: { burnId: string }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   return (
-    <Button
-      variant="secondary"
-      icon="create-outline"
-      label={t('reading.noteAction')}
-      onPress={() => navigation.navigate('LogEntryEditor', { burnId, kind: 'note' })}
-      style={styles.responseButton}
-    />
+    <View style={styles.response}>
+      <Button
+        variant="link"
+        isCompact
+        label={t('reading.noteAction')}
+        onPress={() => navigation.navigate('LogEntryEditor', { burnId, kind: 'note' })}
+        style={styles.responseButton}
+      />
+    </View>
   );
 }
 
@@ -87,7 +90,15 @@ const useStyles = createThemedStyles(({ colors }) =>
     row: { flexDirection: 'row', minHeight: touchTarget.large },
     time: { minWidth: TIME_COLUMN_WIDTH, paddingTop: 1 },
     marker: { alignItems: 'center', marginRight: spacing.md },
-    connector: { flex: 1, width: 2, backgroundColor: colors.border },
-    responseButton: { marginBottom: spacing.lg },
+    connector: { flex: 1, width: CONNECTOR_WIDTH, backgroundColor: colors.border },
+    response: {
+      alignItems: 'flex-start',
+      marginTop: -spacing.lg,
+      marginLeft: TIME_COLUMN_WIDTH + (ICON_SIZE - CONNECTOR_WIDTH) / 2,
+      paddingLeft: spacing.lg,
+      borderLeftWidth: CONNECTOR_WIDTH,
+      borderLeftColor: colors.border,
+    },
+    responseButton: { minHeight: touchTarget.large, paddingRight: 0 },
   }),
 );

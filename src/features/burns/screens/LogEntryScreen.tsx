@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   ActionBar,
   Card,
+  ItemSummary,
   LabeledValue,
   ListGroup,
   ListRow,
   Notice,
   QueryScreen,
+  Row,
   Screen,
   ScreenHeader,
   ScrollBody,
@@ -15,9 +18,10 @@ import {
 import { useAppNavigation, type ScreenProps } from '../../../shared/navigation/routes';
 import { useUnitPreferences } from '../../../shared/preferences/unitPreferences';
 import { formatDateTime } from '../../../shared/utils/date.utils';
+import { spacing } from '../../../theme';
 import { ExpandablePhoto } from '../../photos';
 import { ForecastSummary } from '../../weather';
-import { READING_APPEARANCES } from '../components/burnAppearance';
+import { KIND_APPEARANCES, READING_APPEARANCES } from '../components/burnAppearance';
 import { useTimelineItem, type BurnTimelineItem } from '../hooks/useTimeline';
 import { formatEntryDetails, formatEntryTitle, formatTimelineLabels } from '../logEntries.format';
 import { formatReadingCheck } from '../readings.format';
@@ -73,20 +77,31 @@ function CorrectionLinks({ item }: { item: TimelineItem }): ReactElement | null 
 
 function EntryValues({ burn, item: { entry } }: BurnTimelineItem): ReactElement {
   const { t } = useTranslation('logEntries');
-  const units = useUnitPreferences();
+  const details = formatEntryDetails(entry, burn, useUnitPreferences());
   return (
     <Card>
-      <LabeledValue label={t('details.happened')} value={formatDateTime(entry.at, burn.timeZone)} />
-      {formatEntryDetails(entry, burn, units).map(detail => (
-        <LabeledValue key={detail.label} {...detail} />
-      ))}
+      <ItemSummary
+        icon={KIND_APPEARANCES[entry.kind].icon}
+        iconTone={KIND_APPEARANCES[entry.kind].tone}
+        title={formatDateTime(entry.at, burn.timeZone)}
+        subtitle={
+          entry.recordedAt &&
+          t('labels.written', { time: formatDateTime(entry.recordedAt, burn.timeZone) })
+        }
+      />
+      {details.length > 0 && (
+        <Row style={styles.values}>
+          {details.map(detail => (
+            <View
+              key={detail.label}
+              style={entry.kind === 'checklist' ? styles.fullWidth : styles.halfWidth}
+            >
+              <LabeledValue {...detail} />
+            </View>
+          ))}
+        </Row>
+      )}
       {entry.text ? <LabeledValue label={t('form.notes')} value={entry.text} /> : null}
-      {entry.recordedAt ? (
-        <LabeledValue
-          label={t('details.written')}
-          value={formatDateTime(entry.recordedAt, burn.timeZone)}
-        />
-      ) : null}
     </Card>
   );
 }
@@ -135,3 +150,9 @@ export function LogEntryScreen({ route }: ScreenProps<'LogEntry'>): ReactElement
     </QueryScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  values: { alignItems: 'flex-start', gap: spacing.md },
+  fullWidth: { width: '100%' },
+  halfWidth: { flexGrow: 1, flexBasis: '40%' },
+});

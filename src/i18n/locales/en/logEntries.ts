@@ -47,7 +47,6 @@ export const logEntries = {
     viewReplacement: 'View the correction',
     viewNumberedReplacement: 'View correction {{number}}',
   },
-  details: { happened: 'Happened', written: 'Written' },
   labels: {
     corrected: 'Corrected',
     correction: 'Correction: {{reason}}',
@@ -121,7 +120,7 @@ export const logEntries = {
       permits: 'Are the permits and clearances in hand?',
       notifications: 'Have dispatch and the neighbors been told?',
       preparation: 'Are the firebreaks and other prep finished?',
-      forecast: 'Is the forecast acceptable through mop-up?',
+      forecast: 'Is the forecast acceptable for the whole burn?',
       prescription: 'Is every value within the prescription?',
       smoke: 'Will smoke stay off roads and sensitive areas?',
       resources: 'Are the planned crew and equipment on site?',
