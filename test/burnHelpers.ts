@@ -69,21 +69,6 @@ export async function completeTestBurn(device, burnId, acresBurned = null) {
   return device.store.write(context => completeBurn(context, burnId, acresBurned));
 }
 
-const BURN_PRESCRIPTION = {
-  rxTempMinF: 40,
-  rxTempMaxF: 70,
-  rxRhMin: 30,
-  rxRhMax: 55,
-  rxWindMinMph: 5,
-  rxWindMaxMph: 15,
-  rxWindDirs: ['S', 'SW', 'W'],
-  rxFuelMoistureMin: null,
-  rxFuelMoistureMax: null,
-  rxGustMaxMph: null,
-  rxMixingHeightMinFt: null,
-  rxWindHeight: null,
-};
-
 /** Returns a new device with an Active burn under a Final plan. */
 export async function createBurnFixture({
   planOverrides = {},
@@ -92,6 +77,6 @@ export async function createBurnFixture({
 } = {}) {
   const device = await createTestDevice({ endpoints });
   const unit = await createTestUnit(device, unitOverrides);
-  const plan = await createTestFinalPlan(device, unit, { ...BURN_PRESCRIPTION, ...planOverrides });
+  const plan = await createTestFinalPlan(device, unit, planOverrides);
   return { device, unit, plan, burn: await createTestBurn(device, unit.id, { planId: plan.id }) };
 }

@@ -76,9 +76,11 @@ function createTimeAxis(startMs: number, endMs: number, { burn, width }: ChartOp
 /** Returns axis bounds that enclose `values` with a margin, and are negative only if a value is. */
 function getValueBounds(values: number[]): [number, number] {
   const lowest = Math.min(...values);
-  const lowerBound = (Math.ceil(lowest / VALUE_STEP) - 1) * VALUE_STEP;
-  const upperBound = (Math.floor(Math.max(...values) / VALUE_STEP) + 1) * VALUE_STEP;
-  return [lowest < 0 ? lowerBound : Math.max(lowerBound, 0), upperBound];
+  const stepBelowLowest = (Math.ceil(lowest / VALUE_STEP) - 1) * VALUE_STEP;
+  const lowerBound = lowest < 0 ? stepBelowLowest : Math.max(stepBelowLowest, 0);
+  // An even number of steps puts the middle tick on a step too.
+  const stepPairCount = Math.floor((Math.max(...values) - lowerBound) / (2 * VALUE_STEP)) + 1;
+  return [lowerBound, lowerBound + 2 * VALUE_STEP * stepPairCount];
 }
 
 function buildPanel(

@@ -115,7 +115,7 @@ export const burns = {
     summary_other: '{{title}}: {{count}} readings, {{outCount}} out of range',
     uncheckedSummary_one: '{{title}}: {{count}} reading',
     uncheckedSummary_other: '{{title}}: {{count}} readings',
-    legend: 'The band is the prescription. A diamond is out of range.',
+    legend: 'Band: prescription · Diamond: out of range',
   },
   errors: {
     not_allowed: 'This burn is {{status}}, so it can’t be changed to {{nextStatus}}.',
