@@ -4,6 +4,7 @@ import {
   RELEASED_TEMPLATES,
   suggestTemplate,
 } from '../../src/features/plans/templates';
+import { calculateDigest } from '../../src/services/records';
 import { createTestFinalPlan } from '../../test/planHelpers';
 import { createTestDevice, createTestUnit } from '../../test/testDevice';
 
@@ -73,4 +74,21 @@ test.each([
   [null, 'NWCG'],
 ])('state %s suggests %s', (state, expectedId) => {
   expect(suggestTemplate(state).id).toBe(expectedId);
+});
+
+// Final plans are displayed and printed with these versions. Revise a template in a new version.
+test('a released template version never changes', () => {
+  const digests = RELEASED_TEMPLATES.map(template => [
+    `${template.id} v${template.version}`,
+    calculateDigest(template),
+  ]);
+
+  expect(Object.fromEntries(digests)).toEqual({
+    'MO_MDC v1': '644c7c70737d8a258f1c60bf320bb4a7c1a63cbdeafb83ea7238edf4425df498',
+    'TX v1': '8c41f7c616e9dacdcc2cf102c985d52770184f829a810dba8f06123da2a944a8',
+    'FL_FFS v1': 'd7206c5074203100c322c1f4a34effef324a4b7954fbdc70d2a10552e26d412b',
+    'AL_AFC v1': '5c039d4c248c4f764ee039a5e25339417036e6db93f7d14bfc30b551430cf210',
+    'GA v1': 'b10e6a07f330f5dd1766a1942afcf9cc400ddd598241c51beefb327e5b0f87cf',
+    'NWCG v1': '1261033f2b501a9ec9db64a28d0a44362982078b860258ac731952a997b9e989',
+  });
 });

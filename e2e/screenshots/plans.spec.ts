@@ -51,6 +51,9 @@ test('editing a Draft', async ({ phone }) => {
   await phone.tap('Next section');
   await captureScreen(phone, 'plan-section-crew');
   await phone.tap('Done');
+  await phone.tap(/^Notification list,/);
+  await captureScreen(phone, 'plan-section-contacts');
+  await phone.tap('Done');
   await phone.tap(/^Objectives,/);
   await phone.fillField('Objectives', '');
   await phone.tap('Done');

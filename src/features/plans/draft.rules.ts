@@ -1,6 +1,12 @@
 import { MAX_NAME_LENGTH } from '../../config/limits';
 import { i18n } from '../../i18n';
-import type { Plan, PlanFieldValue, Prescription, Unit } from '../../services/records';
+import {
+  serializeDigestContent,
+  type Plan,
+  type PlanFieldValue,
+  type Prescription,
+  type Unit,
+} from '../../services/records';
 import { formatCoordinates } from '../../shared/utils/coordinates.utils';
 import { countCodePoints, toComparisonKey } from '../../shared/utils/text.utils';
 import { formatUnitLocation } from '../units';
@@ -44,6 +50,22 @@ export function mergeDraftChanges(earlier: DraftChanges, later: DraftChanges): D
 
 export function applyDraftChanges(plan: Plan, changes: DraftChanges): Plan {
   return { ...plan, ...changes, fields: omitEmptyFields({ ...plan.fields, ...changes.fields }) };
+}
+
+function serializeValue(plan: Plan, key: string): string {
+  return serializeDigestContent({ value: plan.fields[key] ?? plan[key as keyof Plan] });
+}
+
+export function listEditedKeys({ fields, ...columns }: DraftChanges): string[] {
+  return Object.keys({ ...columns, ...fields });
+}
+
+/** Lists the columns and field keys of `savedChanges` whose value `plan` no longer has. */
+export function listOverwrittenKeys(plan: Plan, savedChanges: DraftChanges): string[] {
+  const expectedPlan = applyDraftChanges(plan, savedChanges);
+  return listEditedKeys(savedChanges).filter(
+    key => serializeValue(plan, key) !== serializeValue(expectedPlan, key),
+  );
 }
 
 function getPrefilledFields(template: PlanTemplate, unit: Unit): Plan['fields'] {

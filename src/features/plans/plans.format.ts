@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { i18n } from '../../i18n';
-import type { Plan } from '../../services/records';
+import type { Plan, UnitSnapshot } from '../../services/records';
 import {
   FEET,
   PERCENT,
@@ -9,6 +9,9 @@ import {
   type UnitPreferences,
 } from '../../shared/preferences/unitPreferences';
 import { formatInstant } from '../../shared/utils/date.utils';
+import { formatAcres } from '../../shared/utils/format.utils';
+import { joinDetails } from '../../shared/utils/text.utils';
+import { formatUnitLocation } from '../units';
 import type { FieldIssue } from './finalization.rules';
 import { formatDistinctValues, getRxUnit } from './prescription/prescription.format';
 import type { RxLimits } from './prescription/prescription.rules';
@@ -40,7 +43,7 @@ function formatRecentDate(instant: string, now: Date): string {
     case 1:
       return t('card.yesterday');
     default:
-      return formatInstant(instant, isSameYear(now, instant) ? 'monthDay' : 'date');
+      return formatInstant(instant, isSameYear(now, instant) ? 'monthDay' : 'monthYear');
   }
 }
 
@@ -52,6 +55,11 @@ export function formatPlanActivity(plan: Plan, burnCount: number, now: Date): st
   return plan.finalizedAt
     ? t('card.finalized', { date: formatRecentDate(plan.finalizedAt, now) })
     : t('card.edited', { date: formatRecentDate(plan.updatedAt, now) });
+}
+
+/** Formats as "215 acres · Thomas County, GA · Gum Creek". */
+export function formatUnitDetails(unit: UnitSnapshot): string {
+  return joinDetails([formatAcres(unit.acres), formatUnitLocation(unit), unit.clientName]);
 }
 
 export function formatSignatureRole(role: SignatureRole): string {

@@ -8,7 +8,9 @@ import type { PlanItem } from '../planSections';
 
 type FieldItem = Exclude<PlanItem, { type: 'prescription' }>;
 
-/** Shows the first cell at the start of the line, the last at its end and any others below. */
+const MAX_TRAILING_LENGTH = 16;
+
+/** Shows the cells after the first at the end of its line if they are short, or else below it. */
 function TableRow({
   cells,
   rowNumber,
@@ -17,28 +19,25 @@ function TableRow({
   rowNumber: number | null;
 }): ReactElement {
   const [firstCell, ...otherCells] = cells;
-  const lastCell = otherCells.at(-1);
-  const middleText = joinDetails(otherCells.slice(0, -1));
+  const details = joinDetails(otherCells);
   return (
     <View style={styles.tableRow}>
       {rowNumber !== null && <Pill tone="brand" label={String(rowNumber)} />}
-      <View style={styles.cells}>
-        <Row isSpread style={styles.firstLine}>
-          <AppText selectable style={styles.cell}>
-            {firstCell}
-          </AppText>
-          {lastCell ? (
-            <AppText selectable variant="detailStrong" style={styles.cell}>
-              {lastCell}
-            </AppText>
-          ) : null}
-        </Row>
-        {middleText ? (
-          <AppText selectable variant="detail" color="textSecondary">
-            {middleText}
+      <Row isSpread style={styles.cells}>
+        <AppText selectable style={styles.cell}>
+          {firstCell}
+        </AppText>
+        {details ? (
+          <AppText
+            selectable
+            variant="detail"
+            color="textSecondary"
+            style={details.length > MAX_TRAILING_LENGTH && styles.fullLine}
+          >
+            {details}
           </AppText>
         ) : null}
-      </View>
+      </Row>
     </View>
   );
 }
@@ -89,7 +88,7 @@ const styles = StyleSheet.create({
   item: { gap: 2, paddingVertical: 14 },
   block: { gap: spacing.sm, marginTop: spacing.xs },
   tableRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  cells: { flex: 1 },
-  firstLine: { rowGap: 0 },
+  cells: { flex: 1, rowGap: 0 },
+  fullLine: { width: '100%' },
   cell: { flexShrink: 1 },
 });

@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Plan, UnitSnapshot } from '../../../services/records';
 import { Card, Footnote, ItemSummary, ListGroup, SectionCaption } from '../../../shared/components';
 import { useUnitPreferences } from '../../../shared/preferences/unitPreferences';
-import { formatAcres } from '../../../shared/utils/format.utils';
-import { joinDetails } from '../../../shared/utils/text.utils';
-import { formatUnitLocation } from '../../units';
 import { UnitMap } from '../components/UnitMap';
-import { formatSectionTitle } from '../plans.format';
+import { formatSectionTitle, formatUnitDetails } from '../plans.format';
 import { buildPlanSections, type PlanSection } from '../planSections';
 import { getPlanTemplate } from '../templates';
 import { DocumentItem } from './DocumentItem';
@@ -43,14 +40,7 @@ function UnitSnapshotCard({ unit }: { unit: UnitSnapshot }): ReactElement {
     <>
       <SectionCaption title={t('locked.unit')} />
       <Card>
-        <ItemSummary
-          title={unit.name}
-          subtitle={joinDetails([
-            formatAcres(unit.acres),
-            formatUnitLocation(unit),
-            unit.clientName,
-          ])}
-        />
+        <ItemSummary title={unit.name} subtitle={formatUnitDetails(unit)} />
         <UnitMap lat={unit.lat} lon={unit.lon} />
       </Card>
     </>

@@ -17,6 +17,15 @@ export function EditorNotice({ editor }: { editor: DraftEditor }): ReactElement 
           action={{ label: t('common:tryAgain'), onPress: editor.retrySave }}
         />
       );
+    case 'deleted':
+      return (
+        <Notice
+          icon="trash"
+          title={t('editor.deletedTitle')}
+          message={t('editor.deletedMessage')}
+          action={{ label: t('editor.restore'), onPress: editor.keepTypedValues }}
+        />
+      );
     case 'locked':
     case 'copied':
       return (

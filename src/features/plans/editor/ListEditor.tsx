@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { MAX_LIST_LENGTH } from '../../../config/limits';
 import type { PlanFieldValue } from '../../../services/records';
 import {
@@ -10,15 +10,29 @@ import {
   Field,
   Footnote,
   IconButton,
+  Row,
   useFeedback,
 } from '../../../shared/components';
 import { joinDetails } from '../../../shared/utils/text.utils';
 import { spacing } from '../../../theme';
 import { isRowFilled } from '../fieldValues';
-import type { ListTemplateField } from '../templates';
+import type { ListKind, ListTemplateField } from '../templates';
 import { AutosaveTextField } from './AutosaveTextField';
 import { getFieldProps, type FieldEditorProps } from './fieldProps';
 import { useListRows, type EditableRow, type RowActions } from './useListRows';
+
+const FULL_WIDTH = 300;
+/** The preferred width of each column in points. Columns that fit share a line. */
+const COLUMN_WIDTHS: Partial<Record<ListKind, number[]>> = {
+  crew: [170, 130],
+  equipment: [165, 76],
+  contacts: [FULL_WIDTH, 160, 145],
+};
+
+function getCellStyle(kind: ListKind, columnIndex: number, fontScale: number): ViewStyle {
+  const width = (COLUMN_WIDTHS[kind]?.[columnIndex] ?? FULL_WIDTH) * fontScale;
+  return { flexBasis: width, flexGrow: width, flexShrink: 1 };
+}
 
 interface RowEditorProps {
   field: ListTemplateField;
@@ -30,6 +44,7 @@ interface RowEditorProps {
 const RowEditor = memo(({ field, row, rowIndex, actions }: RowEditorProps): ReactElement => {
   const { t } = useTranslation('plans');
   const { confirmAction } = useFeedback();
+  const { fontScale } = useWindowDimensions();
   const rowTitle = t('list.rowTitle', { rowLabel: field.rowLabel, rowNumber: rowIndex + 1 });
 
   async function removeRow(): Promise<void> {
@@ -68,19 +83,22 @@ const RowEditor = memo(({ field, row, rowIndex, actions }: RowEditorProps): Reac
           onPress={removeRow}
         />
       </View>
-      {field.columns.map((column, columnIndex) => (
-        <AutosaveTextField
-          key={column.key}
-          label={column.label}
-          aria-label={t('list.cellLabel', { rowTitle, column: column.label })}
-          format={column.format}
-          example={column.example}
-          autoFocus={row.isNew && columnIndex === 0}
-          storedText={row.cells[column.key] ?? ''}
-          onSave={text => actions.setCell(row.id, column.key, text)}
-          style={column.format === 'notes' && styles.notesCell}
-        />
-      ))}
+      <Row style={styles.cells}>
+        {field.columns.map((column, columnIndex) => (
+          <View key={column.key} style={getCellStyle(field.kind, columnIndex, fontScale)}>
+            <AutosaveTextField
+              label={column.label}
+              aria-label={t('list.cellLabel', { rowTitle, column: column.label })}
+              format={column.format}
+              example={column.example}
+              autoFocus={row.isNew && columnIndex === 0}
+              storedText={row.cells[column.key] ?? ''}
+              onSave={text => actions.setCell(row.id, column.key, text)}
+              style={column.format === 'notes' && styles.notesCell}
+            />
+          </View>
+        ))}
+      </Row>
     </Card>
   );
 });
@@ -125,5 +143,6 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
   },
   rowTitle: { flex: 1 },
+  cells: { alignItems: 'flex-start' },
   notesCell: { minHeight: 72 },
 });

@@ -59,6 +59,7 @@ export const RxRangeEditor = memo((props: RxRangeEditorProps): ReactElement => {
   // A half-typed maximum is usually below the minimum, so that error waits for the blur.
   const [isFocused, setIsFocused] = useState(false);
   const limitKeys = RX_LIMIT_KEYS[field.parameter];
+  const emptyBound = field.requiredBounds.find(bound => props[bound] === null);
   const hasBothBounds = Boolean(limitKeys.min && limitKeys.max);
   const onlyRequiredBound =
     hasBothBounds && field.requiredBounds.length === 1 ? field.requiredBounds[0] : undefined;
@@ -72,6 +73,7 @@ export const RxRangeEditor = memo((props: RxRangeEditorProps): ReactElement => {
           accessibilityHint={input.error ?? symbol}
           placeholder={t(`prescription:bounds.${bound}.placeholder`)}
           keyboardType={field.parameter === 'temperature' ? SIGNED_NUMBER_KEYBOARD : 'decimal-pad'}
+          autoFocus={props.isTarget && bound === emptyBound}
           value={input.value}
           hasError={Boolean(input.error ?? (!isFocused && error))}
           onChangeText={input.onChangeText}

@@ -33,7 +33,7 @@ export function SectionForm({
   const hasScrolledRef = useRef(false);
 
   useEffect(() => {
-    // The next keystroke in the same field would replace the other device's text unseen.
+    // Brings the notice into view, because it asks for a decision.
     if (editor.condition === 'overwritten') {
       scrollRef.current?.scrollTo({ y: 0 });
     }

@@ -5,7 +5,13 @@ import {
   type RecordStore,
   type WriteContext,
 } from '../../../services/records';
-import { mergeDraftChanges, type DraftChanges } from '../draft.rules';
+import { markChangeConcurrent } from '../../../services/sync';
+import {
+  listEditedKeys,
+  listOverwrittenKeys,
+  mergeDraftChanges,
+  type DraftChanges,
+} from '../draft.rules';
 import { createConflictCopy, updateDraft } from '../plans.repository';
 
 export interface AutosaveState {
@@ -46,10 +52,16 @@ async function writeEdits(
   const changes = edits.map(edit => edit.changes).reduce(mergeDraftChanges);
   const savedChanges = mergeDraftChanges(state.savedChanges, changes);
   const storedPlan = await findRecord(context.transaction, 'plans', planId);
-  const savedPlan =
-    storedPlan?.status === 'draft'
-      ? await updateDraft(context, planId, changes)
-      : await createConflictCopy(context, storedPlan ?? state.savedPlan, savedChanges);
+  if (storedPlan?.status !== 'draft') {
+    const copy = await createConflictCopy(context, storedPlan ?? state.savedPlan, savedChanges);
+    return { savedPlan: copy, savedChanges, hasFailed: false };
+  }
+  const savedPlan = await updateDraft(context, planId, changes);
+  // An edited input keeps its typed text, so it has not shown a value that a pull stored since.
+  const unseenKeys = listOverwrittenKeys(storedPlan, state.savedChanges);
+  if (listEditedKeys(changes).some(key => unseenKeys.includes(key))) {
+    await markChangeConcurrent(context.transaction, planId);
+  }
   return { savedPlan, savedChanges, hasFailed: false };
 }
 

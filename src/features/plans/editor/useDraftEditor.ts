@@ -3,8 +3,7 @@ import { useRecordStore, type PlanRow } from '../../../services/records';
 import { useDiscardGuard } from '../../../shared/forms';
 import { useErrorReporter } from '../../../shared/hooks/useAsyncAction';
 import { createRequiredContext } from '../../../shared/utils/context';
-import { applyDraftChanges } from '../draft.rules';
-import { hasSameContent } from '../plans.digest';
+import { listOverwrittenKeys } from '../draft.rules';
 import { createDraftAutosave, type AutosaveState, type DraftAutosave } from './draftAutosave';
 
 /** What each input of the editor calls. The functions are stable. */
@@ -17,10 +16,10 @@ export const [InputActionsContext, useInputActions] =
   createRequiredContext<InputActions>('InputActionsContext');
 
 /**
- * `locked`: another device finalized the plan. `copied`: the edits now go to a conflict copy.
- * `overwritten`: a pull replaced a value that an input still shows.
+ * `deleted`, `locked`: another device deleted or finalized the plan. `copied`: the edits now go to
+ * a conflict copy. `overwritten`: a pull replaced a value that an input still shows.
  */
-export type EditorCondition = 'normal' | 'failed' | 'locked' | 'copied' | 'overwritten';
+export type EditorCondition = 'normal' | 'failed' | 'deleted' | 'locked' | 'copied' | 'overwritten';
 
 export interface DraftEditor {
   inputActions: InputActions;
@@ -45,7 +44,10 @@ function getCondition(plan: PlanRow, state: AutosaveState, openedPlanId: string)
   }
   // The query's result lags behind this editor's own writes.
   const isCurrent = plan.id === savedPlan.id && plan.updatedAt >= savedPlan.updatedAt;
-  if (isCurrent && !hasSameContent(plan, applyDraftChanges(plan, savedChanges))) {
+  if (isCurrent && plan.deleted) {
+    return 'deleted';
+  }
+  if (isCurrent && listOverwrittenKeys(plan, savedChanges).length > 0) {
     return 'overwritten';
   }
   return savedPlan.id === openedPlanId ? 'normal' : 'copied';

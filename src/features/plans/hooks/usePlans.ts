@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRecordQuery, type PlanRow } from '../../../services/records';
+import { findRecord, useRecordQuery, type PlanRow } from '../../../services/records';
 import { countBurnsByPlanDigest, findPlan, listPlans } from '../plans.repository';
 
 export type PlanListItem = PlanRow & { burnCount: number };
@@ -22,5 +22,14 @@ export function usePlan(planId: string): UseQueryResult<PlanRow | null> {
     queryKey: ['plan', planId],
     tables: ['plans'],
     read: database => findPlan(database, planId),
+  });
+}
+
+/** Like `usePlan`, but the data may be a deleted plan. */
+export function useStoredPlan(planId: string): UseQueryResult<PlanRow | null> {
+  return useRecordQuery({
+    queryKey: ['storedPlan', planId],
+    tables: ['plans'],
+    read: database => findRecord(database, 'plans', planId),
   });
 }

@@ -1,8 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useRecordQuery, type Unit } from '../../../services/records';
-import { formatAcres } from '../../../shared/utils/format.utils';
-import { compareNames, joinDetails, toComparisonKey } from '../../../shared/utils/text.utils';
-import { formatUnitLocation } from '../../units';
+import { compareNames, toComparisonKey } from '../../../shared/utils/text.utils';
+import { formatUnitDetails } from '../plans.format';
 import { listOtherUnits } from '../plans.repository';
 
 export interface UnitChoice extends Pick<Unit, 'id' | 'name'> {
@@ -11,7 +10,7 @@ export interface UnitChoice extends Pick<Unit, 'id' | 'name'> {
 }
 
 function createUnitChoice(unit: Unit): UnitChoice {
-  const details = joinDetails([formatAcres(unit.acres), formatUnitLocation(unit), unit.clientName]);
+  const details = formatUnitDetails(unit);
   return {
     id: unit.id,
     name: unit.name,

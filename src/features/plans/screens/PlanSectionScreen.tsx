@@ -7,7 +7,7 @@ import { joinDetails } from '../../../shared/utils/text.utils';
 import { SectionForm } from '../editor/SectionForm';
 import { TITLE_SECTION } from '../editor/titleSection';
 import { useDraftEditor } from '../editor/useDraftEditor';
-import { usePlan } from '../hooks/usePlans';
+import { useStoredPlan } from '../hooks/usePlans';
 import { getPlanTemplate } from '../templates';
 
 function SectionEditor({
@@ -57,7 +57,11 @@ function SectionEditor({
 export function PlanSectionScreen(props: ScreenProps<'PlanSection'>): ReactElement {
   const { t } = useTranslation('plans');
   return (
-    <QueryScreen query={usePlan(props.route.params.planId)} title={t('defaultTitle')} isEditor>
+    <QueryScreen
+      query={useStoredPlan(props.route.params.planId)}
+      title={t('defaultTitle')}
+      isEditor
+    >
       {plan => <SectionEditor {...props} plan={plan} />}
     </QueryScreen>
   );

@@ -75,6 +75,9 @@ export const plans = {
     clearDate: 'Clear date',
     saveFailedTitle: 'Couldn’t save your last change',
     saveFailedMessage: 'What you typed is still here. Free up some storage and try again.',
+    deletedTitle: 'Deleted on another device',
+    deletedMessage: 'Restore this Draft, or keep typing to bring it back.',
+    restore: 'Restore draft',
     lockedTitle: 'Finalized on another device',
     lockedMessage: 'That plan is locked. Anything you change here is saved in a new Draft.',
     copiedMessage:

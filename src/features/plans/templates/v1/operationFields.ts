@@ -11,7 +11,7 @@ const CONTACT_LIST = {
   kind: 'contacts',
   columns: [
     { key: 'name', label: 'Name', format: 'name', example: 'County dispatch' },
-    { key: 'role', label: 'Role', format: 'line', example: 'Fire department' },
+    { key: 'role', label: 'Role', format: 'line', example: 'Sheriff' },
     { key: 'phone', label: 'Phone', format: 'phone' },
   ],
 } satisfies Partial<ListTemplateField>;
@@ -63,7 +63,7 @@ export const OPERATIONS = {
     help: 'Add one entry for each person. Names can wait until burn day.',
     rowLabel: 'Crew member',
     columns: [
-      { key: 'position', label: 'Position', format: 'line', example: 'Igniter, east flank' },
+      { key: 'position', label: 'Position', format: 'line', example: 'Igniter' },
       { key: 'name', label: 'Name', format: 'name' },
     ],
   },

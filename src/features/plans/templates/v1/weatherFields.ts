@@ -27,7 +27,7 @@ export const WEATHER = {
     type: 'rx_wind_height',
     key: 'rx_wind_height',
     label: 'Wind height',
-    help: 'The height your wind and gust limits are written for. Station and forecast wind is converted to it.',
+    help: 'The height your wind and gust limits are written for. Any choice but “As reported” converts station and forecast wind to that height.',
     isOptional: true,
   },
   windDirections: {
