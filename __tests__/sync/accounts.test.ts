@@ -120,6 +120,15 @@ describe('signing out', () => {
     await expectNoAccountData();
   });
 
+  test('does not hand a late record of a removed unit to the next account', async () => {
+    await device.engine.signOut();
+
+    await createTestSpeciesEntry(device, unit.id);
+    await signIn(OTHER_EMAIL);
+
+    expect(server.getAccount(OTHER_EMAIL).listRecords('speciesEntries')).toEqual([]);
+  });
+
   test('does not hand a late write to the next account', async () => {
     await updateTestRecord(device, 'units', unit.id, { notes: 'Before' });
     await device.engine.signOut();
@@ -157,6 +166,16 @@ describe('deleting the account', () => {
     expect(await listRows(device, 'syncQueue')).toMatchObject(
       Array(4).fill({ ownerId: null, baseCursor: null }),
     );
+  });
+
+  test('leaves a kept deleted unit deleted in the next account', async () => {
+    await updateTestRecord(device, 'units', unit.id, { deleted: true });
+    await device.engine.deleteAccount({ keepsLocalData: true });
+
+    await signIn(OTHER_EMAIL);
+
+    expect(server.getAccount(OTHER_EMAIL).listRecords('units')).toMatchObject([{ deleted: true }]);
+    expect(server.getAccount(OTHER_EMAIL).listRecords('audits')).toHaveLength(1);
   });
 
   test('first downloads the records and photos to keep', async () => {

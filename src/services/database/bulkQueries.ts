@@ -4,6 +4,8 @@ import type { Database, Tables } from './tables';
 /** Keeps the widest table far below SQLite's limit of 32,766 parameters. */
 const MAX_ROWS_PER_STATEMENT = 250;
 
+type Row = Record<string, unknown>;
+
 /** The right side of an IN condition that binds any number of `ids` as one parameter. */
 export function selectIds<Id extends string | number>(ids: Id[]): RawBuilder<Id> {
   return sql`(SELECT value FROM json_each(${JSON.stringify(ids)}))`;
@@ -13,12 +15,21 @@ function toSqlIdentifier(name: string): string {
   return `"${name.replace(/[A-Z]/g, '_$&').toLowerCase()}"`;
 }
 
-function createUpsertStatement(table: string, columns: string[], rowCount: number): string {
+function compileUpsert(table: string, columns: string[], rows: Row[]): CompiledQuery {
+  // A column that is null in every row is not bound, and takes its default of null.
+  const boundColumns = columns.filter(column => rows.some(row => (row[column] ?? null) !== null));
+  const parameters: unknown[] = [];
+  rows.forEach(row => boundColumns.forEach(column => parameters.push(row[column] ?? null)));
+
   const names = columns.map(toSqlIdentifier);
   const newValues = names.map(name => `excluded.${name}`);
-  const placeholders = new Array(rowCount).fill(`(${columns.map(() => '?')})`);
-  return `INSERT INTO ${toSqlIdentifier(table)} (${names}) VALUES ${placeholders}
-    ON CONFLICT DO UPDATE SET (${names}) = (${newValues}) WHERE (${names}) IS NOT (${newValues})`;
+  const placeholders = new Array(rows.length).fill(`(${boundColumns.map(() => '?')})`);
+  return CompiledQuery.raw(
+    `INSERT INTO ${toSqlIdentifier(table)} (${boundColumns.map(toSqlIdentifier)})
+    VALUES ${placeholders}
+    ON CONFLICT DO UPDATE SET (${names}) = (${newValues}) WHERE (${names}) IS NOT (${newValues})`,
+    parameters,
+  );
 }
 
 async function countTotalChanges(transaction: Database): Promise<number> {
@@ -36,7 +47,7 @@ export async function upsertRows(
   transaction: Database,
   table: keyof Tables,
   columns: string[],
-  rows: Array<Record<string, unknown>>,
+  rows: Row[],
 ): Promise<boolean> {
   if (rows.length === 0) {
     return false;
@@ -44,10 +55,7 @@ export async function upsertRows(
   const initialChangeCount = await countTotalChanges(transaction);
   for (let startIndex = 0; startIndex < rows.length; startIndex += MAX_ROWS_PER_STATEMENT) {
     const chunk = rows.slice(startIndex, startIndex + MAX_ROWS_PER_STATEMENT);
-    const parameters: unknown[] = [];
-    chunk.forEach(row => columns.forEach(column => parameters.push(row[column] ?? null)));
-    const statement = createUpsertStatement(table, columns, chunk.length);
-    await transaction.executeQuery(CompiledQuery.raw(statement, parameters));
+    await transaction.executeQuery(compileUpsert(table, columns, chunk));
   }
   return (await countTotalChanges(transaction)) > initialChangeCount;
 }

@@ -9,6 +9,8 @@ async function prepareDatabase(database: Database): Promise<void> {
   await sql`PRAGMA journal_mode = WAL`.execute(database);
   // WAL mode defaults to NORMAL, which can lose the last commits when the battery dies.
   await sql`PRAGMA synchronous = FULL`.execute(database);
+  // 16 MB. Random ids spread a pull's inserts over whole indexes, which outgrow the default 2 MB.
+  await sql`PRAGMA cache_size = -16000`.execute(database);
   // Makes REPLACE fire the delete triggers that guard locked records.
   await sql`PRAGMA recursive_triggers = ON`.execute(database);
 

@@ -1,7 +1,7 @@
 import { selectIds } from '../database/bulkQueries';
 import { runWithLockOverride } from '../database/lockOverride';
 import type { AccountRow } from '../database/tables';
-import { RECORD_TABLES, type WriteContext } from '../records';
+import { RECORD_TABLES, selectOwnedUnits, type WriteContext } from '../records';
 import { removeUnits } from './removeRecords';
 import { enqueueWholeUnits } from './restoreUnit';
 import { countPendingItems } from './syncSummary';
@@ -103,11 +103,15 @@ export async function activateAccount(
     .values({ id, email, isCurrent: true, isRestoring: true })
     .onConflict(conflict => conflict.column('id').doUpdateSet({ isCurrent: true }))
     .execute();
-  for (const table of ['units', 'syncQueue'] as const) {
-    await transaction
-      .updateTable(table)
-      .set({ ownerId: id })
-      .where('ownerId', 'is', null)
-      .execute();
-  }
+  await transaction
+    .updateTable('units')
+    .set({ ownerId: id })
+    .where('ownerId', 'is', null)
+    .execute();
+  await transaction
+    .updateTable('syncQueue')
+    .set({ ownerId: id })
+    .where('ownerId', 'is', null)
+    .where('unitId', 'in', selectOwnedUnits(transaction).select('units.id'))
+    .execute();
 }

@@ -43,6 +43,18 @@ export async function enqueueWholeUnits(context: WriteContext, unitIds: string[]
   for (const table of RECORD_TABLES) {
     await enqueueTable(context, table, unitIds);
   }
+  // The server refuses the records of a deleted unit, so a deletion goes last.
+  const deletedUnits = await context.transaction
+    .selectFrom('units')
+    .select('id')
+    .where('id', 'in', selectIds(unitIds))
+    .where('deleted', '=', true)
+    .execute();
+  await enqueueTable(
+    context,
+    'units',
+    deletedUnits.map(unit => unit.id),
+  );
   await markPhotosPending(context, 'unitId', unitIds);
   context.changedTables.add('syncQueue');
 }

@@ -1,12 +1,26 @@
 import type { PulledChange } from '../api/endpoints/sync.api';
 import { selectIds, upsertRows } from '../database/bulkQueries';
 import { runWithLockOverride } from '../database/lockOverride';
-import { RECORD_TABLES, toGenericDatabase, type RecordTable, type WriteContext } from '../records';
+import { toGenericDatabase, type Database, type RecordTable, type WriteContext } from '../records';
 import { selectQueueItems } from './queue';
 import { getUnitIdColumn } from './removeRecords';
 import { isDigestTable, SYNCED_FIELDS } from './wireRecord';
 
 const DELETION_COLUMNS = ['recordId', 'recordTable', 'unitId', 'receivedAt', 'isPurged'];
+
+/** Log entries never change, and after an upload most of a pull is the device's own entries. */
+async function omitStoredEntries(
+  transaction: Database,
+  changes: PulledChange[],
+): Promise<PulledChange[]> {
+  const storedEntries = await transaction
+    .selectFrom('logEntries')
+    .select('id')
+    .where('id', 'in', selectIds(changes.map(change => change.recordId)))
+    .execute();
+  const storedIds = new Set(storedEntries.map(entry => entry.id));
+  return changes.filter(change => !storedIds.has(change.recordId));
+}
 
 async function storeRecords(
   { transaction, changedTables }: WriteContext,
@@ -18,9 +32,12 @@ async function storeRecords(
     ...(table === 'units' ? ['ownerId'] : []),
     ...(isDigestTable(table) ? ['digestReceivedAt'] : []),
   ];
-  const rows = changes.flatMap(({ record, digestReceivedAt }) =>
-    record ? { ...record, ownerId, digestReceivedAt } : [],
-  );
+  const rows =
+    table === 'logEntries'
+      ? (await omitStoredEntries(transaction, changes)).flatMap(({ record }) => record ?? [])
+      : changes.flatMap(({ record, digestReceivedAt }) =>
+          record ? { ...record, ownerId, digestReceivedAt } : [],
+        );
   if (await upsertRows(transaction, table, [...SYNCED_FIELDS[table], ...deviceColumns], rows)) {
     changedTables.add(table);
   }
@@ -92,7 +109,7 @@ export async function storeServerVersions(
 
   await transaction.deleteFrom('serverDeletions').where('recordId', 'in', recordIds).execute();
   await runWithLockOverride(transaction, async () => {
-    for (const table of RECORD_TABLES) {
+    for (const table of new Set(changes.map(change => change.table))) {
       const tableChanges = changes.filter(
         change => change.table === table && !queuedIds.has(change.recordId),
       );
