@@ -9,8 +9,8 @@ interface ServerFixtures {
   server: TestServer;
   /** A phone in another browser context. */
   secondPhone: Phone;
-  /** From the welcome or the home screen, signs in with the emailed code and waits for "Synced". */
-  signIn(phone: Phone, email: string): Promise<void>;
+  /** From the welcome or the home screen, signs in with the emailed code and waits for the badge. */
+  signIn(phone: Phone, email: string, expectedBadge?: string): Promise<void>;
 }
 
 export const test = base.extend<ServerFixtures>({
@@ -32,13 +32,13 @@ export const test = base.extend<ServerFixtures>({
   },
 
   signIn: async ({ server }, provideFixture) => {
-    await provideFixture(async (phone, email) => {
+    await provideFixture(async (phone, email, expectedBadge = 'Synced') => {
       await phone.tap(/^(Sign in|On this phone only)$/);
       await phone.fillField('Email', email);
       await phone.tap('Send code');
       await phone.expectText('Check your email');
       await phone.fillField('Code', server.getLastCode(email));
-      await phone.expectText('Synced');
+      await phone.expectText(expectedBadge);
     });
   },
 });

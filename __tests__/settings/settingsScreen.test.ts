@@ -1,0 +1,140 @@
+import { act, screen } from '@testing-library/react-native';
+import { getSettings } from '../../src/services/settings/settings.repository';
+import { createSignedInDevice, syncDevice, TEST_EMAIL } from '../../test/accountHelpers';
+import { renderApp, tap } from '../../test/renderApp';
+import { completeSignIn } from '../../test/signInSteps';
+import { createFakeSyncServer } from '../../test/fakeSyncServer';
+import { createTestSpeciesEntry, createTestTree } from '../../test/stewardshipHelpers';
+import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
+
+let device;
+let unit;
+let failingPath;
+
+beforeEach(async () => {
+  failingPath = null;
+  device = await createSignedInDevice({
+    endpoints: [({ url }) => (url === failingPath ? { status: 503 } : null)],
+  });
+  unit = await createTestUnit(device);
+  await syncDevice(device);
+});
+
+async function openSettings(targetDevice = device) {
+  await renderApp(targetDevice);
+  await tap('Settings');
+}
+
+async function deleteAccount(choice) {
+  await openSettings();
+  await tap('Delete account');
+  await tap(choice, 'radio');
+  await tap('Delete account');
+  await tap('Delete for good');
+}
+
+test('"Sync now" updates the last sync time', async () => {
+  await openSettings();
+  await act(async () => device.clock.advance(600_000));
+
+  await tap('Sync now');
+
+  expect(await screen.findByText('Last synced Jan 9, 2027, 10:10 AM CST')).toBeVisible();
+});
+
+test('a failed "Sync now" says why', async () => {
+  await openSettings();
+  failingPath = '/sync/pull';
+
+  await tap('Sync now');
+
+  expect(await screen.findByText(/Your records are safe on this phone/)).toBeVisible();
+});
+
+test('a rejected record is listed with its reason', async () => {
+  const tree = await createTestTree(device, unit.id);
+  device.server.rejectionsByRecordId.set(tree.id, 'dbhIn: is too large');
+
+  await openSettings();
+
+  expect(await screen.findByText('The server refused it: dbhIn: is too large')).toBeVisible();
+  expect(screen.getByText('Tree · North Pasture')).toBeVisible();
+  expect(screen.getByText('Pending 1')).toBeVisible();
+});
+
+test('a photo that failed to upload is listed', async () => {
+  await createTestSpeciesEntry(device, unit.id, { commonName: 'Big bluestem' });
+  failingPath = '/photos';
+
+  await openSettings();
+
+  expect(await screen.findByText(/The photo didn’t upload/)).toBeVisible();
+});
+
+test('the unit preferences are saved', async () => {
+  await openSettings();
+
+  await tap('°C', 'radio');
+  await tap('km/h', 'radio');
+
+  expect(await screen.findByRole('radio', { name: 'km/h', checked: true })).toBeVisible();
+  expect(await getSettings(device.store.database)).toMatchObject({
+    temperatureUnit: 'celsius',
+    speedUnit: 'kmh',
+  });
+});
+
+test('signing in from Settings returns to Settings', async () => {
+  const server = createFakeSyncServer();
+  await openSettings(await createTestDevice({ endpoints: [server.endpoint] }));
+
+  await tap('Sign in');
+  await completeSignIn(server);
+
+  expect(await screen.findByText(TEST_EMAIL)).toBeVisible();
+});
+
+test('signing out warns about pending changes with their count', async () => {
+  await createTestTree(device, unit.id);
+  await createTestTree(device, unit.id);
+  device.services.network.setOnline(false);
+  await openSettings();
+
+  await tap('Sign out');
+
+  expect(await screen.findByText('2 changes haven’t synced')).toBeVisible();
+});
+
+test('after signing out, no screen shows the account’s records', async () => {
+  await openSettings();
+
+  await tap('Sign out');
+  await tap('Sign out');
+
+  expect(await screen.findByText('No burn units yet')).toBeVisible();
+  expect(screen.getByText('On this phone only')).toBeVisible();
+  expect(screen.queryByText('North Pasture', { includeHiddenElements: true })).toBeNull();
+});
+
+test('deleting the account can keep the data on this phone', async () => {
+  await deleteAccount('Keep my data');
+
+  expect(await screen.findByText('On this phone only')).toBeVisible();
+  expect(await screen.findByText('North Pasture')).toBeVisible();
+});
+
+test('deleting the account can erase the data on this phone', async () => {
+  await deleteAccount('Erase my data');
+
+  expect(await screen.findByText('No burn units yet')).toBeVisible();
+  expect(await listRows(device, 'units')).toEqual([]);
+});
+
+test('a failed deletion says why, and erases nothing', async () => {
+  failingPath = '/account';
+
+  await deleteAccount('Erase my data');
+
+  expect(await screen.findByText(/Can’t reach the server/)).toBeVisible();
+  expect(await listRows(device, 'units')).toHaveLength(1);
+});

@@ -1,0 +1,95 @@
+import { expect, test } from '../support/serverFixtures';
+import { addUnit, deleteUnit, EMAIL } from '../support/syncSteps';
+
+test('check 8: an entry logged offline shows Pending 1, and syncs after reconnecting', async ({
+  phone,
+  secondPhone,
+  server,
+  signIn,
+}) => {
+  await phone.launch({ apiUrl: server.url });
+  await signIn(phone, EMAIL);
+  await addUnit(phone, 'North Pasture');
+  await phone.openUnitTab('Burns', 'North Pasture');
+  await phone.tap('Start burn');
+  await expect(phone.getControl('Burns', 'tab')).toBeHidden();
+  await phone.tap('Start burn');
+  await phone.expectText('Timeline');
+  await phone.expectText('Synced');
+  await phone.simulate({ isOffline: true });
+
+  await phone.tap('Log ignition start');
+  await phone.fillField('Notes', 'Test fire at the north corner');
+  await phone.tap('Save entry');
+  await phone.expectText('Pending 1');
+  await phone.simulate({ isOffline: false });
+  await phone.expectText('Synced');
+
+  await secondPhone.launch({ apiUrl: server.url });
+  await signIn(secondPhone, EMAIL);
+  await secondPhone.openUnitTab('Burns', 'North Pasture');
+  await secondPhone.getText('Active').click();
+  await expect(secondPhone.getText(/Test fire at the north corner/)).toBeVisible();
+});
+
+test('check 12: signing in on a second device restores both units', async ({
+  phone,
+  secondPhone,
+  server,
+  signIn,
+}) => {
+  await phone.launch({ apiUrl: server.url, sample: 'empty' });
+  await addUnit(phone, 'North Pasture');
+  await addUnit(phone, 'Creek Bottom');
+  await signIn(phone, EMAIL);
+
+  await secondPhone.launch({ apiUrl: server.url });
+  await signIn(secondPhone, EMAIL);
+
+  await expect(secondPhone.getText('North Pasture')).toBeVisible();
+  await expect(secondPhone.getText('Creek Bottom')).toBeVisible();
+});
+
+test.describe('two phones with the sample records', () => {
+  test.beforeEach(async ({ phone, secondPhone, server, signIn }) => {
+    await phone.launch({ apiUrl: server.url, sample: 'standard' });
+    await signIn(phone, EMAIL);
+    await secondPhone.launch({ apiUrl: server.url });
+    await signIn(secondPhone, EMAIL);
+  });
+
+  test('a deletion and its restoration reach the other phone by themselves', async ({
+    phone,
+    secondPhone,
+  }) => {
+    await secondPhone.tap('Settings');
+    await secondPhone.tap(/^Recently deleted/);
+
+    await deleteUnit(phone, 'Longleaf Block 4');
+    await secondPhone.tap('Restore Longleaf Block 4');
+
+    await expect(phone.getText('Longleaf Block 4')).toBeVisible();
+  });
+
+  test('the second phone downloads every photo', async ({ secondPhone }) => {
+    await secondPhone.tap('Settings');
+    await secondPhone.expectText(EMAIL);
+
+    await expect(secondPhone.getText(/to download$/)).toBeHidden();
+  });
+
+  test('deleting the account asks the other phone to sign in, and erases nothing there', async ({
+    phone,
+    secondPhone,
+  }) => {
+    await phone.tap('Settings');
+    await phone.tap('Delete account');
+    await phone.tap('Erase my data', 'radio');
+    await phone.tap('Delete account');
+    await phone.tap('Delete for good');
+
+    await phone.expectText('No burn units yet');
+    await secondPhone.expectText('Sign in to keep syncing');
+    await expect(secondPhone.getText('Creek Bottom')).toBeVisible();
+  });
+});
