@@ -57,7 +57,7 @@ test('a rejected record is listed with its reason', async () => {
 
   await openSettings();
 
-  expect(await screen.findByText('The server refused it: dbhIn: is too large')).toBeVisible();
+  expect(await screen.findByText('The server refused it (dbhIn: is too large).')).toBeVisible();
   expect(screen.getByText('Tree · North Pasture')).toBeVisible();
   expect(screen.getByText('Pending 1')).toBeVisible();
 });

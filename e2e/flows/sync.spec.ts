@@ -50,9 +50,10 @@ test('check 12: signing in on a second device restores both units', async ({
   await expect(secondPhone.getText('Creek Bottom')).toBeVisible();
 });
 
-test.describe('two phones with the sample records', () => {
+test.describe('two signed-in phones', () => {
   test.beforeEach(async ({ phone, secondPhone, server, signIn }) => {
-    await phone.launch({ apiUrl: server.url, sample: 'standard' });
+    await phone.launch({ apiUrl: server.url, sample: 'empty' });
+    await addUnit(phone, 'Creek Bottom');
     await signIn(phone, EMAIL);
     await secondPhone.launch({ apiUrl: server.url });
     await signIn(secondPhone, EMAIL);
@@ -65,17 +66,10 @@ test.describe('two phones with the sample records', () => {
     await secondPhone.tap('Settings');
     await secondPhone.tap(/^Recently deleted/);
 
-    await deleteUnit(phone, 'Longleaf Block 4');
-    await secondPhone.tap('Restore Longleaf Block 4');
+    await deleteUnit(phone, 'Creek Bottom');
+    await secondPhone.tap('Restore Creek Bottom');
 
-    await expect(phone.getText('Longleaf Block 4')).toBeVisible();
-  });
-
-  test('the second phone downloads every photo', async ({ secondPhone }) => {
-    await secondPhone.tap('Settings');
-    await secondPhone.expectText(EMAIL);
-
-    await expect(secondPhone.getText(/to download$/)).toBeHidden();
+    await expect(phone.getText('Creek Bottom')).toBeVisible();
   });
 
   test('deleting the account asks the other phone to sign in, and erases nothing there', async ({
@@ -92,4 +86,21 @@ test.describe('two phones with the sample records', () => {
     await secondPhone.expectText('Sign in to keep syncing');
     await expect(secondPhone.getText('Creek Bottom')).toBeVisible();
   });
+});
+
+test('the sample records upload, and a second phone downloads every photo', async ({
+  phone,
+  secondPhone,
+  server,
+  signIn,
+}) => {
+  await phone.launch({ apiUrl: server.url, sample: 'standard' });
+  await signIn(phone, EMAIL);
+
+  await secondPhone.launch({ apiUrl: server.url });
+  await Promise.all([secondPhone.page.waitForResponse('**/photos/*'), signIn(secondPhone, EMAIL)]);
+
+  await secondPhone.tap('Settings');
+  await secondPhone.expectText(EMAIL);
+  await expect(secondPhone.getText(/to download$/)).toBeHidden();
 });

@@ -5,7 +5,6 @@ import { addUnit, deleteUnit, EMAIL } from '../support/syncSteps';
 
 test('sign-in', async ({ phone, server, request }) => {
   await phone.launch({ apiUrl: server.url });
-  await captureScreen(phone, 'welcome');
   await phone.tap('Sign in');
   await captureScreen(phone, 'sign-in-email');
   await phone.simulate({ isOffline: true });
@@ -35,8 +34,8 @@ test('sign-in', async ({ phone, server, request }) => {
 });
 
 test('badge and restore', async ({ phone, secondPhone, server, signIn }) => {
-  await phone.launch({ apiUrl: server.url, sample: 'standard' });
-  await phone.expectText('Creek Bottom');
+  await phone.launch({ apiUrl: server.url, sample: 'empty' });
+  await addUnit(phone, 'North Pasture');
   await captureScreen(phone, 'sync-local-only');
   await signIn(phone, EMAIL);
   await captureScreen(phone, 'sync-synced');

@@ -13,7 +13,7 @@ export const settings = {
   },
   rejected: {
     title: 'Couldn’t sync',
-    reason: 'The server refused it: {{reason}}',
+    reason: 'The server refused it ({{reason}}).',
     photo: 'The photo didn’t upload. Emberlog keeps trying.',
     footnote: 'These are safe on this phone. Sync now sends them again.',
   },
@@ -63,7 +63,7 @@ export const settings = {
     keep: {
       title: 'Keep my data',
       description: 'Anything missing downloads first. You carry on without an account.',
-      confirmMessage: 'This phone will hold the only copy of your records.',
+      confirmMessage: 'Your records stay on this phone, with no backup.',
     },
     erase: {
       title: 'Erase my data',
