@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { getSettings } from '../../src/services/settings/settings.repository';
 import { createSignedInDevice, syncDevice, TEST_EMAIL } from '../../test/accountHelpers';
+import { createFakeSyncServer } from '../../test/fakeSyncServer';
 import { renderApp, tap } from '../../test/renderApp';
 import { completeSignIn } from '../../test/signInSteps';
-import { createFakeSyncServer } from '../../test/fakeSyncServer';
 import { createTestSpeciesEntry, createTestTree } from '../../test/stewardshipHelpers';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 
