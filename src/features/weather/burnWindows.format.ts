@@ -57,22 +57,24 @@ function formatHourWind(
   return t('windows.adjustedWind', { wind, speed, height });
 }
 
-/** Formats as "55 °F · RH 40% · SW 10 mph (8.7 mph at 20 ft) · Gusts to 14 mph". */
+/** Formats as "55 °F", "RH 40%", "SW 10 mph (8.7 mph at 20 ft)", "Gusts to 14 mph" and "Rain 5%". */
 export function formatHourConditions(
   hour: CheckedHour,
   windHeight: WindHeight | null,
   { temperature, speed }: UnitPreferences,
-): string {
+): string[] {
   const parts = [
     hour.tempF !== null && formatMeasurement(hour.tempF, temperature),
     hour.rh !== null && t('forecast.rh', { range: formatMeasurement(hour.rh, PERCENT) }),
     formatHourWind(hour, windHeight, speed),
     hour.gustMph !== null && t('forecast.gusts', { speed: formatMeasurement(hour.gustMph, speed) }),
+    hour.rainChance !== null &&
+      t('windows.rain', { chance: formatMeasurement(hour.rainChance, PERCENT, 0) }),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(part => typeof part === 'string');
 }
 
-/** Formats the values that govern smoke dispersal, and the chance of rain. */
+/** Formats the values that govern smoke dispersal. */
 export function formatSmokeValues(
   hour: CheckedHour,
   { speed }: UnitPreferences,
@@ -93,10 +95,6 @@ export function formatSmokeValues(
     {
       label: t('windows.values.dispersion'),
       text: formatOptional(hour.dispersionIndex, index => formatNumber(index, 0)),
-    },
-    {
-      label: t('windows.values.rain'),
-      text: formatOptional(hour.rainChance, chance => formatMeasurement(chance, PERCENT, 0)),
     },
   ];
 }

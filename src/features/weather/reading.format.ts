@@ -5,6 +5,7 @@ import { getCompassDirection } from '../../shared/utils/compass.utils';
 import { formatDateTime, formatDuration, formatInstant } from '../../shared/utils/date.utils';
 import { formatNumber } from '../../shared/utils/number.utils';
 import { formatDistinctValues, type NumericRxParameter, type RxCheck } from '../plans';
+import { preventLineBreaks } from './weather.format';
 import { getLocalDate } from './weather.rules';
 
 const t = i18n.getFixedT(null, 'weather');
@@ -73,7 +74,6 @@ export function formatLastRecorded(ageMs: number | null, isOverdue: boolean): st
   if (ageMs === null) {
     return t('panel.neverRecorded');
   }
-  // Non-breaking spaces keep "1 h 15 min" on one line.
-  const age = formatDuration(ageMs).replaceAll(' ', '\u00a0');
+  const age = preventLineBreaks(formatDuration(ageMs));
   return t(isOverdue ? 'panel.overdue' : 'panel.lastRecorded', { age });
 }

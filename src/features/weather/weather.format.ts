@@ -71,10 +71,15 @@ export function formatAlertPeriod(alert: FireAlert, timeZone: string, now: Date)
     : formatPeriod(alert, timeZone, now);
 }
 
+/** Replaces each space with a non-breaking one. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** Formats as "Jan 9, 6:05 AM CST". */
 export function formatIssueTime({ issuedAt, timeZone }: WeatherForecast): string {
   const date = formatInstant(issuedAt, 'monthDay', timeZone);
-  return `${date}, ${formatInstant(issuedAt, 'timeWithZone', timeZone)}`;
+  return preventLineBreaks(`${date}, ${formatInstant(issuedAt, 'timeWithZone', timeZone)}`);
 }
 
 /** Formats as "gust, fuel moisture". */

@@ -84,7 +84,13 @@ export function HourDetails({
             <Pill key={finding} label={finding} tone={STATUS_TONES[hour.status]} />
           ))}
         </Row>
-        <AppText variant="detail">{formatHourConditions(hour, windHeight, units)}</AppText>
+        <Row accessible style={styles.conditions}>
+          {formatHourConditions(hour, windHeight, units).map(condition => (
+            <AppText key={condition} variant="detail">
+              {condition}
+            </AppText>
+          ))}
+        </Row>
         <Row isSpread>
           {formatSmokeValues(hour, units).map(({ label, text }) => (
             <View key={label} accessible>
@@ -128,6 +134,7 @@ const useStyles = createThemedStyles(({ colors, tones }) =>
     bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
     values: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: 10 },
     findings: { gap: spacing.xs },
+    conditions: { columnGap: spacing.lg, rowGap: 0 },
     stepper: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
     title: { flex: 1 },
     stepButton: {

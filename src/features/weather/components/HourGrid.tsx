@@ -74,6 +74,9 @@ export function HourGrid({ selection }: { selection: HourSelection }): ReactElem
         ))}
       </View>
       <Legend rows={rows} />
+      <AppText variant="caption" color="textSecondary">
+        {t('windows.gridHint')}
+      </AppText>
     </Card>
   );
 }

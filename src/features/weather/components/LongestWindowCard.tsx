@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card, Notice, Pill, Row } from '../../../shared/components';
 import { useUnitPreferences } from '../../../shared/preferences/unitPreferences';
 import { spacing } from '../../../theme';
 import { findLongestWindow, type BurnOutlook } from '../burnWindows.rules';
 import { formatConditions, formatParameterNames, formatPeriod } from '../weather.format';
+
+const NARROW_SCREEN_WIDTH = 360;
 
 interface LongestWindowCardProps {
   outlook: BurnOutlook;
@@ -20,6 +22,7 @@ export function LongestWindowCard({
 }: LongestWindowCardProps): ReactElement {
   const { t } = useTranslation('weather');
   const units = useUnitPreferences();
+  const titleVariant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'heading' : 'title';
   const longestWindow = findLongestWindow(outlook.windows);
   if (!longestWindow) {
     return (
@@ -38,7 +41,7 @@ export function LongestWindowCard({
         <AppText variant="captionStrong" tone="green" style={styles.caption}>
           {t('windows.longest')}
         </AppText>
-        <AppText variant="title">{formatPeriod(longestWindow, timeZone, now)}</AppText>
+        <AppText variant={titleVariant}>{formatPeriod(longestWindow, timeZone, now)}</AppText>
       </View>
       <Row>
         {formatConditions(longestWindow.hours, units).map(label => (

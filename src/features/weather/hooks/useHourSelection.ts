@@ -3,7 +3,7 @@ import { findLongestWindow, type BurnOutlook, type CheckedHour } from '../burnWi
 import { buildGridRows, type DayPeriod, type GridRow } from '../hourGrid.rules';
 
 export interface HourSelection {
-  /** The period that contains `selectedHour`. */
+  /** The displayed period. It follows `selectedHour` from day into night. */
   period: DayPeriod;
   /** The rows of `period`. */
   rows: GridRow[];
@@ -15,35 +15,32 @@ export interface HourSelection {
   selectPeriod(period: DayPeriod): void;
 }
 
-function getFirstHour(row: GridRow | undefined): CheckedHour | undefined {
-  return row?.columns.flat()[0];
+function findRow(rows: GridRow[], hour: CheckedHour | undefined): GridRow | undefined {
+  return hour && rows.find(row => row.columns.flat().includes(hour));
 }
 
-/** The initial selection is the start of the longest window, or else the first daytime hour. */
+/** Starts with no hour selected, in the period of the longest window. */
 export function useHourSelection({ hours, windows }: BurnOutlook, timeZone: string): HourSelection {
   const allRows = useMemo(() => buildGridRows(hours, timeZone), [hours, timeZone]);
   const [selectedStartsAt, selectHour] = useState<string>();
-  const listRows = (period: DayPeriod): GridRow[] => allRows.filter(row => row.period === period);
+  const [chosenPeriod, setChosenPeriod] = useState(
+    () => findRow(allRows, findLongestWindow(windows)?.hours[0])?.period ?? 'day',
+  );
 
-  const selectedHour =
-    hours.find(hour => hour.startsAt === selectedStartsAt) ??
-    findLongestWindow(windows)?.hours[0] ??
-    getFirstHour(listRows('day')[0] ?? allRows[0]);
-  const selectedIndex = hours.findIndex(hour => hour === selectedHour);
-  const selectedRow = allRows.find(row => row.columns.flat().some(hour => hour === selectedHour));
-  const selectedPeriod = selectedRow?.period ?? 'day';
+  const selectedIndex = hours.findIndex(hour => hour.startsAt === selectedStartsAt);
+  const selectedRow = findRow(allRows, hours[selectedIndex]);
+  const period = selectedRow?.period ?? chosenPeriod;
   return {
-    period: selectedPeriod,
-    rows: listRows(selectedPeriod),
+    period,
+    rows: allRows.filter(row => row.period === period),
     selectedRow,
-    selectedHour,
+    selectedHour: hours[selectedIndex],
     previousHour: hours[selectedIndex - 1],
     nextHour: hours[selectedIndex + 1],
     selectHour,
-    selectPeriod(period) {
-      const rows = listRows(period);
-      const row = rows.find(({ date }) => date === selectedRow?.date) ?? rows[0];
-      selectHour(getFirstHour(row)?.startsAt);
+    selectPeriod(newPeriod) {
+      setChosenPeriod(newPeriod);
+      selectHour(undefined);
     },
   };
 }

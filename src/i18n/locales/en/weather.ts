@@ -59,9 +59,10 @@ export const weather = {
     noneHint: 'Tap an hour to see what keeps it out.',
     loading: 'Checking the forecast…',
     savedForecast: 'Forecast issued {{time}}',
-    notForecast: 'Not checked, because the forecast doesn’t include it: {{parameters}}.',
+    notForecast: 'Not checked (no forecast): {{parameters}}',
     offlineTitle: 'You’re offline',
     outdatedTitle: 'Couldn’t get a newer forecast',
+    gridHint: 'Tap an hour to see its forecast.',
     period: 'Hours shown',
     periods: { day: 'Day', night: 'Night' },
     cellLabels: {
@@ -82,11 +83,11 @@ export const weather = {
     previousHour: 'Previous hour',
     nextHour: 'Next hour',
     adjustedWind: '{{wind}} ({{speed}} at {{height}})',
+    rain: 'Rain {{chance}}',
     notIssued: 'Not issued',
     values: {
       mixingHeight: 'Mixing height',
       transportWind: 'Transport wind',
-      rain: 'Rain',
       dispersion: 'Dispersion',
     },
     failures: {
