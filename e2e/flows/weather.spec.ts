@@ -1,0 +1,30 @@
+import { expect, test } from '../support/weatherFixtures';
+
+test('a live reading from the server is recorded as Out of Rx', async ({ phone, server }) => {
+  await phone.launch({ sample: 'standard', apiUrl: server.url });
+  await phone.tap(/North Pasture is burning/);
+  await phone.expectText(/^Sample data, not a real station · /);
+
+  await phone.tap('Record weather');
+
+  const entry = phone.getControl(/58 °F · RH 34% · SW 18 mph.*live/);
+  await expect(entry).toContainText('Out of Rx');
+});
+
+test('burn windows from the server stay readable after an offline restart', async ({
+  phone,
+  server,
+}) => {
+  await phone.launch({ sample: 'standard', apiUrl: server.url });
+  await phone.openUnitTab('Plans', 'Highway 90 Flatwoods');
+  await phone.expectText('Red Flag Warning');
+  await expect(phone.getControl(/^Next burn window.* to /)).toBeVisible();
+
+  await phone.launch({ isOffline: true });
+  await phone.openUnitTab('Plans', 'Highway 90 Flatwoods');
+  await phone.tap(/^Next burn window/);
+
+  await phone.expectText('You’re offline');
+  await phone.expectText('Red Flag Warning');
+  await phone.expectText('Longest window');
+});
