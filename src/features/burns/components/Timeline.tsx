@@ -5,7 +5,6 @@ import type { Burn } from '../../../services/records';
 import { Button, Footnote, Row, SectionCaption } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { spacing, touchTarget } from '../../../theme';
-import { formatDateHeading } from '../burns.format';
 import { isBurnOpen } from '../burns.rules';
 import type { TimelineData } from '../hooks/useTimeline';
 import { needsResponseNote } from '../readings.rules';
@@ -61,9 +60,6 @@ export function Timeline({ burn, data, onEndReached, children }: TimelineProps):
   );
 
   function renderRow({ item, index }: ListRenderItemInfo<TimelineItem>): ReactElement {
-    const newerEntry = items[index - 1]?.entry;
-    const dateHeading = formatDateHeading(item.entry.at, burn.timeZone);
-    const isSameDay = newerEntry && formatDateHeading(newerEntry.at, burn.timeZone) === dateHeading;
     return (
       <TimelineRow
         burn={burn}
@@ -72,7 +68,7 @@ export function Timeline({ burn, data, onEndReached, children }: TimelineProps):
         hasCompetingCorrection={item.hasCompetingCorrection}
         isLate={item.isLate}
         afterCompletion={item.afterCompletion}
-        dateHeading={isSameDay ? null : dateHeading}
+        newerEntryAt={items[index - 1]?.entry.at ?? null}
         isLast={index === items.length - 1}
         needsResponse={
           isBurnOpen(burn) && !item.isCorrected && needsResponseNote(item.entry, data.progress)
@@ -96,9 +92,10 @@ export function Timeline({ burn, data, onEndReached, children }: TimelineProps):
       ListEmptyComponent={<Footnote>{t('log.emptyTimeline')}</Footnote>}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
-      initialNumToRender={5}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      // The weather panel of an open burn leaves room for fewer rows.
+      initialNumToRender={isBurnOpen(burn) ? 3 : 5}
+      maxToRenderPerBatch={3}
+      windowSize={3}
       contentContainerStyle={styles.content}
     />
   );

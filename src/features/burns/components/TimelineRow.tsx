@@ -6,6 +6,7 @@ import { AppText, Button, IconTile, Touchable } from '../../../shared/components
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { formatInstant } from '../../../shared/utils/date.utils';
 import { createThemedStyles, maxFontScale, spacing, touchTarget } from '../../../theme';
+import { formatDateHeading } from '../burns.format';
 import { isOutOfRx } from '../readings.rules';
 import type { TimelineItem } from '../timeline.rules';
 import { KIND_APPEARANCES } from './burnAppearance';
@@ -18,8 +19,8 @@ const CONNECTOR_WIDTH = 2;
 /** The item is spread into props, so that an unchanged row does not render again after a save. */
 interface TimelineRowProps extends Omit<TimelineItem, 'replacementIds'> {
   burn: Burn;
-  /** Shown above the first row of each day. */
-  dateHeading: string | null;
+  /** The `at` of the row above. A date heading separates rows of different days. */
+  newerEntryAt: string | null;
   isLast: boolean;
   /** Offers a note for the action taken after an Out of Rx reading. */
   needsResponse: boolean;
@@ -43,15 +44,18 @@ function ResponseButton({ burnId }: { burnId: string }): ReactElement {
 }
 
 export const TimelineRow = memo(
-  ({ burn, dateHeading, isLast, needsResponse, ...item }: TimelineRowProps): ReactElement => {
+  ({ burn, newerEntryAt, isLast, needsResponse, ...item }: TimelineRowProps): ReactElement => {
     const styles = useStyles();
     const navigation = useAppNavigation();
     const { entry } = item;
     const { icon, tone } = KIND_APPEARANCES[entry.kind];
     const currentTone = isOutOfRx(entry) ? 'red' : tone;
+    const dateHeading = formatDateHeading(entry.at, burn.timeZone);
+    const startsDay =
+      newerEntryAt === null || formatDateHeading(newerEntryAt, burn.timeZone) !== dateHeading;
     return (
       <View>
-        {dateHeading ? (
+        {startsDay ? (
           <AppText role="heading" variant="detailStrong" style={styles.dateHeading}>
             {dateHeading}
           </AppText>
