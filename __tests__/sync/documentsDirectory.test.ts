@@ -3,17 +3,19 @@ import { Image } from 'react-native';
 import { createSignedInDevice, syncDevice, TEST_EMAIL } from '../../test/accountHelpers';
 import { addTestEntry, createTestBurn, importTestPhoto } from '../../test/burnHelpers';
 import { openBurnLog } from '../../test/burnSteps';
+import { exportPdf } from '../../test/exportHelpers';
 import { TEST_JPEG } from '../../test/fakeServices';
 import { createTestUnit } from '../../test/testDevice';
 
 describe('after the documents directory moves between launches', () => {
   let device;
   let photo;
+  let burn;
 
   beforeEach(async () => {
     device = await createSignedInDevice();
     photo = await importTestPhoto(device);
-    const burn = await createTestBurn(device, (await createTestUnit(device)).id);
+    burn = await createTestBurn(device, (await createTestUnit(device)).id);
     await addTestEntry(device, burn.id, { kind: 'note', text: 'North line', photo });
     device.services.files.documentsDirectory = '/moved';
   });
@@ -26,6 +28,12 @@ describe('after the documents directory moves between launches', () => {
         `file:///moved/photos/${photo.id}.jpg`,
       ),
     );
+  });
+
+  test('a photo exports', async () => {
+    const { images } = await exportPdf(device, { kind: 'burn', burnId: burn.id });
+
+    expect(images).toEqual([TEST_JPEG]);
   });
 
   test('a photo uploads', async () => {

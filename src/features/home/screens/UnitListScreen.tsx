@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   AppText,
   HeroHeader,
@@ -16,8 +16,12 @@ import { HomeTotals } from '../components/HomeTotals';
 import { UnitList } from '../components/UnitList';
 import { useHomeOverview } from '../hooks/useHomeOverview';
 
+/** Below this width the badge would wrap and unwrap as its label changes, which moves the list. */
+const MIN_WIDTH_FOR_LARGE_TITLE = 375;
+
 export function UnitListScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation(['home', 'settings']);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE;
   const overviewQuery = useHomeOverview();
   return (
     <Screen>
@@ -26,7 +30,7 @@ export function UnitListScreen({ navigation }: ScreenProps<'Home'>): ReactElemen
           <Row isSpread style={styles.titleRow}>
             <AppText
               role="heading"
-              variant="display"
+              variant={isNarrow ? 'title' : 'display'}
               color="onHero"
               maxFontSizeMultiplier={maxFontScale.chrome}
               style={styles.title}
