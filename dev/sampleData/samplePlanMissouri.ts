@@ -58,7 +58,7 @@ export const PRAIRIE_PLAN: DraftChanges = {
       { name: 'Neighboring farmhouse', location: '0.6 mi west' },
     ],
     notification_contacts: [
-      { name: 'County dispatch', role: 'Sheriff and 911 center', phone: '573-555-0101' },
+      { name: 'County dispatch', role: 'Sheriff', phone: '573-555-0101' },
       { name: 'Rural fire district', role: 'Fire department', phone: '573-555-0102' },
       { name: 'North neighbor', role: 'Adjoining owner', phone: '573-555-0103' },
       { name: 'East neighbor', role: 'Adjoining owner', phone: '573-555-0104' },

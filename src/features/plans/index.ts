@@ -24,14 +24,11 @@ export {
   getRxLimits,
   type NumericRxParameter,
   type RxCheck,
-  type RxLimits,
   type RxParameter,
-  type RxParameterCheck,
-  type RxReading,
   type RxState,
 } from './prescription/prescription.rules';
 export { RangeBar } from './prescription/RangeBar';
-export { WindRose, WindRoseInput } from './prescription/WindRose';
+export { WindRoseInput } from './prescription/WindRose';
 export type { DraftChanges } from './draft.rules';
 export { getPlanPhotoIds } from './fieldValues';
 export { usePlan } from './hooks/usePlans';
@@ -48,15 +45,10 @@ export {
   updateDraft,
   type SignatureInput,
 } from './plans.repository';
-export {
-  getPlanContacts,
-  listSignatureBlocks,
-  type PlanContact,
-  type SignatureBlock,
-} from './plans.rules';
+export { getPlanContacts, listSignatureBlocks, type SignatureBlock } from './plans.rules';
 export { buildPlanSections, type PlanItem, type PlanSection } from './planSections';
 export { SIGNATURE_BOX } from './signing/signaturePath';
-export { getPlanTemplate, isTemplateKnown, type PlanTemplate } from './templates';
+export { getPlanTemplate } from './templates';
 
 export const planScreens = {
   Plan: PlanScreen,

@@ -1,11 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { findRecord, useRecordQuery, type PlanRow } from '../../../services/records';
 import { countBurnsByPlanDigest, findPlan, listPlans } from '../plans.repository';
+import { useFocusedQuery } from './useFocusedQuery';
 
 export type PlanListItem = PlanRow & { burnCount: number };
 
 export function usePlanList(unitId: string): UseQueryResult<PlanListItem[]> {
-  return useRecordQuery({
+  return useFocusedQuery({
     queryKey: ['planList', unitId],
     tables: ['plans', 'burns'],
     async read(database) {
@@ -31,5 +32,14 @@ export function useStoredPlan(planId: string): UseQueryResult<PlanRow | null> {
     queryKey: ['storedPlan', planId],
     tables: ['plans'],
     read: database => findRecord(database, 'plans', planId),
+  });
+}
+
+/** Like `usePlan`, but current only while its screen is focused. */
+export function useFocusedPlan(planId: string): UseQueryResult<PlanRow | null> {
+  return useFocusedQuery({
+    queryKey: ['focusedPlan', planId],
+    tables: ['plans'],
+    read: database => findPlan(database, planId),
   });
 }

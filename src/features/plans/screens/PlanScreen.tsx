@@ -4,13 +4,13 @@ import { QueryScreen } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { DraftOverview } from '../components/DraftOverview';
 import { ReadOnlyPlan } from '../components/ReadOnlyPlan';
-import { usePlan } from '../hooks/usePlans';
+import { useFocusedPlan } from '../hooks/usePlans';
 import { isTemplateKnown } from '../templates';
 
 export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactElement {
   const { t } = useTranslation('plans');
   return (
-    <QueryScreen query={usePlan(route.params.planId)} title={t('defaultTitle')}>
+    <QueryScreen query={useFocusedPlan(route.params.planId)} title={t('defaultTitle')}>
       {plan =>
         plan.status === 'draft' && isTemplateKnown(plan) ? (
           <DraftOverview plan={plan} />
