@@ -30,7 +30,7 @@ impl AppState {
         let classifier = ModelClassifier::new(config.species_model_directory.clone());
         Ok(Self {
             auth_keys: Arc::new(AuthKeys::new(&config.jwt_secret)?),
-            identification: IdentificationService::new(classifier),
+            identification: IdentificationService::new(classifier)?,
             mailer: Arc::new(Mailer::new(&config)?),
             photo_storage: Arc::new(PhotoStorage::new(&config.photo_directory)?),
             change_notifier: ChangeNotifier::start(&pool).await?,

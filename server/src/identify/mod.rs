@@ -6,22 +6,18 @@ mod manifest;
 mod models;
 mod preprocess;
 pub(crate) mod routes;
+mod service;
 mod tflite_file;
 
 pub use models::{ModelClassifier, SpeciesModel};
 pub use preprocess::prepare_input_image;
-
-use std::sync::Arc;
+pub use service::{IdentificationService, MAX_CONCURRENT_IDENTIFICATIONS};
 
 use image::RgbImage;
 use serde::{Deserialize, Serialize};
-use tokio::sync::Semaphore;
 use utoipa::ToSchema;
 
 use crate::error::ApiResult;
-
-/// Bounds the CPU and the memory that decoding and inference take from the other routes.
-pub const MAX_CONCURRENT_IDENTIFICATIONS: usize = 2;
 
 #[derive(Clone, Copy, Debug, Default, PartialEq, Eq, Hash, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -49,19 +45,4 @@ pub trait SpeciesClassifier: Send + Sync {
         category: SpeciesCategory,
         image: &RgbImage,
     ) -> ApiResult<Vec<SpeciesSuggestion>>;
-}
-
-#[derive(Clone)]
-pub struct IdentificationService {
-    classifier: Arc<dyn SpeciesClassifier>,
-    semaphore: Arc<Semaphore>,
-}
-
-impl IdentificationService {
-    pub fn new(classifier: impl SpeciesClassifier + 'static) -> Self {
-        Self {
-            classifier: Arc::new(classifier),
-            semaphore: Arc::new(Semaphore::new(MAX_CONCURRENT_IDENTIFICATIONS)),
-        }
-    }
 }

@@ -1,13 +1,11 @@
 use std::time::Duration;
 
-use anyhow::Context;
 use axum::extract::State;
 use serde::{Deserialize, Serialize};
-use tokio::task::spawn_blocking;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{SpeciesCategory, SpeciesSuggestion, prepare_input_image};
+use super::{SpeciesCategory, SpeciesSuggestion};
 use crate::auth::Session;
 use crate::error::{ApiResult, ErrorResponse};
 use crate::extract::Json;
@@ -62,20 +60,11 @@ pub async fn identify_species(
         .count_request(&state.pool, session.account_id)
         .await?;
 
-    // Acquired before the file is read, so that a queued request holds no photo in memory.
-    let service = state.identification.clone();
-    let permit = service.semaphore.acquire_owned().await;
-    let permit = permit.context("the identification semaphore is closed")?;
-    let jpeg = read_photo_file(&state, session.account_id, request.photo_id).await?;
-
-    let suggestions = spawn_blocking(move || {
-        // The task owns the permit, because it continues if the client disconnects.
-        let _permit = permit;
-        let image = prepare_input_image(&jpeg)?;
-        let category = request.category.unwrap_or_default();
-        service.classifier.classify_image(category, &image)
-    })
-    .await
-    .context("the identification task panicked")??;
+    let category = request.category.unwrap_or_default();
+    let read_jpeg = read_photo_file(&state, session.account_id, request.photo_id);
+    let suggestions = state
+        .identification
+        .identify_photo(category, read_jpeg)
+        .await?;
     Ok(Json(IdentifyResponse { suggestions }))
 }

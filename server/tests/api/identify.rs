@@ -74,7 +74,7 @@ impl Fixture {
         upload.assert_status_ok();
         let token = device.token;
         let server = TestServer::new(build_router(AppState {
-            identification: IdentificationService::new(classifier),
+            identification: IdentificationService::new(classifier).unwrap(),
             ..app.state.clone()
         }));
         Self {
