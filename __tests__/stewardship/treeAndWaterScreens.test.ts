@@ -82,6 +82,34 @@ test('"Save and add another" keeps the species but not the measurements or the p
   ]);
 });
 
+test('a location requested for one tree never reaches the next', async () => {
+  let deliverLocation;
+  device.services.location.getCurrentLocation = () =>
+    new Promise(resolve => (deliverLocation = resolve));
+  await startTree();
+  await tap('My location');
+  await tap('Save and add another');
+  await screen.findByText('Post oak saved');
+
+  await act(async () =>
+    deliverLocation({ status: 'found', coordinates: TEST_COORDINATES, accuracyMeters: 5 }),
+  );
+
+  expect(screen.getByLabelText('Coordinates')).toHaveDisplayValue('');
+});
+
+test('"Save and add another" keeps a date that the user chose', async () => {
+  const observedAt = '2027-01-02T15:00:00.000Z';
+  await startTree();
+  await tap(/^Observed, date/);
+  await pickDateTime(observedAt);
+  await tap('Save and add another');
+  await fillField('DBH', '8');
+  await tap('Save');
+
+  expect(await listRows(device, 'trees')).toMatchObject([{ observedAt }, { observedAt }]);
+});
+
 test('closing after "Save and add another" needs no confirmation', async () => {
   await startTree();
   await tap('Save and add another');

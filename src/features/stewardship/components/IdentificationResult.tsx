@@ -63,7 +63,14 @@ export function IdentificationResult({ editor }: { editor: SpeciesEditor }): Rea
     case 'no_photo':
       return null;
     case 'available':
-      return <Notice tone="neutral" icon="scan" message={t(`photoHints.${editor.category}`)} />;
+      return (
+        <Notice
+          tone="neutral"
+          icon="scan"
+          title={t(`photoHints.${editor.category}`)}
+          message={t('limits')}
+        />
+      );
     case 'matched':
       return <SuggestionList editor={editor} />;
     case 'identifying':

@@ -34,6 +34,7 @@ import { CATEGORY_ICONS } from './categoryIcons';
 import { SpeciesName } from './SpeciesName';
 
 const THUMBNAIL_SIZE = 72;
+const NO_BREAK_SPACE = '\u00a0';
 
 const CONDITION_TONES: Record<Tree['condition'], Tone> = {
   good: 'green',
@@ -58,7 +59,7 @@ function DateAndPoint({
   const date = record.observedAt && formatInstant(record.observedAt, 'date');
   return (
     <AppText variant="caption" color="textSecondary">
-      {joinDetails([date, formatCoordinates(record, 4)])}
+      {joinDetails([date, formatCoordinates(record, 4).replace(' ', NO_BREAK_SPACE)])}
     </AppText>
   );
 }

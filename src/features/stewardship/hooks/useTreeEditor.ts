@@ -19,6 +19,12 @@ import {
 import { listTreeSpecies } from '../stewardship.repository';
 import { useRecordEditor, type EditorTarget } from './useRecordEditor';
 
+export interface TreeFormProps extends EditorTarget<'trees'> {
+  /** Initial values that carry over from the previous tree. */
+  carriedValues: Partial<TreeFormInput>;
+  onAddAnother(carriedValues: Partial<TreeFormInput>): void;
+}
+
 interface TreeEditor {
   form: UseFormReturn<TreeFormInput, unknown, TreeFormOutput>;
   headerProps: EditorHeaderProps;
@@ -27,13 +33,17 @@ interface TreeEditor {
   saveAndAddAnother(): Promise<void>;
 }
 
-export function useTreeEditor(target: EditorTarget<'trees'>): TreeEditor {
+export function useTreeEditor({
+  carriedValues,
+  onAddAnother,
+  ...target
+}: TreeFormProps): TreeEditor {
   const { unitId, record } = target;
   const { t } = useTranslation('stewardship');
   const navigation = useAppNavigation();
   const store = useRecordStore();
   const { showToast } = useFeedback();
-  const defaultValues = getTreeFormInput(record, useClock().now());
+  const defaultValues = { ...getTreeFormInput(record, useClock().now()), ...carriedValues };
   const { form, submitForm, headerProps } = useRecordEditor(target, treeFormSchema, defaultValues);
   const speciesQuery = useRecordQuery({
     queryKey: ['treeSpecies'],
@@ -64,12 +74,11 @@ export function useTreeEditor(target: EditorTarget<'trees'>): TreeEditor {
         navigation.goBack();
       }),
     saveAndAddAnother: () =>
-      submitForm(async values => {
+      submitForm(async (values, { observedAt }) => {
         await saveNewTree(values);
-        // The measurements and the point belong to the saved tree, so they do not carry over.
-        const { species, observedAt } = values;
-        form.reset({ ...defaultValues, species, observedAt }, { keepFieldsRef: true });
-        form.setFocus('dbhIn');
+        // Only the species and a date that the user chose carry over.
+        const { species } = values;
+        onAddAnother({ ...carriedValues, species, ...(observedAt && { observedAt }) });
         showToast({ message: t('trees.saved', { species }) });
       }),
   };

@@ -86,7 +86,7 @@ function SpeciesForm(target: EditorTarget<'speciesEntries'>): ReactElement {
             onPress={() => editor.saveEntry(null)}
           />
         )}
-        <Footnote>{t('limits')}</Footnote>
+        {editor.identification.state !== 'available' && <Footnote>{t('limits')}</Footnote>}
       </ScrollBody>
       <SpeciesActionBar editor={editor} />
     </Screen>

@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TREE_CONDITIONS } from '../../../services/records';
 import {
   ActionBar,
   FormTextField,
@@ -14,14 +13,13 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import { spacing } from '../../../theme';
 import { EditorHeader } from '../components/EditorHeader';
 import { EditorLoader } from '../components/EditorLoader';
-import { FormChoiceField, ObservedAtField } from '../components/formFields';
+import { ObservedAtField, TreeConditionField } from '../components/formFields';
 import type { EditorTarget } from '../hooks/useRecordEditor';
-import { useTreeEditor } from '../hooks/useTreeEditor';
-import { formatTreeCondition } from '../stewardship.format';
+import { useTreeEditor, type TreeFormProps } from '../hooks/useTreeEditor';
 
-function TreeForm(target: EditorTarget<'trees'>): ReactElement {
+function TreeForm(props: TreeFormProps): ReactElement {
   const { t } = useTranslation(['stewardship', 'common']);
-  const editor = useTreeEditor(target);
+  const editor = useTreeEditor(props);
   const { control, setFocus } = editor.form;
   const saveAction = { label: t('common:save'), onPress: editor.saveAndClose };
   return (
@@ -49,6 +47,7 @@ function TreeForm(target: EditorTarget<'trees'>): ReactElement {
               hint={t('trees.dbhHint')}
               suffix={t('trees.inchSymbol')}
               keyboardType="decimal-pad"
+              autoFocus={props.carriedValues.species !== undefined}
             />
           </View>
           <View style={styles.measurement}>
@@ -62,17 +61,12 @@ function TreeForm(target: EditorTarget<'trees'>): ReactElement {
             />
           </View>
         </View>
-        <FormChoiceField
-          control={control}
-          name="condition"
-          label={t('trees.condition')}
-          options={TREE_CONDITIONS.map(value => ({ value, label: formatTreeCondition(value) }))}
-        />
+        <TreeConditionField control={control} />
         <ObservedAtField control={control} name="observedAt" />
         <SectionCaption title={t('point')} />
         <LocationField control={control} name="point" />
       </ScrollBody>
-      {target.record ? (
+      {props.record ? (
         <ActionBar primary={saveAction} />
       ) : (
         <ActionBar
@@ -84,8 +78,24 @@ function TreeForm(target: EditorTarget<'trees'>): ReactElement {
   );
 }
 
+/** Each tree gets a new form, so a location that arrives late never reaches the next tree. */
+function TreeFormSequence(target: EditorTarget<'trees'>): ReactElement {
+  const [{ savedCount, carriedValues }, setSequence] = useState({
+    savedCount: 0,
+    carriedValues: {},
+  });
+  return (
+    <TreeForm
+      key={savedCount}
+      {...target}
+      carriedValues={carriedValues}
+      onAddAnother={values => setSequence({ savedCount: savedCount + 1, carriedValues: values })}
+    />
+  );
+}
+
 export function TreeEditorScreen({ route }: ScreenProps<'TreeEditor'>): ReactElement {
-  return <EditorLoader table="trees" Form={TreeForm} {...route.params} />;
+  return <EditorLoader table="trees" Form={TreeFormSequence} {...route.params} />;
 }
 
 const styles = StyleSheet.create({

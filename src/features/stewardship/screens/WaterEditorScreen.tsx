@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WATER_TYPES } from '../../../services/records';
 import { ActionBar, FormTextField, Screen, ScrollBody } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { EditorHeader } from '../components/EditorHeader';
 import { EditorLoader } from '../components/EditorLoader';
-import { FormChoiceField, ObservedAtField } from '../components/formFields';
+import { ObservedAtField, WaterTypeField } from '../components/formFields';
 import type { EditorTarget } from '../hooks/useRecordEditor';
 import { useWaterEditor } from '../hooks/useWaterEditor';
-import { formatWaterType } from '../stewardship.format';
 
 function WaterForm(target: EditorTarget<'waterObservations'>): ReactElement {
   const { t } = useTranslation('stewardship', { keyPrefix: 'waterObservations' });
@@ -17,12 +15,7 @@ function WaterForm(target: EditorTarget<'waterObservations'>): ReactElement {
     <Screen>
       <EditorHeader {...headerProps} />
       <ScrollBody isForm>
-        <FormChoiceField
-          control={control}
-          name="type"
-          label={t('type')}
-          options={WATER_TYPES.map(value => ({ value, label: formatWaterType(value) }))}
-        />
+        <WaterTypeField control={control} />
         <FormTextField
           control={control}
           name="condition"
