@@ -51,6 +51,7 @@ describe('the summary page', () => {
 
   test.each([
     'No plan was linked',
+    'Out of Rx readings Not checked (no plan)',
     'No site audit was saved before the burn.',
     'No permit number is recorded.',
     'No notification is logged.',

@@ -21,7 +21,7 @@ export interface ExportRequest extends ExportOptions {
 }
 
 export interface ExportResult {
-  stagedFiles: StagedFile[];
+  stagedFiles: Array<StagedFile & { subject: string; description: string }>;
   problems: ProblemKind[];
 }
 
@@ -80,7 +80,8 @@ export async function createExport(request: ExportRequest): Promise<ExportResult
 
   async function saveFile(subject: string, description: string, content: string): Promise<void> {
     const name = createFileName(subject, description, format);
-    result.stagedFiles.push(await shareSheet.stageFile({ ...FILE_TYPES[format], name, content }));
+    const stagedFile = await shareSheet.stageFile({ ...FILE_TYPES[format], name, content });
+    result.stagedFiles.push({ ...stagedFile, subject, description });
   }
 
   await reportProgress(0);

@@ -45,12 +45,19 @@ function ExportedFiles({ format, result }: FormatProps & { result: ExportResult 
   const unlistedCount = stagedFiles.length - MAX_LISTED_FILE_COUNT;
   return (
     <>
-      {problems.length === 0 && (
-        <Notice
+      {problems.length === 0 ? (
+        <EmptyState
+          icon="checkmark"
           tone="green"
-          icon="checkmark-circle"
           title={t('ready.title')}
           message={t('ready.message')}
+        />
+      ) : (
+        <EmptyState
+          icon="alert"
+          tone="yellow"
+          title={t('review.title')}
+          message={t('review.message')}
         />
       )}
       {[...new Set(problems)].map(kind => (
@@ -65,8 +72,8 @@ function ExportedFiles({ format, result }: FormatProps & { result: ExportResult 
       ))}
       <SectionCaption title={t('ready.files', { count: stagedFiles.length })} />
       <ListGroup>
-        {stagedFiles.slice(0, MAX_LISTED_FILE_COUNT).map(({ name }) => (
-          <ListRow key={name} icon={FORMAT_ICONS[format]} title={name} />
+        {stagedFiles.slice(0, MAX_LISTED_FILE_COUNT).map(({ name, subject, description }) => (
+          <ListRow key={name} icon={FORMAT_ICONS[format]} title={description} subtitle={subject} />
         ))}
       </ListGroup>
       {unlistedCount > 0 && <Footnote>{t('ready.moreFiles', { count: unlistedCount })}</Footnote>}

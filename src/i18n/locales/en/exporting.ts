@@ -3,18 +3,18 @@ export const exporting = {
   format: 'Format',
   formats: {
     pdf: { name: 'PDF', description: 'A printable record for agencies, insurers and clients.' },
-    csv: { name: 'CSV', description: 'For spreadsheets, with one file for each kind of record.' },
+    csv: { name: 'CSV', description: 'Spreadsheet files, one for each kind of record.' },
     json: {
       name: 'JSON',
-      description: 'The exact content behind each fingerprint. Only locked records are included.',
+      description: 'Locked records, exactly as fingerprinted.',
     },
   },
   scope: 'What to export',
   scopes: {
     plan: { title: 'This plan', description: 'All sections and signatures' },
     audit: { title: 'This audit', description: 'Score, factors and notes' },
-    burn: { title: 'This burn', description: 'With its plan and site audit' },
-    stewardship: { title: 'Stewardship', description: 'Trees, water and species' },
+    burn: { title: 'This burn', description: 'With its plan and audit' },
+    stewardship: { title: 'Stewardship', description: 'Trees, water, species' },
     unit: { title: 'Whole unit', description: 'Every record of this unit' },
     client: { title: 'All of this client’s units' },
   },
@@ -52,12 +52,13 @@ export const exporting = {
   },
   ready: {
     title: 'Export ready',
-    message: 'Share it again to send it somewhere else.',
+    message: 'You can share it again, or save a copy.',
     files_one: '{{count}} file',
     files_other: '{{count}} files',
     moreFiles_one: 'and {{count}} more file',
     moreFiles_other: 'and {{count}} more files',
   },
+  review: { title: 'Before you share', message: 'Not everything in this export checks out.' },
   problems: {
     digestMismatch: {
       title_one: '{{count}} record doesn’t match its fingerprint',

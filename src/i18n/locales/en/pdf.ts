@@ -123,6 +123,7 @@ export const pdf = {
       notifications: 'Notifications',
       readings: 'Weather readings',
       outOfRx: 'Out of Rx readings',
+      notChecked: 'Not checked (no plan)',
       spotFires: 'Spot fires',
       smokeReports: 'Smoke reports',
       corrections: 'Corrections',

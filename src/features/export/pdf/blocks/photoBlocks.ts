@@ -17,6 +17,8 @@ const CAPTION_GAP = 4;
 const FRAME_ASPECT_RATIO = 4 / 3;
 const MAX_FRAME_HEIGHT = 320;
 const JPEG_BASE64_PREFIX = '/9j/';
+/** 96 KB: enough to reach the dimensions behind an Exif segment of the maximum size. */
+const JPEG_HEADER_BASE64_LENGTH = 131_072;
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
 function drawPlaceholder(canvas: PdfCanvas, frame: Box, text: string): void {
@@ -30,7 +32,7 @@ function embedJpeg(canvas: PdfCanvas, frame: Box, photoId: string, base64: strin
   if (!base64.startsWith(JPEG_BASE64_PREFIX)) {
     throw new Error(`photo ${photoId} does not start with a JPEG signature`);
   }
-  const image = canvas.pdf.getImageProperties(base64);
+  const image = canvas.pdf.getImageProperties(base64.slice(0, JPEG_HEADER_BASE64_LENGTH));
   const scale = Math.min(frame.width / image.width, frame.height / image.height);
   const [width, height] = [image.width * scale, image.height * scale];
   const x = frame.x + (frame.width - width) / 2;

@@ -85,8 +85,9 @@ function wrapRow(canvas: PdfCanvas, columns: TableColumn[], row: TableCell[]): W
     const halign = columns[columnIndex]?.align ?? 'left';
     return {
       source,
-      content: lines.join('\n'),
-      styles: { ...style, cellWidth, halign, fillColor: fillColor ?? false },
+      // `overflow` supplies the lines. With text in `content`, autotable would measure it twice more.
+      content: '',
+      styles: { ...style, cellWidth, halign, fillColor: fillColor ?? false, overflow: () => lines },
     };
   });
   return { cells, height: textHeight + CELL_PADDING.top + CELL_PADDING.bottom };
@@ -150,7 +151,7 @@ function drawRows(
     startY: canvas.y,
     margin: TABLE_MARGIN,
     tableWidth: 'wrap',
-    styles: { font: FONT_FAMILY, cellPadding: CELL_PADDING, overflow: 'visible' },
+    styles: { font: FONT_FAMILY, cellPadding: CELL_PADDING },
     head: wrapHeaderRows(canvas, columns).map(({ cells }) => cells),
     body: body.map(({ cells }) => cells),
     showHead: startsWithHeader ? 'everyPage' : 'never',

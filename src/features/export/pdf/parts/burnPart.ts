@@ -65,13 +65,13 @@ function createBurnSections(context: PartContext, numberedBurn: NumberedBurn): P
           ? createBulletList(omissions)
           : [createParagraph(t('burn.omissions.none'))],
     },
+    createVerificationSection(context, numberedBurn.burn),
     { title: t('burn.checklist.title'), blocks: createChecklistBlocks(numberedBurn) },
     { title: t('burn.summary.notifications'), blocks: createNotificationBlocks(numberedBurn) },
     { title: t('burn.forecast.title'), blocks: createForecastBlocks(numberedBurn, preferences) },
     { title: t('burn.chart.title'), blocks: createWeatherBlocks(numberedBurn, preferences) },
     { title: t('burn.timeline.title'), blocks: createTimelineBlocks(numberedBurn, preferences) },
     ...createPhotoSections(context, photoItems),
-    createVerificationSection(context, numberedBurn.burn),
   ];
 }
 

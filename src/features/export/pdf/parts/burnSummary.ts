@@ -16,7 +16,7 @@ import { createFact } from './unitFacts';
 const t = i18n.getFixedT(null, 'pdf', 'burn.summary');
 
 /** More entry numbers than this are no longer a summary. */
-const MAX_LISTED_ENTRY_COUNT = 12;
+const MAX_LISTED_ENTRY_COUNT = 6;
 /** Leaves room for a 64-digit fingerprint on one line. */
 const LABEL_WIDTH = 124;
 
@@ -61,24 +61,20 @@ function listLogFacts(numberedBurn: NumberedBurn): LabeledText[] {
     const at = listKind(kind).at(index)?.at;
     return createFact(formatEntryTitle({ kind }), at && formatDateTime(at, burn.timeZone));
   };
-  const countedEntries = {
-    notifications: listKind('notification'),
-    readings: listKind('weather'),
-    outOfRx: currentEntries.filter(isOutOfPrescription),
-    spotFires: listKind('spot'),
-    smokeReports: listKind('smoke'),
-    corrections: entries.filter(entry => entry.correctsEntryId !== null),
-    afterCompletion: timeline.filter(item => item.afterCompletion).map(item => item.entry),
-  };
+  const formatCount = (matchingEntries: LogEntry[]): string =>
+    formatEntryCount(numberedBurn, matchingEntries);
+  const outOfRxCount = formatCount(currentEntries.filter(isOutOfPrescription));
+  const laterEntries = timeline.filter(item => item.afterCompletion).map(item => item.entry);
   return [
     createTimeFact('ignition_start', 0),
     createTimeFact('ignition_end', -1),
-    ...Object.entries(countedEntries).map(([key, matchingEntries]) =>
-      createFact(
-        t(key as keyof typeof countedEntries),
-        formatEntryCount(numberedBurn, matchingEntries),
-      ),
-    ),
+    createFact(t('notifications'), formatCount(listKind('notification'))),
+    createFact(t('readings'), formatCount(listKind('weather'))),
+    createFact(t('outOfRx'), burn.prescriptionSnapshot ? outOfRxCount : t('notChecked')),
+    createFact(t('spotFires'), formatCount(listKind('spot'))),
+    createFact(t('smokeReports'), formatCount(listKind('smoke'))),
+    createFact(t('corrections'), formatCount(entries.filter(entry => entry.correctsEntryId))),
+    createFact(t('afterCompletion'), formatCount(laterEntries)),
   ];
 }
 

@@ -1,0 +1,94 @@
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+/** From the export screen, saves the PDF as screenshots/pdf/<name>.pdf. */
+async function savePdf(phone, name) {
+  const downloadPromise = phone.page.waitForEvent('download');
+  await phone.tap('Share PDF');
+  await (await downloadPromise).saveAs(`screenshots/pdf/${name}.pdf`);
+}
+
+async function openUnitExport(phone, unitName) {
+  await phone.launch({ sample: 'standard' });
+  await phone.openUnitTab('Audits', unitName);
+  await phone.tap('Export unit');
+  await phone.expectText('What to export');
+}
+
+test('sample PDFs', async ({ phone }) => {
+  await openUnitExport(phone, 'Longleaf Block 4');
+  await savePdf(phone, 'unit');
+  await phone.tap('Back');
+  for (const [name, tabName, cardName] of [
+    ['burn', 'Burns', /208 acres burned/],
+    ['audit', 'Audits', /Yellow · 16.5/],
+    ['plan', 'Plans', /^Dormant burn.*Final/],
+  ] as const) {
+    await phone.tap(tabName, 'tab');
+    await phone.tap(cardName);
+    await phone.tap('Export');
+    await savePdf(phone, name);
+    await phone.tap('Back');
+    await phone.tap('Back');
+  }
+  await phone.tap('Back');
+  await phone.openUnitTab('Audits', 'North Pasture');
+  await phone.tap('Export unit');
+  await phone.tap(/^Stewardship/, 'radio');
+  await savePdf(phone, 'stewardship');
+});
+
+test('burn export', async ({ phone }) => {
+  await phone.launch({ sample: 'standard' });
+  await phone.openUnitTab('Burns', 'Longleaf Block 4');
+  await phone.tap(/208 acres burned/);
+  await phone.tap('Export');
+  await phone.expectText('What to export');
+  await captureScreen(phone, 'export-burn');
+  await phone.tap('Share PDF');
+  await phone.expectText('Export ready');
+  await captureScreen(phone, 'export-ready');
+  await phone.tap('Options');
+  await phone.tap('CSV', 'radio');
+  await phone.tap(/^All of this client’s units/, 'radio');
+  await captureScreen(phone, 'export-client');
+  await phone.tap('Share CSV');
+  await phone.expectText('Export ready');
+  await captureScreen(phone, 'export-ready-csv');
+});
+
+test('empty scope and failed export', async ({ phone }) => {
+  await openUnitExport(phone, 'Creek Bottom');
+  await phone.tap(/^Stewardship/, 'radio');
+  await captureScreen(phone, 'export-empty');
+  await phone.page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('simulated storage failure');
+    };
+  });
+  await phone.tap(/^Whole unit/, 'radio');
+  await phone.tap('Share PDF');
+  await phone.expectText('Couldn’t export');
+  await captureScreen(phone, 'export-failed');
+});
+
+test('export in progress', async ({ phone }) => {
+  await openUnitExport(phone, 'Longleaf Block 4');
+  // The export stops at the first photo, whose hash never arrives.
+  await phone.page.evaluate(() => {
+    crypto.subtle.digest = () => new Promise(() => {});
+  });
+  await phone.tap('Share PDF');
+  await phone.expectText('Preparing your PDF');
+  await captureScreen(phone, 'export-progress');
+});
+
+test('export with altered photos', async ({ phone }) => {
+  await openUnitExport(phone, 'Longleaf Block 4');
+  await phone.page.evaluate(() => {
+    crypto.subtle.digest = async () => new ArrayBuffer(32);
+  });
+  await phone.tap('Share PDF');
+  await phone.expectText(/photos have changed/);
+  await captureScreen(phone, 'export-problems');
+});
