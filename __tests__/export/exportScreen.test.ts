@@ -164,7 +164,7 @@ test('does not share an export after the user has left the screen', async () => 
 });
 
 test('offers another attempt after a file could not be written', async () => {
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(shareSheet, 'stageFile').mockRejectedValueOnce(new Error('ENOSPC'));
   await openUnitExport();
   await tap('Share PDF');

@@ -19,14 +19,14 @@ test('sample PDFs', async ({ phone }) => {
   await openUnitExport(phone, 'Longleaf Block 4');
   await savePdf(phone, 'unit');
   await phone.tap('Back');
-  for (const [name, tabName, cardName] of [
-    ['burn', 'Burns', /208 acres burned/],
-    ['audit', 'Audits', /Yellow · 16.5/],
-    ['plan', 'Plans', /^Dormant burn.*Final/],
+  for (const [name, tabName, cardName, actionName] of [
+    ['burn', 'Burns', /208 acres burned/, 'Export'],
+    ['audit', 'Audits', /Yellow · 16.5/, 'Export'],
+    ['plan', 'Plans', /^Dormant burn.*Final/, /^Share this plan/],
   ] as const) {
     await phone.tap(tabName, 'tab');
     await phone.tap(cardName);
-    await phone.tap('Export');
+    await phone.tap(actionName);
     await savePdf(phone, name);
     await phone.tap('Back');
     await phone.tap('Back');

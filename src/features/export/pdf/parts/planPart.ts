@@ -95,9 +95,11 @@ function createPlanSections(context: PartContext, plan: Plan): PdfSection[] {
       ...(key === SIGNATURE_SECTION_KEY ? signatures : []),
     ],
   }));
+  // Closing signatures share their page with the verification section that follows them.
+  const closingSignatures = signatures.map(block => ({ ...block, isKeptWithNext: true }));
   return planSections.some(({ key }) => key === SIGNATURE_SECTION_KEY)
     ? sections
-    : [...sections, { title: t('signatures.title'), blocks: signatures }];
+    : [...sections, { title: t('signatures.title'), blocks: closingSignatures }];
 }
 
 function listPlanFacts({ timeZone }: PartContext, plan: Plan, burn?: Burn): LabeledText[] {
