@@ -28,7 +28,6 @@ export const stewardship = {
     conditions: { good: 'Good', fair: 'Fair', poor: 'Poor', dead: 'Dead' },
     saveAndAdd: 'Save and add another',
     saved: '{{species}} saved',
-    totals: 'Totals by species',
     records: 'Tree records',
     stems: 'Stems',
     basalArea: 'Basal area',
