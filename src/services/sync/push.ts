@@ -28,17 +28,28 @@ async function sendWithinSizeLimit(
   ];
 }
 
-/** Sends each queue item of the account once, in order. The next batch is read while one is sent. */
+/**
+ * Sends each queue item of the account once, in order. During a request, the previous results are
+ * saved and the next batch is read.
+ */
 export async function pushChanges(sync: SyncContext, includesRejected: boolean): Promise<void> {
   const { store, accountId } = sync;
+  let pendingSave = Promise.resolve();
 
-  function readNextBatch(previousBatch: BatchItem[]): Promise<BatchItem[]> {
+  async function readNextBatch(previousBatch: BatchItem[]): Promise<BatchItem[]> {
+    await pendingSave;
     const afterSequenceNumber = previousBatch.at(-1)?.sequenceNumber ?? 0;
     return store.database
       .transaction()
       .execute(transaction =>
         readBatch(transaction, accountId, { afterSequenceNumber, includesRejected }),
       );
+  }
+
+  function saveResults(sentBatch: BatchItem[], results: PushResult[]): Promise<void> {
+    return writeInSession(sync, context =>
+      applyPushResults(context, accountId, sentBatch, results),
+    );
   }
 
   let batch = await readNextBatch([]);
@@ -48,9 +59,9 @@ export async function pushChanges(sync: SyncContext, includesRejected: boolean):
       sendWithinSizeLimit(sync, changes),
       readNextBatch(batch),
     ]);
-    const hasRestoredUnit = await writeInSession(sync, context =>
-      applyPushResults(context, accountId, batch, results),
-    );
-    batch = hasRestoredUnit ? await readNextBatch(batch) : nextBatch;
+    pendingSave = saveResults(batch, results);
+    // A rejection can restore a unit, which reorders the queue.
+    batch = results.some(result => result.error) ? await readNextBatch(batch) : nextBatch;
   }
+  await pendingSave;
 }

@@ -81,16 +81,13 @@ async function canRestoreUnit({ transaction }: WriteContext, unitId: string): Pr
   return !unitItem?.lastError && (await findRecord(transaction, 'units', unitId)) !== null;
 }
 
-/**
- * A result counts only if its item is still queued; sequence numbers are never reused. Returns
- * whether a unit was restored, which enqueues further items.
- */
+/** A result counts only if its item is still queued. Sequence numbers are never reused. */
 export async function applyPushResults(
   context: WriteContext,
   accountId: string,
   batch: BatchItem[],
   results: PushResult[],
-): Promise<boolean> {
+): Promise<void> {
   const outcomes = matchResults(batch, results);
   await settleItems(
     context,
@@ -105,14 +102,11 @@ export async function applyPushResults(
       deletedUnitIds.add(item.unitId);
     }
   }
-  let hasRestoredUnit = false;
   for (const unitId of deletedUnitIds) {
     if (await canRestoreUnit(context, unitId)) {
       await restoreUnit(context, unitId);
       await saveNotice(context, { kind: 'unit_restored', recordId: unitId, unitId });
-      hasRestoredUnit = true;
     }
   }
   context.changedTables.add('syncQueue');
-  return hasRestoredUnit;
 }
