@@ -83,7 +83,8 @@ test.describe('two signed-in phones', () => {
     await phone.tap('Delete for good');
 
     await phone.expectText('No burn units yet');
-    await secondPhone.expectText('Sign in to keep syncing');
+    // The server checks the session of an idle WebSocket every 30 seconds.
+    await expect(secondPhone.getText('Sign in to keep syncing')).toBeVisible({ timeout: 50_000 });
     await expect(secondPhone.getText('Creek Bottom')).toBeVisible();
   });
 });
