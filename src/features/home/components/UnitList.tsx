@@ -6,6 +6,7 @@ import { SyncBanners, useIsRestoring } from '../../auth';
 import type { HomeOverview } from '../home.types';
 import { useUnitFilter } from '../hooks/useUnitFilter';
 import { ClientChips } from './ClientChips';
+import { ClientExportRow } from './ClientExportRow';
 import { OpenBurnBanner } from './OpenBurnBanner';
 import { UnitCard } from './UnitCard';
 
@@ -52,6 +53,7 @@ export function UnitList({ overview }: { overview: HomeOverview }): ReactElement
             />
           )}
           {filter.clientNames.length > 0 && <ClientChips filter={filter} />}
+          {filter.selectedClient !== null && <ClientExportRow clientName={filter.selectedClient} />}
         </>
       }
       emptyState={units.length === 0 ? noUnitsState : noMatchState}

@@ -4,6 +4,7 @@ export const home = {
   search: 'Search name, county or client',
   clients: 'Clients',
   allClients: 'All clients',
+  exportClient: 'Export this client’s records',
   totals: {
     units_one: 'Unit',
     units_other: 'Units',
