@@ -2,6 +2,7 @@ import { i18n } from '../../i18n';
 import { formatNumber } from './number.utils';
 
 const SHORT_FINGERPRINT_LENGTH = 16;
+const METERS_PER_FOOT = 0.3048;
 
 /** Formats the start of `digest` as "7F3A 91C2 0B6E D418". */
 export function formatShortFingerprint(digest: string): string {
@@ -13,4 +14,8 @@ export function formatShortFingerprint(digest: string): string {
 
 export function formatAcres(acres: number): string {
   return i18n.t('acres', { count: acres, value: formatNumber(acres, 4) });
+}
+
+export function formatLocationAccuracy(accuracyMeters: number): string {
+  return i18n.t('location.accuracy', { feet: formatNumber(accuracyMeters / METERS_PER_FOOT, 0) });
 }

@@ -8,10 +8,8 @@ import {
   LocationField,
   SectionCaption,
 } from '../../../shared/components';
-import { formatNumber } from '../../../shared/utils/number.utils';
+import { formatLocationAccuracy } from '../../../shared/utils/format.utils';
 import type { SpeciesEditor } from '../hooks/useSpeciesEditor';
-
-const METERS_PER_FOOT = 0.3048;
 
 interface SpeciesPointFieldProps {
   control: SpeciesEditor['form']['control'];
@@ -37,7 +35,7 @@ export function SpeciesPointField({
   const subtitle =
     accuracyMeters === null
       ? t(point ? 'changePoint' : 'addPointHint')
-      : t('common:location.accuracy', { feet: formatNumber(accuracyMeters / METERS_PER_FOOT, 0) });
+      : formatLocationAccuracy(accuracyMeters);
   return (
     <ListGroup>
       <ListRow

@@ -6,15 +6,13 @@ import { spacing } from '../../../theme';
 import type { LocationResult } from '../../platform/platformServices';
 import { usePlatform } from '../../platform/usePlatform';
 import { formatCoordinates, parseCoordinates } from '../../utils/coordinates.utils';
-import { formatNumber } from '../../utils/number.utils';
+import { formatLocationAccuracy } from '../../utils/format.utils';
 import { Row } from '../layout/Row';
 import { Button } from '../ui/Button';
 import { MapFrame } from '../ui/MapFrame';
 import { Notice } from '../ui/Notice';
 import { PinSheet } from './PinSheet';
 import { TextField, type TextControlProps } from './TextField';
-
-const METERS_PER_FOOT = 0.3048;
 
 function LocationFailure({ status }: { status: 'denied' | 'unavailable' }): ReactElement {
   const { t } = useTranslation();
@@ -46,9 +44,7 @@ export function LocationField<Values extends FieldValues, Output>(
   const pin = parsed.status === 'valid' ? parsed.coordinates : null;
   const hint =
     lastResult?.status === 'found' && formatCoordinates(lastResult.coordinates) === field.value
-      ? t('location.accuracy', {
-          feet: formatNumber(lastResult.accuracyMeters / METERS_PER_FOOT, 0),
-        })
+      ? formatLocationAccuracy(lastResult.accuracyMeters)
       : t('location.hint');
 
   async function fillCurrentLocation(): Promise<void> {
