@@ -21,11 +21,13 @@ export const FAKE_SUGGESTIONS: Record<Category, SpeciesSuggestion[]> = {
   ],
 };
 
-/** Answers `POST /identify` with the fixed suggestions of the category, whatever the photo shows. */
-export const fakeIdentificationEndpoint: FakeEndpoint = request => {
-  if (request.method !== 'post' || request.url !== '/identify') {
-    return null;
-  }
-  const { category = 'plant' } = JSON.parse(request.data) as { category?: Category };
-  return { status: 200, data: { suggestions: FAKE_SUGGESTIONS[category] } };
-};
+/** Returns the fixed suggestions of the requested category, whatever the photo shows. */
+export function getFakeIdentification(requestJson: string): { suggestions: SpeciesSuggestion[] } {
+  const { category = 'plant' } = JSON.parse(requestJson) as { category?: Category };
+  return { suggestions: FAKE_SUGGESTIONS[category] };
+}
+
+export const fakeIdentificationEndpoint: FakeEndpoint = ({ method, url, data }) =>
+  method === 'post' && url === '/identify'
+    ? { status: 200, data: getFakeIdentification(data) }
+    : null;

@@ -1,6 +1,8 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { getPreviewSettings, savePreviewSettings } from '../previewSettings';
+import { ServerStatus } from './ServerStatus';
 
 const TOGGLES = [
   { key: 'isOffline', label: 'Offline' },
@@ -20,7 +22,7 @@ function Panel(): ReactElement {
 
   return (
     <>
-      <h1>Emberlog preview</h1>
+      <h1>Preview</h1>
       <p>The phone app, with browser stand-ins for the camera, map and share sheet.</p>
       <a href="/phone.html?sample=standard" target="phone">
         Load sample data
@@ -32,8 +34,14 @@ function Panel(): ReactElement {
           {label}
         </label>
       ))}
+      <h2>Server</h2>
+      <ServerStatus />
     </>
   );
 }
 
-createRoot(document.getElementById('panel') as HTMLElement).render(<Panel />);
+createRoot(document.getElementById('panel') as HTMLElement).render(
+  <QueryClientProvider client={new QueryClient()}>
+    <Panel />
+  </QueryClientProvider>,
+);
