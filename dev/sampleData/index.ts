@@ -6,12 +6,19 @@ import { saveSetting } from '../../src/services/settings/settings.repository';
 import type { PlatformServices } from '../../src/shared/platform/platformServices';
 import { systemClock } from '../../src/shared/utils/clock';
 import { rasterizeSvg } from '../standIns/photos';
+import { loadContractorSample } from './contractorSample';
 import type { SampleContext } from './sampleContext';
 import { loadStandardSample } from './standardSample';
 
 const SAMPLE_LOADERS: Record<string, (sample: SampleContext) => Promise<unknown>> = {
   empty: async () => {},
   standard: loadStandardSample,
+  contractor: sample =>
+    loadContractorSample(sample, { unitCount: 62, entryCount: 4, activeEntryCount: 4 }),
+  usual: sample =>
+    loadContractorSample(sample, { unitCount: 50, entryCount: 96, activeEntryCount: 200 }),
+  large: sample =>
+    loadContractorSample(sample, { unitCount: 500, entryCount: 96, activeEntryCount: 2000 }),
 };
 
 /** Writes a named data set through the app's own repositories, and skips the welcome screen. */

@@ -54,6 +54,12 @@ export class Phone {
     await this.getControl(label, 'textbox').fill(text);
   }
 
+  async fillFields(textsByLabel: Record<string, string>) {
+    for (const [label, text] of Object.entries(textsByLabel)) {
+      await this.fillField(label, text);
+    }
+  }
+
   async expectText(text: string | RegExp) {
     await expect(this.getText(text).first()).toBeVisible();
   }

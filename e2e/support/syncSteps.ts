@@ -3,10 +3,9 @@ import type { Phone } from './phone';
 export const EMAIL = 'manager@example.com';
 
 /** From the home screen, adds a unit of 40 acres. */
-export async function addUnit(phone: Phone, name: string) {
+export async function addUnit(phone: Phone, name: string, otherFields = {}) {
   await phone.tap('New unit');
-  await phone.fillField('Name', name);
-  await phone.fillField('Acres', '40');
+  await phone.fillFields({ Name: name, Acres: '40', ...otherFields });
   await phone.tap('Save unit');
   await phone.expectText(name);
 }
