@@ -21,5 +21,6 @@ export default defineConfig({
     // Needs REFERENCE_DATA_DIR.
     { name: 'reference', testDir: 'e2e/reference' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 240_000 },
+    { name: 'bench', testDir: 'bench/screens', testMatch: '*.bench.ts', timeout: 900_000 },
   ],
 });

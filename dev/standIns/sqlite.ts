@@ -20,5 +20,11 @@ export function createBrowserSqlite(): SqliteDriver {
     },
     close() {},
   };
-  return { openConnection: async () => connection };
+  return {
+    async openConnection() {
+      // The screen benchmark times the home screen from this mark.
+      performance.mark('database-open');
+      return connection;
+    },
+  };
 }
