@@ -129,6 +129,16 @@ describe('signing out', () => {
     expect(server.getAccount(OTHER_EMAIL).listRecords('speciesEntries')).toEqual([]);
   });
 
+  test('uploads a late record of a removed unit when the account returns', async () => {
+    await device.engine.signOut();
+
+    await createTestSpeciesEntry(device, unit.id);
+    await signIn(TEST_EMAIL);
+    await syncInOrder(device);
+
+    expect(server.getAccount(TEST_EMAIL).listRecords('speciesEntries')).toHaveLength(2);
+  });
+
   test('does not hand a late write to the next account', async () => {
     await updateTestRecord(device, 'units', unit.id, { notes: 'Before' });
     await device.engine.signOut();

@@ -80,6 +80,20 @@ export async function deactivateAccount(
   return [];
 }
 
+/** Sets `ownerId` on the queue items that have none and belong to a unit of the current account. */
+export async function attachQueueItems(
+  { transaction, changedTables }: WriteContext,
+  accountId: string,
+): Promise<void> {
+  await transaction
+    .updateTable('syncQueue')
+    .set({ ownerId: accountId })
+    .where('ownerId', 'is', null)
+    .where('unitId', 'in', selectOwnedUnits(transaction).select('units.id'))
+    .execute();
+  changedTables.add('syncQueue');
+}
+
 /** Makes the account current, hides the previous one's records, and attaches the local-only ones. */
 export async function activateAccount(
   context: WriteContext,
@@ -108,10 +122,5 @@ export async function activateAccount(
     .set({ ownerId: id })
     .where('ownerId', 'is', null)
     .execute();
-  await transaction
-    .updateTable('syncQueue')
-    .set({ ownerId: id })
-    .where('ownerId', 'is', null)
-    .where('unitId', 'in', selectOwnedUnits(transaction).select('units.id'))
-    .execute();
+  await attachQueueItems(context, id);
 }

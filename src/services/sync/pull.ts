@@ -1,5 +1,6 @@
 import { fetchChanges, type PullPage } from '../api/endpoints/sync.api';
 import { getCurrentAccount, type TableName, type WriteContext } from '../records';
+import { attachQueueItems } from './accounts.repository';
 import { storeServerVersions } from './serverVersions';
 import { writeInSession, type SyncContext } from './syncContext';
 
@@ -33,6 +34,10 @@ function storePage(
     const changedTables = deferredTables ?? context.changedTables;
     await storeServerVersions({ ...context, changedTables }, sync.accountId, page.changes);
     await saveProgress(context, sync.accountId, page);
+    if (page.changes.some(change => change.table === 'units')) {
+      // A write that finished after sign-out removed its unit has a queue item without an owner.
+      await attachQueueItems(context, sync.accountId);
+    }
   });
 }
 
