@@ -69,17 +69,20 @@ test.each(['', 'manager', 'manager@example', 'manager@example,com'])(
   },
 );
 
-test.each(['123 456', ' 123-456\n', 'Your code is 123456. It lasts 10 minutes.'])(
-  'the pasted code %j is accepted',
-  async text => {
-    await openSignIn();
-    await submitEmail();
+test.each([
+  '123 456',
+  ' 123-456\n',
+  'Your code is 123456. It lasts 10 minutes.',
+  '9:41 AM 123456 is your Emberlog sign-in code',
+  '１２３４５６',
+])('the pasted code %j is accepted', async text => {
+  await openSignIn();
+  await submitEmail();
 
-    await fillField('Code', text);
+  await fillField('Code', text);
 
-    expect(await screen.findByText('Synced')).toBeVisible();
-  },
-);
+  expect(await screen.findByText('Synced')).toBeVisible();
+});
 
 test('an incomplete code asks for all six digits', async () => {
   await openSignIn();

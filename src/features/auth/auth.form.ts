@@ -15,7 +15,9 @@ export const emailFormSchema = z.object({
     .pipe(z.email(invalidEmailMessage)),
 });
 
-/** Returns the digits of a typed or pasted code, such as "123 456" or "Your code is 123456". */
+/** Returns the digits of a typed or pasted code, such as "123 456" or "9:41 Your code is 123456". */
 export function parseCode(text: string): string {
-  return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+  const digitGroups: string[] = text.normalize('NFKC').match(/\d+/g) ?? [];
+  const wholeCode = digitGroups.find(group => group.length === CODE_LENGTH);
+  return wholeCode ?? digitGroups.join('').slice(0, CODE_LENGTH);
 }
