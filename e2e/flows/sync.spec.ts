@@ -83,8 +83,7 @@ test.describe('two signed-in phones', () => {
     await phone.tap('Delete for good');
 
     await phone.expectText('No burn units yet');
-    // The server checks the session of an idle WebSocket every 30 seconds.
-    await expect(secondPhone.getText('Sign in to keep syncing')).toBeVisible({ timeout: 50_000 });
+    await expect(secondPhone.getText('Sign in to keep syncing')).toBeVisible();
     await expect(secondPhone.getText('Creek Bottom')).toBeVisible();
   });
 });

@@ -6,6 +6,7 @@ use crate::database::override_record_locks;
 use crate::error::{ApiResult, ErrorResponse};
 use crate::photos::cleanup::remove_account_directory;
 use crate::state::AppState;
+use crate::sync::notify_change;
 
 /// Deletes the account with its sessions, records, receipts and photos.
 #[utoipa::path(
@@ -34,6 +35,7 @@ pub async fn delete_account(
     .execute(&mut *transaction)
     .await?;
     transaction.commit().await?;
+    notify_change(state.pool.clone(), session.account_id);
 
     if let Err(error) = remove_account_directory(&state, session.account_id).await {
         tracing::warn!("cannot remove a photo directory; the cleanup job will retry: {error:#}");

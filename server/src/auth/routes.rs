@@ -10,6 +10,7 @@ use crate::account::{User, find_or_create_account};
 use crate::error::{ApiResult, ErrorResponse};
 use crate::extract::{ClientIp, Json};
 use crate::state::AppState;
+use crate::sync::notify_change;
 
 #[derive(Deserialize, ToSchema)]
 pub struct RequestCodeRequest {
@@ -90,5 +91,6 @@ pub async fn verify_code(
 )]
 pub async fn sign_out(State(state): State<AppState>, session: Session) -> ApiResult<StatusCode> {
     delete_session(&state.pool, session).await?;
+    notify_change(state.pool, session.account_id);
     Ok(StatusCode::NO_CONTENT)
 }

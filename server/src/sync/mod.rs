@@ -13,4 +13,4 @@ mod store;
 mod version;
 
 pub use cursor::{Cursor, lock_account, store_cursor};
-pub use notifier::ChangeNotifier;
+pub use notifier::{ChangeNotifier, notify_change};

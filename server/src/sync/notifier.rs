@@ -11,8 +11,9 @@ use uuid::Uuid;
 const CHANGE_CHANNEL: &str = "account_changes";
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 
-/// Notifies every server instance in the background. Call it after the commit: inside a transaction,
-/// NOTIFY holds a global lock during the disk flush, which would serialize all accounts.
+/// Makes the account's WebSockets, on every server instance, read their session and cursor again.
+/// It runs in the background. Call it after the commit: inside a transaction, NOTIFY holds a global
+/// lock during the disk flush, which would serialize all accounts.
 pub fn notify_change(pool: PgPool, account_id: Uuid) {
     tokio::spawn(async move {
         let query = sqlx::query!(

@@ -87,14 +87,26 @@ async fn invalid_token_closes_the_socket() {
 }
 
 #[tokio::test]
-async fn revoked_session_receives_no_further_event() {
+async fn sign_out_closes_the_socket_of_its_session() {
+    let app = TestApp::spawn().await;
+    let tablet = app.sign_in(EMAIL).await;
+    let mut socket = open_socket(&app.server, &tablet.token).await;
+    receive_event(&mut socket).await.unwrap();
+
+    tablet.post("/auth/sign-out").await;
+
+    assert_eq!(receive_event(&mut socket).await, Err(4401));
+}
+
+#[tokio::test]
+async fn account_deletion_closes_the_socket_of_another_session() {
     let app = TestApp::spawn().await;
     let (phone, tablet) = app.sign_in_two_devices(&[]).await;
     let mut socket = open_socket(&app.server, &tablet.token).await;
     receive_event(&mut socket).await.unwrap();
 
-    tablet.post("/auth/sign-out").await;
-    push_unit(&phone).await;
+    let deletion = app.server.delete("/account");
+    deletion.authorization_bearer(&phone.token).await;
 
     assert_eq!(receive_event(&mut socket).await, Err(4401));
 }
