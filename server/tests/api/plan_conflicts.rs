@@ -1,8 +1,8 @@
 use serde_json::{Value, json};
 
 use crate::support::records::{
-    TIME_11, TIME_12, TIME_13, create_draft, create_unit, delete_record, edit_title, finalize_plan,
-    merge_members,
+    TIME_11, TIME_12, TIME_13, create_draft, create_unit, delete_record, edit_status, edit_title,
+    finalize_plan, merge_members,
 };
 use crate::support::sync_client::{assert_applied, assert_superseded};
 use crate::support::{TestApp, TestDevice};
@@ -199,6 +199,35 @@ async fn retry_does_not_overwrite_an_edited_copy() {
         conflict.phone.get_records().await,
         [conflict.phone_edit, finalized_copy]
     );
+}
+
+#[tokio::test]
+async fn retry_does_not_restore_a_deleted_copy() {
+    let app = TestApp::spawn().await;
+    let LostResponse {
+        phone,
+        tablet,
+        phone_edit,
+        tablet_edit,
+    } = create_lost_response(&app).await;
+    let deleted_copy = delete_record(&phone.pull_changes().await[1]["record"], TIME_13);
+    phone.push_record("plans", &deleted_copy).await;
+
+    tablet.push_record("plans", &tablet_edit).await;
+
+    assert_eq!(phone.get_records().await, [phone_edit, deleted_copy]);
+}
+
+#[tokio::test]
+async fn concurrent_changes_between_final_and_archived_are_not_copied() {
+    assert_loser_is_discarded(|draft| {
+        let plan = finalize_plan(draft, TIME_11);
+        [
+            edit_status(&plan, TIME_13, "archived"),
+            edit_status(&plan, TIME_12, "final"),
+        ]
+    })
+    .await;
 }
 
 #[tokio::test]

@@ -151,3 +151,16 @@ async fn retry_of_a_batch_that_ends_with_the_deletion_is_applied() {
         .iter()
         .for_each(assert_applied);
 }
+
+#[tokio::test]
+async fn any_child_of_another_session_cancels_a_deletion_with_a_null_base_cursor() {
+    let app = TestApp::spawn().await;
+    let unit = create_unit();
+    let records = [("units", &unit), ("burns", &create_burn(&unit))];
+    let (_, tablet) = app.sign_in_two_devices(&records).await;
+    tablet.cursor.replace(None);
+
+    let deletion = delete_record(&unit, TIME_11);
+
+    assert_superseded(&tablet.push_record("units", &deletion).await, &unit);
+}
