@@ -120,14 +120,21 @@ describe('uploadPhotoNow', () => {
     expect(account.photoFiles.get(photo.id)).toEqual(TEST_JPEG);
   });
 
-  test('does not upload a stored photo twice', async () => {
-    const photo = await findRow(device, 'photos', photoId);
-
-    await device.engine.uploadPhotoNow(photo);
-    await device.engine.uploadPhotoNow(photo);
+  test('does not upload a synced photo again', async () => {
     await syncInOrder(device);
 
+    await device.engine.uploadPhotoNow(await findRow(device, 'photos', photoId));
+
     expect(countRequests(device, '/photos')).toBe(1);
+  });
+
+  test('leaves a photo pending until its record syncs, because the server may remove the file', async () => {
+    await device.engine.uploadPhotoNow(await findRow(device, 'photos', photoId));
+    account.photoFiles.clear();
+
+    await syncInOrder(device);
+
+    expect(account.photoFiles.get(photoId)).toEqual(TEST_JPEG);
   });
 
   test('rejects and pauses sync after a 401', async () => {

@@ -15,8 +15,7 @@ pub async fn remove_account_directory(state: &AppState, account_id: Uuid) -> any
     Ok(())
 }
 
-/// Removes the files of deleted accounts, of purged records and of interrupted uploads. A file
-/// without a record stays, because its record may still arrive.
+/// Removes the files of deleted accounts and of interrupted uploads, and orphaned files.
 pub async fn remove_unused_photo_files(state: AppState) -> anyhow::Result<()> {
     let account_ids = sqlx::query_scalar!("SELECT account_id FROM pending_directory_deletions")
         .fetch_all(&state.pool)
@@ -24,18 +23,21 @@ pub async fn remove_unused_photo_files(state: AppState) -> anyhow::Result<()> {
     for account_id in account_ids {
         remove_account_directory(&state, account_id).await?;
     }
-    remove_purged_files(&state).await?;
+    remove_orphaned_files(&state).await?;
     Ok(state.photo_storage.remove_stale_temporary_files().await?)
 }
 
-/// A recent upload is kept: it belongs to a restore whose records have not arrived yet.
-async fn remove_purged_files(state: &AppState) -> anyhow::Result<()> {
+/// Removes each file whose record was purged or never arrived, `RETENTION_DAYS` after its last
+/// upload. A device that sends the record later uploads the file again.
+async fn remove_orphaned_files(state: &AppState) -> anyhow::Result<()> {
     // A concurrent upload waits for the row lock, and stores its file after the commit.
     let mut transaction = state.pool.begin().await?;
     let files = sqlx::query!(
-        "DELETE FROM photo_files AS file USING records
-         WHERE (records.account_id, records.id) = (file.account_id, file.id)
-             AND records.content IS NULL AND uploaded_at < now() - make_interval(days => $1)
+        "DELETE FROM photo_files AS file
+         WHERE uploaded_at < now() - make_interval(days => $1) AND NOT EXISTS (
+             SELECT FROM records
+             WHERE account_id = file.account_id AND id = file.id AND content IS NOT NULL
+         )
          RETURNING file.account_id, file.id",
         RETENTION_DAYS,
     )

@@ -228,12 +228,29 @@ async fn deleted_photo_stays_while_a_log_entry_refers_to_it() {
 }
 
 #[tokio::test]
-async fn file_without_a_record_is_kept() {
+async fn file_without_a_record_is_removed_after_30_days() {
     let app = TestApp::spawn().await;
     let phone = app.sign_in(EMAIL).await;
     let photo = create_photo(&create_unit());
     upload_file(&phone, &photo).await;
 
+    run_jobs_after_days(&app, 29).await;
+    assert!(has_file(&phone, &photo).await);
+
+    run_jobs_after_days(&app, 2).await;
+    assert!(!has_file(&phone, &photo).await);
+}
+
+#[tokio::test]
+async fn removed_file_is_kept_when_it_is_uploaded_again_after_its_record() {
+    let app = TestApp::spawn().await;
+    let phone = app.sign_in(EMAIL).await;
+    let photo = create_photo(&create_unit());
+    upload_file(&phone, &photo).await;
+    run_jobs_after_days(&app, 31).await;
+
+    phone.push_record("photos", &photo).await;
+    upload_file(&phone, &photo).await;
     run_jobs_after_days(&app, 365).await;
 
     assert!(has_file(&phone, &photo).await);

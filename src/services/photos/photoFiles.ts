@@ -3,19 +3,23 @@ import { validate as isUuid } from 'uuid';
 import type { FileStorage } from '../../shared/platform/platformServices';
 import { fetchPhotoFile, sendPhotoFile } from '../api/endpoints/photos.api';
 import type { PhotoRow } from '../records';
+import { isRecordQueued } from '../sync/queue';
 import { writeInSession, type SyncContext } from '../sync/syncContext';
 import { getPhotoPath, PHOTO_DIRECTORY } from './importPhoto';
 import { updatePhotoFile } from './photos.repository';
 
+/** A photo whose record is queued stays pending, because the server expires a file without a record. */
 export async function uploadPhoto(
   sync: SyncContext,
   { id, localUri }: { id: string; localUri: string },
 ): Promise<void> {
   const file = sync.services.files.createJpegUploadPart(localUri);
   const { remoteUrl } = await sendPhotoFile(sync.apiClient, id, file, sync.signal);
-  await writeInSession(sync, context =>
-    updatePhotoFile(context, id, { remoteUrl, uploadState: 'uploaded' }),
-  );
+  await writeInSession(sync, async context => {
+    if (!(await isRecordQueued(context.transaction, id))) {
+      await updatePhotoFile(context, id, { remoteUrl, uploadState: 'uploaded' });
+    }
+  });
 }
 
 /** Rejects, and keeps no file, if the bytes do not match the record's `sha256`. */

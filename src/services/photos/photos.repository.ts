@@ -10,8 +10,11 @@ function selectAccountPhotos(database: Database, accountId: string): PhotoQuery 
   return database.selectFrom('photos').where('unitId', 'in', unitIds);
 }
 
+/** A file waits until its record has synced. */
 export function selectPhotosToUpload(database: Database, accountId: string): PhotoQuery {
-  return selectAccountPhotos(database, accountId).where('uploadState', 'in', ['pending', 'failed']);
+  return selectAccountPhotos(database, accountId)
+    .where('uploadState', 'in', ['pending', 'failed'])
+    .where('id', 'not in', database.selectFrom('syncQueue').select('recordId'));
 }
 
 export function selectPhotosToDownload(database: Database, accountId: string): PhotoQuery {

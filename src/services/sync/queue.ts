@@ -56,6 +56,15 @@ export async function markChangeConcurrent(transaction: Database, recordId: stri
     .execute();
 }
 
+export async function isRecordQueued(database: Database, recordId: string): Promise<boolean> {
+  const item = await database
+    .selectFrom('syncQueue')
+    .select('id')
+    .where('recordId', '=', recordId)
+    .executeTakeFirst();
+  return item !== undefined;
+}
+
 export function selectQueueItems(
   database: Database,
   accountId: string,

@@ -24,10 +24,9 @@ async function countRows<Table extends keyof Tables>(
 
 /** A photo counts once, whether its record, its file or both are waiting. */
 export async function countPendingItems(database: Database, accountId: string): Promise<number> {
-  const queuedIds = database.selectFrom('syncQueue').select('recordId');
-  const unqueuedPhotos = selectPhotosToUpload(database, accountId).where('id', 'not in', queuedIds);
   return (
-    (await countRows(selectQueueItems(database, accountId))) + (await countRows(unqueuedPhotos))
+    (await countRows(selectQueueItems(database, accountId))) +
+    (await countRows(selectPhotosToUpload(database, accountId)))
   );
 }
 
