@@ -128,6 +128,38 @@ describe.each([
     await expectConvergence();
   });
 
+  describe('A’s permit number', () => {
+    let burn;
+
+    beforeEach(async () => {
+      burn = await createTestBurn(deviceA, unit.id, { permitNumber: null });
+      await syncInOrder(deviceA, deviceB);
+      await updateTestRecord(deviceA, 'burns', burn.id, { permitNumber: 'P-17' });
+    });
+
+    test('survives B’s move to Mop-up', async () => {
+      await updateTestRecord(deviceB, 'burns', burn.id, { status: 'mopup' });
+
+      await syncBoth();
+
+      expect(await listRows(deviceB, 'burns')).toMatchObject([
+        { status: 'mopup', permitNumber: 'P-17' },
+      ]);
+      await expectConvergence();
+    });
+
+    test('becomes a note on the burn that B completed', async () => {
+      await completeTestBurn(deviceB, burn.id, 30);
+
+      await syncBoth();
+
+      expect(await listRows(deviceB, 'logEntries')).toContainEqual(
+        expect.objectContaining({ burnId: burn.id, text: expect.stringContaining('P-17') }),
+      );
+      await expectConvergence();
+    });
+  });
+
   test('B’s burn survives A’s deletion of the unit', async () => {
     deviceA.clock.advance(8 * millisecondsInHour);
     await deleteTestRecord(deviceA, 'units', unit.id);

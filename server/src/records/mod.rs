@@ -12,7 +12,8 @@ pub use schemas::is_sha256;
 pub use tables::{NullableTableRecord, RecordTable, TableRecord};
 pub use validation::{ValidationError, validate_record};
 
-use serde_json::value::RawValue;
+use serde_json::Value;
+use serde_json::value::{RawValue, to_raw_value};
 use uuid::Uuid;
 
 /// One version of a record: the members that are also columns, and the whole record as JSON.
@@ -40,5 +41,17 @@ impl Record {
 
     pub fn parse_content(&self) -> serde_json::Result<Option<Content>> {
         self.get_json_text().map(Content::parse).transpose()
+    }
+
+    /// Returns a copy whose JSON has `members` added or replaced.
+    pub fn with_members(&self, members: Vec<(&str, Value)>) -> serde_json::Result<Self> {
+        let mut json = serde_json::to_value(&self.json)?;
+        for (name, value) in members {
+            json[name] = value;
+        }
+        Ok(Self {
+            json: Some(to_raw_value(&json)?),
+            ..self.clone()
+        })
     }
 }

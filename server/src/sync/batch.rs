@@ -3,6 +3,7 @@ use std::collections::HashMap;
 use uuid::Uuid;
 
 use super::Cursor;
+use super::burn_details::merge_burn_details;
 use super::change::ValidChange;
 use super::conflict::{ParsedRecord, check_identity, create_conflict_copy};
 use super::push_result::Outcome;
@@ -85,23 +86,41 @@ impl Batch {
             return Ok(Outcome::Superseded(stored_version.clone()));
         }
 
-        let (outcome, winner, loser) = if incoming.can_replace(stored) {
+        let is_applied = incoming.can_replace(stored);
+        let (winner, loser) = if is_applied {
             self.store_version(change.record.clone(), Some(self.session_id));
-            (Outcome::Applied, incoming, stored)
+            (incoming, stored)
         } else {
-            (
-                Outcome::Superseded(stored_version.clone()),
-                stored,
-                incoming,
-            )
+            (stored, incoming)
         };
-        if self.is_concurrent(stored_version, change)
-            && let Some(copy) = create_conflict_copy(loser, winner)?
-            && !self.versions.contains_key(&copy.id)
-        {
-            self.store_version(copy, None);
+        if self.is_concurrent(stored_version, change) {
+            self.preserve_losing_edits(change.record.table, loser, winner)?;
         }
-        Ok(outcome)
+        if is_applied {
+            return Ok(Outcome::Applied);
+        }
+        let winning_version = self.versions[&change.record.id].clone();
+        Ok(Outcome::Superseded(winning_version))
+    }
+
+    fn preserve_losing_edits(
+        &mut self,
+        table: RecordTable,
+        loser: &ParsedRecord,
+        winner: &ParsedRecord,
+    ) -> serde_json::Result<()> {
+        let records = match table {
+            RecordTable::Plans => Vec::from_iter(create_conflict_copy(loser, winner)?),
+            RecordTable::Burns => merge_burn_details(loser, winner)?,
+            _ => Vec::new(),
+        };
+        for record in records {
+            // Only a merged burn replaces a stored version. `write_versions` applies the same rule.
+            if record.table == RecordTable::Burns || !self.versions.contains_key(&record.id) {
+                self.store_version(record, None);
+            }
+        }
+        Ok(())
     }
 
     /// Whether another session wrote `version` after the device's last pull before `change`.

@@ -1,15 +1,13 @@
 //! Rules for two different versions of one record.
 
-use serde_json::Value;
-use serde_json::value::to_raw_value;
 use uuid::Uuid;
 
 use crate::records::locks::{get_rank, is_change_allowed, is_deletable};
-use crate::records::{Content, Record, RecordTable, ValidationError};
+use crate::records::{Content, Record, ValidationError};
 
 /// A record with its parsed content.
 pub struct ParsedRecord<'a> {
-    record: &'a Record,
+    pub record: &'a Record,
     pub content: Content,
 }
 
@@ -55,7 +53,7 @@ pub fn check_identity(stored: &Record, incoming: &Record) -> Result<(), Validati
     Ok(())
 }
 
-/// Copies the loser of two concurrent versions, if it is a plan with an edit that the winner lacks.
+/// Copies the loser of two concurrent versions of a plan, if it has an edit that the winner lacks.
 /// The id depends only on the loser, so a retry creates no second copy.
 pub fn create_conflict_copy(
     loser: &ParsedRecord,
@@ -65,18 +63,15 @@ pub fn create_conflict_copy(
     let has_same_edits = loser
         .content
         .is_equal_except(&winner.content, &["updatedAt", "deleted", "status"]);
-    if plan.table != RecordTable::Plans || plan.deleted || has_same_edits {
+    if plan.deleted || has_same_edits {
         return Ok(None);
     }
 
     let id = Uuid::new_v5(&plan.id, &serde_json::to_vec(&loser.content)?);
-    let mut copy: Value = serde_json::to_value(&plan.json)?;
-    copy["id"] = id.to_string().into();
-    copy["sourcePlanId"] = plan.id.to_string().into();
-    copy["isConflictCopy"] = true.into();
-    Ok(Some(Record {
-        id,
-        json: Some(to_raw_value(&copy)?),
-        ..plan.clone()
-    }))
+    let copy = plan.with_members(vec![
+        ("id", id.to_string().into()),
+        ("sourcePlanId", plan.id.to_string().into()),
+        ("isConflictCopy", true.into()),
+    ])?;
+    Ok(Some(Record { id, ..copy }))
 }

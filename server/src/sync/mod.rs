@@ -1,6 +1,7 @@
 //! Push, pull and change events. The server decides every conflict.
 
 mod batch;
+mod burn_details;
 mod change;
 mod conflict;
 mod cursor;

@@ -7,10 +7,9 @@ use uuid::Uuid;
 
 use super::batch::Batch;
 use super::change::{PushChange, RawChange, ValidChange, validate_changes};
-use super::notifier::notify_change;
 use super::push_result::{Outcome, PushResult};
 use super::store::{StoredByteCounter, read_versions, write_versions};
-use super::{lock_account, store_cursor};
+use super::{lock_account, notify_change};
 use crate::auth::Session;
 use crate::error::{ApiError, ApiResult, ErrorResponse};
 use crate::extract::Json;
@@ -109,9 +108,8 @@ async fn apply_changes(
     }
 
     let new_versions = batch.into_new_versions();
-    if let Some(last_version) = new_versions.last() {
+    if !new_versions.is_empty() {
         write_versions(connection, account_id, &new_versions, &stored_ids).await?;
-        store_cursor(connection, account_id, last_version.server_updated_at).await?;
     }
     Ok(outcomes)
 }

@@ -86,15 +86,17 @@ impl StoredByteCounter {
     }
 }
 
-/// A conflict copy, which has no session, never replaces its own earlier copy: the user may have
-/// edited or deleted that since.
+/// Stores `versions` and advances the account's cursor to the last of them.
+///
+/// Of the versions without a session, only a merged burn replaces stored content. A retry creates
+/// the same conflict copy or note again, and the user may have edited or deleted the copy since.
 pub async fn write_versions(
     connection: &mut PgConnection,
     account_id: Uuid,
     versions: &[StoredVersion],
     stored_ids: &HashSet<Uuid>,
 ) -> sqlx::Result<()> {
-    // A plain INSERT is faster than ON CONFLICT. The id of a conflict copy was not looked up.
+    // A plain INSERT is faster than ON CONFLICT. The id of a conflict copy or note was not looked up.
     let may_exist = |version: &StoredVersion| {
         version.session_id.is_none() || stored_ids.contains(&version.record.id)
     };
@@ -105,6 +107,8 @@ pub async fn write_versions(
                  unnest($6::text[]) AS digest, unnest($7::text[]) AS json_text,
                  unnest($8::timestamptz[]) AS server_updated_at, unnest($9::uuid[]) AS session_id,
                  unnest($10::boolean[]) AS may_exist
+         ), account AS (
+             UPDATE accounts SET cursor = $8[cardinality($8)] WHERE id = $1
          ), inserted AS (
              INSERT INTO records (account_id, id, record_table, unit_id, deleted, digest, content,
                  content_length, server_updated_at, session_id)
@@ -122,7 +126,8 @@ pub async fn write_versions(
              deleted = excluded.deleted, digest = excluded.digest, content = excluded.content,
              content_length = excluded.content_length,
              server_updated_at = excluded.server_updated_at, session_id = excluded.session_id
-         WHERE excluded.session_id IS NOT NULL OR records.content IS NULL",
+         WHERE excluded.session_id IS NOT NULL OR excluded.record_table = 'burns'
+             OR records.content IS NULL",
         account_id,
         &collect_column(versions, |version| version.record.id),
         collect_column(versions, |version| version.record.table) as Vec<RecordTable>,

@@ -2,6 +2,7 @@
 
 mod account;
 mod auth;
+mod burn_conflicts;
 mod conflicts;
 mod events;
 mod http;
