@@ -6,6 +6,8 @@ use sqlx::{Connection, PgConnection, PgPool};
 
 const MAX_CONNECTIONS: u32 = 16;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(5);
+/// A connection that was used more recently than this is acquired without a round trip to test it.
+const MAX_UNTESTED_IDLE_DURATION: Duration = Duration::from_secs(1);
 
 /// Applies the pending migrations and returns the connection pool.
 pub async fn connect_database(database_url: &str) -> anyhow::Result<PgPool> {
@@ -24,6 +26,15 @@ pub async fn connect_database(database_url: &str) -> anyhow::Result<PgPool> {
     Ok(PgPoolOptions::new()
         .max_connections(MAX_CONNECTIONS)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > MAX_UNTESTED_IDLE_DURATION {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect_lazy_with(options))
 }
 

@@ -7,6 +7,7 @@ use axum::middleware::map_response;
 use axum::response::{IntoResponse, Response};
 use tower_http::CompressionLevel;
 use tower_http::compression::CompressionLayer;
+use tower_http::compression::predicate::{DefaultPredicate, Predicate, SizeAbove};
 use tower_http::cors::{AllowOrigin, CorsLayer};
 use tower_http::timeout::TimeoutLayer;
 use tower_http::trace::TraceLayer;
@@ -19,9 +20,14 @@ use crate::error::ApiError;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(120);
 /// Applies to every route that sets no limit of its own.
 const DEFAULT_MAX_BODY_BYTES: usize = 16 * 1024;
+/// A smaller response fits in one packet, so initializing an encoder would only add latency.
+const MIN_COMPRESSED_BODY_BYTES: u64 = 1024;
 const CORS_MAX_AGE: Duration = Duration::from_hours(2);
 
 pub fn apply_middleware(router: Router, config: &Config) -> Router {
+    let compression_layer = CompressionLayer::new()
+        .quality(CompressionLevel::Fastest)
+        .compress_when(DefaultPredicate::new().and(SizeAbove::new(MIN_COMPRESSED_BODY_BYTES)));
     let router = router
         .layer(DefaultBodyLimit::max(DEFAULT_MAX_BODY_BYTES))
         .layer(TimeoutLayer::with_status_code(
@@ -30,7 +36,7 @@ pub fn apply_middleware(router: Router, config: &Config) -> Router {
         ))
         .layer(map_response(add_timeout_body))
         .layer(map_response(add_default_headers))
-        .layer(CompressionLayer::new().quality(CompressionLevel::Fastest))
+        .layer(compression_layer)
         .layer(TraceLayer::new_for_http().make_span_with(create_request_span));
     match &config.cors_origin {
         Some(origin) => router.layer(create_cors_layer(origin.clone())),

@@ -58,11 +58,11 @@ pub fn validate_record(table: RecordTable, json: &str) -> Result<Record, Validat
 }
 
 pub(super) fn check_schema<Schema: RecordSchema>(value: &Value) -> Result<(), ValidationError> {
-    let record: Schema = serde_path_to_error::deserialize(value).map_err(|error| {
-        match error.path().iter().next() {
-            Some(_) => ValidationError::new(error.path(), error.inner()),
-            None => ValidationError::new("record", error.inner()),
-        }
+    // Tracking the path allocates for every member, so only an invalid record is read that way.
+    let result = Schema::deserialize(value).or_else(|_| serde_path_to_error::deserialize(value));
+    let record = result.map_err(|error| match error.path().iter().next() {
+        Some(_) => ValidationError::new(error.path(), error.inner()),
+        None => ValidationError::new("record", error.inner()),
     })?;
     record.check_consistency()?;
     check_container_types(&record, value)

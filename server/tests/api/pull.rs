@@ -120,7 +120,8 @@ async fn cursor_advances_after_the_database_clock_moves_back() {
 #[tokio::test]
 async fn page_is_compressed_on_request() {
     let app = TestApp::spawn().await;
-    let (phone, _) = app.sign_in_two_devices(&[("units", &create_unit())]).await;
+    let unit = merge_members(&create_unit(), json!({ "notes": "n".repeat(1024) }));
+    let (phone, _) = app.sign_in_two_devices(&[("units", &unit)]).await;
 
     let response = phone
         .get("/sync/pull")
