@@ -96,6 +96,17 @@ test('widens the scope to all units of the client', async () => {
   ]);
 });
 
+test('says how many records of an earlier client the client scope excludes', async () => {
+  await createTestAudit(device, unit.id);
+  await overwriteRow(device, 'units', unit.id, { clientName: 'Gum Creek' });
+  await openUnitExport();
+
+  await tap(/^All of this client’s units/, 'radio');
+
+  expect(screen.getByText('1 record is left out')).toBeOnTheScreen();
+  expect(screen.getByText(/“Whole unit” export has it/)).toBeOnTheScreen();
+});
+
 test('applies the saved unit preference', async () => {
   await addTestReading(device, (await createTestBurn(device, unit.id)).id, { tempF: 50 });
   await device.store.write(context => saveSetting(context, 'temperatureUnit', 'celsius'));

@@ -88,7 +88,9 @@ export function listProblems({
   photoStatuses,
 }: CheckedRecords): ProblemKind[] {
   const absentPlanDigests = new Set(
-    burns.flatMap(({ burn, plan }) => (plan ? [] : burn.planDigest ?? [])),
+    burns.flatMap(({ burn, plan, isPlanExcluded }) =>
+      plan || isPlanExcluded ? [] : burn.planDigest ?? [],
+    ),
   );
   return [
     ...Array.from(absentPlanDigests, () => 'digestIncomplete' as const),

@@ -4,12 +4,13 @@ import type { SharedFile, ShareSheet, StagedFile } from '../../shared/platform/p
 import { UserFacingError } from '../../shared/utils/errors';
 import { checkRecords, listProblems } from './checkRecords';
 import { createCsvWriter } from './csv/csvWriter';
-import { readUnitRecords, resolveScope } from './export.repository';
+import { readUnitRecords } from './export.repository';
 import type { ExportFormat, ProblemKind } from './export.types';
 import type { ExportOptions, ExportWriter, WriterContext } from './exportWriter';
 import { createFileNamer } from './fileNames';
 import { createJsonWriter } from './jsonWriter';
 import { createPdfWriter } from './pdf/pdfWriter';
+import { resolveScope } from './scope.repository';
 
 export interface ExportRequest extends ExportOptions {
   format: ExportFormat;

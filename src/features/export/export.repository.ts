@@ -1,151 +1,16 @@
 import {
   findRecord,
-  type AuditRow,
   type BurnRow,
   type Database,
   type PhotoRow,
   type UnitRow,
 } from '../../services/records';
-import type { ExportScope } from '../../shared/navigation/routes';
-import { sumNumbers } from '../../shared/utils/number.utils';
 import { listAudits } from '../audits';
 import { listBurns, listLogEntries } from '../burns';
-import { findPlanByDigest, getPlanPhotoIds, listPlans } from '../plans';
+import { getPlanPhotoIds, listPlans } from '../plans';
 import { listSpeciesEntries, listTrees, listWaterObservations } from '../stewardship';
-import { findUnit, listClientUnits } from '../units';
 import type { BurnFile, ExportSelection, ExportTable, UnitRecords } from './export.types';
-
-const LOCKABLE_TABLES = { plan: 'plans', audit: 'audits', burn: 'burns' } as const;
-const BURN_FILE_TABLES = ['plans', 'audits', 'burns', 'logEntries'] as const;
-const STEWARDSHIP_TABLES = ['trees', 'waterObservations', 'speciesEntries'] as const;
-
-const SCOPE_TABLES: Record<ExportScope['kind'], readonly ExportTable[]> = {
-  plan: ['plans'],
-  audit: ['audits'],
-  burn: BURN_FILE_TABLES,
-  stewardship: STEWARDSHIP_TABLES,
-  unit: [...BURN_FILE_TABLES, ...STEWARDSHIP_TABLES],
-  client: [...BURN_FILE_TABLES, ...STEWARDSHIP_TABLES],
-};
-
-export interface ExportSummary {
-  scope: ExportScope;
-  units: UnitRow[];
-  /** Omits the tables without a selected record. */
-  rowCounts: Array<{ table: ExportTable; rowCount: number }>;
-  lockedRecordCount: number;
-}
-
-async function findAuditBefore(database: Database, burn: BurnRow): Promise<AuditRow | null> {
-  const audits = await listAudits(database, burn.unitId);
-  return audits.find(audit => audit.auditedAt <= burn.startedAt) ?? null;
-}
-
-async function findBurnAttachments(
-  database: Database,
-  burn: BurnRow,
-): Promise<Pick<BurnFile, 'plan' | 'audit'>> {
-  return {
-    plan: burn.planDigest ? await findPlanByDigest(database, burn.unitId, burn.planDigest) : null,
-    audit: await findAuditBefore(database, burn),
-  };
-}
-
-async function selectUnit(
-  database: Database,
-  kind: ExportScope['kind'],
-  unitId: string,
-  recordIds: string[] | null = null,
-): Promise<ExportSelection | null> {
-  const unit = await findUnit(database, unitId);
-  return unit && { units: [unit], tables: SCOPE_TABLES[kind], recordIds };
-}
-
-async function selectRecord(
-  database: Database,
-  kind: keyof typeof LOCKABLE_TABLES,
-  recordId: string,
-): Promise<ExportSelection | null> {
-  const record = await findRecord(database, LOCKABLE_TABLES[kind], recordId);
-  if (!record || record.deleted) {
-    return null;
-  }
-  const attachments =
-    'planDigest' in record ? Object.values(await findBurnAttachments(database, record)) : [];
-  const attachmentIds = attachments.flatMap(attachment => attachment?.id ?? []);
-  return selectUnit(database, kind, record.unitId, [recordId, ...attachmentIds]);
-}
-
-/** Returns null if the scope's record or unit is missing, deleted or another account's. */
-export async function resolveScope(
-  database: Database,
-  scope: ExportScope,
-): Promise<ExportSelection | null> {
-  switch (scope.kind) {
-    case 'plan':
-      return selectRecord(database, scope.kind, scope.planId);
-    case 'audit':
-      return selectRecord(database, scope.kind, scope.auditId);
-    case 'burn':
-      return selectRecord(database, scope.kind, scope.burnId);
-    case 'stewardship':
-    case 'unit':
-      return selectUnit(database, scope.kind, scope.unitId);
-    case 'client': {
-      const units = await listClientUnits(database, scope.clientName);
-      return { units, tables: SCOPE_TABLES.client, recordIds: null };
-    }
-  }
-}
-
-/** Counts the selected rows of `table` in which `column` is not null. */
-async function countRows(
-  database: Database,
-  { units, recordIds }: ExportSelection,
-  table: ExportTable,
-  column: 'id' | 'digest',
-): Promise<number> {
-  const unitIds = units.map(unit => unit.id);
-  const recordIdColumn = table === 'logEntries' ? 'burnId' : 'id';
-  const { rowCount } = await database
-    .selectFrom(table)
-    .select(({ fn }) => fn.count<number>(database.dynamic.ref(column)).as('rowCount'))
-    .where('unitId', 'in', unitIds)
-    .where('deleted', '=', false)
-    .$if(recordIds !== null, query =>
-      query.where(database.dynamic.ref(recordIdColumn), 'in', recordIds),
-    )
-    .executeTakeFirstOrThrow();
-  return rowCount;
-}
-
-/** Counts the scope's records without reading them. Returns null as `resolveScope` does. */
-export async function summarizeScope(
-  database: Database,
-  scope: ExportScope,
-): Promise<ExportSummary | null> {
-  const selection = await resolveScope(database, scope);
-  if (!selection) {
-    return null;
-  }
-  const rowCounts = await Promise.all(
-    selection.tables.map(async table => ({
-      table,
-      rowCount: await countRows(database, selection, table, 'id'),
-    })),
-  );
-  const lockedCounts = await Promise.all(
-    Object.values(LOCKABLE_TABLES)
-      .filter(table => selection.tables.includes(table))
-      .map(table => countRows(database, selection, table, 'digest')),
-  );
-  return {
-    scope,
-    units: selection.units,
-    rowCounts: rowCounts.filter(({ rowCount }) => rowCount > 0),
-    lockedRecordCount: sumNumbers(lockedCounts),
-  };
-}
+import { findBurnAttachments } from './scope.repository';
 
 async function readPhotos(
   database: Database,
@@ -163,24 +28,47 @@ async function readPhotos(
   return photosById;
 }
 
+async function readBurnFile(
+  database: Database,
+  burn: BurnRow,
+  excludedIds: Set<string>,
+): Promise<BurnFile> {
+  const { plan, audit } = await findBurnAttachments(database, burn);
+  const isPlanExcluded = plan !== null && excludedIds.has(plan.id);
+  const isAuditExcluded = audit !== null && excludedIds.has(audit.id);
+  return {
+    burn,
+    entries: await listLogEntries(database, burn.id),
+    plan: isPlanExcluded ? null : plan,
+    audit: isAuditExcluded ? null : audit,
+    isPlanExcluded,
+    isAuditExcluded,
+  };
+}
+
 /** Reads the records of `unit` that `selection` covers. */
 export async function readUnitRecords(
   database: Database,
-  { tables, recordIds }: ExportSelection,
+  { tables, recordIds, excludedRecords }: ExportSelection,
   unit: UnitRow,
 ): Promise<UnitRecords> {
+  const excludedIds = new Set(
+    excludedRecords.filter(record => record.unitId === unit.id).map(record => record.id),
+  );
+
   async function readTable<Row extends { id: string; deleted: boolean }>(
     table: ExportTable,
     listRows: (database: Database, unitId: string) => Promise<Row[]>,
   ): Promise<Row[]> {
     const rows = tables.includes(table) ? await listRows(database, unit.id) : [];
-    return rows.filter(row => !row.deleted && (recordIds?.includes(row.id) ?? true));
+    return rows.filter(
+      row => !row.deleted && !excludedIds.has(row.id) && (recordIds?.includes(row.id) ?? true),
+    );
   }
 
   const burns: BurnFile[] = [];
   for (const burn of await readTable('burns', listBurns)) {
-    const entries = await listLogEntries(database, burn.id);
-    burns.push({ burn, entries, ...(await findBurnAttachments(database, burn)) });
+    burns.push(await readBurnFile(database, burn, excludedIds));
   }
   const records = {
     unit,
@@ -190,6 +78,7 @@ export async function readUnitRecords(
     trees: await readTable('trees', listTrees),
     waterObservations: await readTable('waterObservations', listWaterObservations),
     speciesEntries: await readTable('speciesEntries', listSpeciesEntries),
+    excludedRecordCount: excludedIds.size,
   };
   return { ...records, photosById: await readPhotos(database, records) };
 }

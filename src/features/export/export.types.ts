@@ -20,6 +20,8 @@ export interface ExportSelection {
   tables: readonly ExportTable[];
   /** Limits plans, audits and burns to these ids. Null selects all of them. */
   recordIds: string[] | null;
+  /** The plans, audits and burns of `units` that were made for another client. */
+  excludedRecords: Array<{ id: string; unitId: string }>;
 }
 
 export interface BurnFile {
@@ -29,6 +31,10 @@ export interface BurnFile {
   plan: PlanRow | null;
   /** The last audit before the burn started. */
   audit: AuditRow | null;
+  /** Whether `plan` is null because it was made for another client. */
+  isPlanExcluded: boolean;
+  /** Whether `audit` is null because it was made for another client. */
+  isAuditExcluded: boolean;
 }
 
 /** The selected records of one unit. */
@@ -40,6 +46,7 @@ export interface UnitRecords {
   trees: Tree[];
   waterObservations: WaterObservation[];
   speciesEntries: SpeciesEntry[];
+  excludedRecordCount: number;
   /** Has each photo id that the records refer to. Null is a photo record that has not arrived. */
   photosById: Map<string, PhotoRow | null>;
 }

@@ -7,7 +7,12 @@ export { StewardshipTab } from './components/StewardshipTab';
 export { createSpeciesEntry } from './species.repository';
 export { getConfirmedConfidence, getSpeciesStatus } from './species.rules';
 export * from './stewardship.format';
-export { listSpeciesEntries, listTrees, listWaterObservations } from './stewardship.repository';
+export {
+  listSpeciesEntries,
+  listTrees,
+  listWaterObservations,
+  STEWARDSHIP_TABLES,
+} from './stewardship.repository';
 export { calculateBasalArea, calculateSpeciesTotals, calculateTreeTotal } from './trees.rules';
 
 export const stewardshipScreens = {

@@ -30,6 +30,13 @@ export function ExportActions({
           }}
         >
           {isEmpty && <Notice icon="leaf" title={t('empty.title')} message={t('empty.message')} />}
+          {summary.excludedRecordCount > 0 && (
+            <Notice
+              icon="people"
+              title={t('excluded.title', { count: summary.excludedRecordCount })}
+              message={t('excluded.message', { count: summary.excludedRecordCount })}
+            />
+          )}
         </ActionBar>
       );
     case 'running':

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ItemSummary, Pill, RadioCard, Row, type IconName } from '../../../shared/components';
 import type { ExportScope } from '../../../shared/navigation/routes';
 import { formatRowCount } from '../export.format';
-import type { ExportSummary } from '../export.repository';
+import type { ExportSummary } from '../scope.repository';
 
 const SCOPE_ICONS: Record<ExportScope['kind'], IconName> = {
   plan: 'document-text',

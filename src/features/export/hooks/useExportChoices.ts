@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ExportScope } from '../../../shared/navigation/routes';
-import type { ExportSummary } from '../export.repository';
+import type { ExportSummary } from '../scope.repository';
 import type { ExportFormat } from '../export.types';
 
 export interface ExportChoices {

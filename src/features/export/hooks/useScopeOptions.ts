@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { RECORD_TABLES, useRecordQuery, type Database, type Unit } from '../../../services/records';
 import type { ExportScope } from '../../../shared/navigation/routes';
-import { resolveScope, summarizeScope, type ExportSummary } from '../export.repository';
+import { resolveScope, summarizeScope, type ExportSummary } from '../scope.repository';
 
 /** Lists the scopes that the screen offers when it opens with `initialScope`, narrowest first. */
 function listRelatedScopes(initialScope: ExportScope, unit: Unit): ExportScope[] {

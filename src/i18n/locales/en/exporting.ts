@@ -44,6 +44,12 @@ export const exporting = {
     title: 'Nothing to export yet',
     message: 'Add trees, water or species on the unit’s Stewardship tab.',
   },
+  excluded: {
+    title_one: '{{count}} record is left out',
+    title_other: '{{count}} records are left out',
+    message_one: 'It names another client. The unit’s “Whole unit” export has it.',
+    message_other: 'They name another client. Each unit’s “Whole unit” export has them.',
+  },
   progress: {
     title: 'Preparing your {{format}}',
     message: 'This happens on your phone, so it needs no signal.',

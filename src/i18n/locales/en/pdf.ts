@@ -18,6 +18,10 @@ export const pdf = {
     size: 'Unit size',
     notes: 'Unit notes',
     subtitle: 'All plans, audits, burns and stewardship records of this burn unit.',
+    partialSubtitle_one:
+      'All records of this burn unit, except {{count}} record made for another client.',
+    partialSubtitle_other:
+      'All records of this burn unit, except {{count}} records made for another client.',
   },
   contents: {
     title: 'Contents',
@@ -116,6 +120,7 @@ export const pdf = {
       title: 'Summary',
       plan: 'Burn plan',
       planNotRestored: 'Not on the exporting device',
+      excluded: 'Left out: made for another client',
       planFingerprint: 'Plan fingerprint',
       finalized: 'Finalized {{time}}',
       signedBy: 'Signed by {{names}}',
@@ -134,8 +139,10 @@ export const pdf = {
       none: 'Nothing that Emberlog checks for is missing from this record.',
       plan: 'No plan was linked, so no reading was checked against a prescription.',
       planNotRestored: 'Not fully restored: the linked plan is not on the exporting device.',
+      planExcluded: 'The linked plan was made for another client and is left out.',
       signatures: 'The plan has no drawn signature for: {{roles}}.',
       audit: 'No site audit was saved before the burn.',
+      auditExcluded: 'The last site audit was made for another client and is left out.',
       managerName: 'No person in charge is named.',
       certificationNumber: 'No certification number is recorded.',
       permitNumber: 'No permit number is recorded.',

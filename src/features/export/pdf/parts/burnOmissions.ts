@@ -13,15 +13,17 @@ const FIRE_KINDS = ['ignition_start', 'ignition_end', 'mopup', 'smoke'] as const
 
 type OptionalText = string | false;
 
-function listRecordOmissions({ burn, plan, audit }: NumberedBurn): OptionalText[] {
+function listRecordOmissions(numberedBurn: NumberedBurn): OptionalText[] {
+  const { burn, plan, audit, isPlanExcluded, isAuditExcluded } = numberedBurn;
   const isComplete = burn.status === 'complete';
   const unsignedRoles = (plan ? listSignatureBlocks(plan) : [])
     .filter(({ signature }) => !signature?.path)
     .map(({ role }) => formatSignatureRole(role));
   return [
-    !plan && t(burn.planDigest ? 'planNotRestored' : 'plan'),
+    isPlanExcluded && t('planExcluded'),
+    !plan && !isPlanExcluded && t(burn.planDigest ? 'planNotRestored' : 'plan'),
     unsignedRoles.length > 0 && t('signatures', { roles: unsignedRoles.join(', ') }),
-    !audit && t('audit'),
+    !audit && t(isAuditExcluded ? 'auditExcluded' : 'audit'),
     !burn.managerName && t('managerName'),
     !burn.certificationNumber && t('certificationNumber'),
     !burn.permitNumber && t('permitNumber'),

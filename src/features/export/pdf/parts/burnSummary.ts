@@ -35,7 +35,10 @@ export function formatEntryCount(numberedBurn: NumberedBurn, entries: LogEntry[]
     : `${entries.length} (${formatEntryNumbers(numberedBurn, entryIds)})`;
 }
 
-function formatPlanSummary({ burn, plan }: NumberedBurn): string {
+function formatPlanSummary({ burn, plan, isPlanExcluded }: NumberedBurn): string {
+  if (isPlanExcluded) {
+    return t('excluded');
+  }
   if (!burn.planDigest) {
     return i18n.t('pdf:none');
   }
@@ -51,6 +54,13 @@ function formatPlanSummary({ burn, plan }: NumberedBurn): string {
       signerNames && t('signedBy', { names: signerNames }),
     ]),
   ]);
+}
+
+function formatAuditSummary({ burn, audit, isAuditExcluded }: NumberedBurn): string {
+  if (!audit) {
+    return isAuditExcluded ? t('excluded') : i18n.t('pdf:none');
+  }
+  return joinLines([formatAuditResult(audit), formatDateTime(audit.auditedAt, burn.timeZone)]);
 }
 
 function listLogFacts(numberedBurn: NumberedBurn): LabeledText[] {
@@ -79,13 +89,11 @@ function listLogFacts(numberedBurn: NumberedBurn): LabeledText[] {
 }
 
 export function createSummaryBlocks(numberedBurn: NumberedBurn): PdfBlock[] {
-  const { burn, audit } = numberedBurn;
-  const auditSummary =
-    audit && joinLines([formatAuditResult(audit), formatDateTime(audit.auditedAt, burn.timeZone)]);
+  const { burn } = numberedBurn;
   const fields = [
     createFact(t('plan'), formatPlanSummary(numberedBurn)),
     ...(burn.planDigest ? [createFact(t('planFingerprint'), burn.planDigest)] : []),
-    createFact(t('audit'), auditSummary ?? i18n.t('pdf:none')),
+    createFact(t('audit'), formatAuditSummary(numberedBurn)),
   ];
   return [
     ...createFieldTable(fields, LABEL_WIDTH),

@@ -8,7 +8,7 @@ import {
   calculateBasalArea,
   calculateSpeciesTotals,
   calculateTreeTotal,
-  formatConfidence,
+  formatMatch,
   formatNameSource,
   formatSpeciesCategory,
   formatSpeciesName,
@@ -16,6 +16,7 @@ import {
   formatTreeCondition,
   formatWaterType,
   getConfirmedConfidence,
+  STEWARDSHIP_TABLES,
 } from '../../../stewardship';
 import { formatRowCount, joinLines } from '../../export.format';
 import type { UnitRecords } from '../../export.types';
@@ -101,8 +102,7 @@ function createWaterTable(observations: WaterObservation[]): PdfBlock[] {
 
 function formatIdentification(entry: SpeciesEntry): string {
   const confidence = getConfirmedConfidence(entry);
-  const match =
-    confidence !== null && t('speciesEntries.match', { confidence: formatConfidence(confidence) });
+  const match = confidence !== null && formatMatch(confidence);
   return joinLines([formatSpeciesStatus(entry), joinDetails([formatNameSource(entry), match])]);
 }
 
@@ -132,9 +132,10 @@ function createSpeciesBlocks(entries: SpeciesEntry[]): PdfBlock[] {
 
 /** Formats as "4 tree records · 1 species entry". Returns "" if there are no records. */
 export function formatStewardshipCounts(records: UnitRecords): string {
-  const tables = ['trees', 'waterObservations', 'speciesEntries'] as const;
   return joinDetails(
-    tables.map(table => records[table].length > 0 && formatRowCount(table, records[table].length)),
+    STEWARDSHIP_TABLES.map(
+      table => records[table].length > 0 && formatRowCount(table, records[table].length),
+    ),
   );
 }
 

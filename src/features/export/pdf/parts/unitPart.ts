@@ -86,7 +86,11 @@ function createContentsTable({ records }: PartContext, items: ContentsItem[]): P
 
 /** A cover with the unit and a table of contents, then each record once. */
 export function createUnitFileParts(context: PartContext): PdfPart[] {
-  const { unit } = context.records;
+  const { unit, excludedRecordCount } = context.records;
+  const subtitle =
+    excludedRecordCount > 0
+      ? t('unit.partialSubtitle', { count: excludedRecordCount })
+      : t('unit.subtitle');
   const items = listContentsItems(context);
   const notesSection = { title: t('unit.notes'), blocks: createTable([{}], [[unit.notes]]) };
   const cover = {
@@ -94,7 +98,7 @@ export function createUnitFileParts(context: PartContext): PdfPart[] {
     unitName: unit.name,
     digest: null,
     blocks: [
-      createTitleBlock(unit.name, t('unit.subtitle')),
+      createTitleBlock(unit.name, subtitle),
       ...createFactGrid([
         ...listUnitFacts(unit),
         createFact(t('recordsAsOf'), formatDateTime(context.exportedAt)),
