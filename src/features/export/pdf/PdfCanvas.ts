@@ -49,7 +49,8 @@ export class PdfCanvas {
   readonly pdf = new jsPDF({
     unit: 'pt',
     format: 'letter',
-    compress: true,
+    // jsPDF would deflate all pages in one call that blocks the JavaScript thread.
+    compress: false,
     putOnlyUsedFonts: true,
     floatPrecision: 3,
   });

@@ -12,7 +12,7 @@ export interface PdfPart extends PageIdentity {
 interface RenderOptions {
   title: string;
   exportTime: string;
-  /** Called after each block with the fraction that is drawn. */
+  /** Called between steps with the fraction that is drawn. */
   onProgress(fraction: number): Promise<void>;
   /** `volumeNumber` is null if the whole document fits in one file. */
   onVolume(base64: string, volumeNumber: number | null): Promise<void>;
@@ -44,24 +44,29 @@ function drawPageReferences({ canvas, pageParts }: Volume): void {
   }
 }
 
-function finishVolume(
+/** `fraction` is the drawn fraction of the whole document. */
+async function finishVolume(
   volume: Volume,
   isOnlyVolume: boolean,
+  fraction: number,
   options: RenderOptions,
 ): Promise<void> {
   const { canvas, pageParts, number } = volume;
-  const { title, exportTime } = options;
+  const { title, exportTime, onProgress, onVolume } = options;
   drawPageReferences(volume);
-  pageParts.forEach((part, pageIndex) => {
+  for (const [pageIndex, part] of pageParts.entries()) {
     const pageLabel = joinDetails([
       !isOnlyVolume && i18n.t('pdf:volume', { number }),
       i18n.t('pdf:footer.page', { pageNumber: pageIndex + 1, pageCount: pageParts.length }),
     ]);
     canvas.pdf.setPage(pageIndex + 1);
     drawPageFrame(canvas, { ...part, pageLabel, exportTime });
-  });
+    await onProgress(fraction);
+  }
   canvas.pdf.setDocumentProperties({ title, creator: i18n.t('appName') });
-  return options.onVolume(btoa(canvas.pdf.output()), isOnlyVolume ? null : number);
+  const binaryContent = canvas.pdf.output();
+  await onProgress(fraction);
+  await onVolume(btoa(binaryContent), isOnlyVolume ? null : number);
 }
 
 /** Returns the height of the block at `index` plus the blocks that must start on the same page. */
@@ -89,11 +94,12 @@ export async function renderPdf(parts: PdfPart[], options: RenderOptions): Promi
     while (pageParts.length < canvas.getPageNumber()) {
       pageParts.push(part);
     }
-    await options.onProgress(stepIndex / steps.length);
+    const fraction = stepIndex / steps.length;
+    await options.onProgress(fraction);
     if (canvas.photoByteCount >= MAX_VOLUME_PHOTO_BYTES && stepIndex < lastPhotoStepIndex) {
-      await finishVolume(volume, false, options);
+      await finishVolume(volume, false, fraction, options);
       volume = createVolume(volume.number + 1);
     }
   }
-  await finishVolume(volume, volume.number === 1, options);
+  await finishVolume(volume, volume.number === 1, 1, options);
 }

@@ -32,6 +32,9 @@ export interface StyledCell {
 
 export type TableCell = string | StyledCell;
 
+/** A function defers formatting until the row is drawn, so that a long table takes many short steps. */
+type TableRow = TableCell[] | (() => TableCell[]);
+
 export interface LabeledText {
   label: string;
   value: string;
@@ -73,11 +76,16 @@ function toStyledCell(cell: TableCell = ''): StyledCell {
   return typeof cell === 'string' ? { text: cell } : cell;
 }
 
+function getRowCells(row: TableRow): TableCell[] {
+  return typeof row === 'function' ? row() : row;
+}
+
 /** Wraps the text here, not in autotable, because a heading must know the height of the first row. */
-function wrapRow(canvas: PdfCanvas, columns: TableColumn[], row: TableCell[]): WrappedRow {
+function wrapRow(canvas: PdfCanvas, columns: TableColumn[], row: TableRow): WrappedRow {
+  const rowCells = getRowCells(row);
   let textHeight = 0;
   const cells = getColumnWidths(columns).map((cellWidth, columnIndex): WrappedCell => {
-    const source = toStyledCell(row[columnIndex]);
+    const source = toStyledCell(rowCells[columnIndex]);
     const { text, style = TEXT_STYLES.body, fillColor } = source;
     const textWidth = cellWidth - CELL_PADDING.left - CELL_PADDING.right;
     const lines = canvas.wrapText({ text, style }, textWidth);
@@ -142,7 +150,7 @@ function decorateCell(canvas: PdfCanvas, data: CellHookData): void {
 function drawRows(
   canvas: PdfCanvas,
   columns: TableColumn[],
-  rows: TableCell[][],
+  rows: TableRow[],
   startsWithHeader: boolean,
 ): void {
   const body = rows.map(row => wrapRow(canvas, columns, row));
@@ -166,7 +174,7 @@ function drawRows(
 }
 
 /** A ruled table that repeats its header on each page. */
-export function createTable(columns: TableColumn[], rows: TableCell[][]): PdfBlock[] {
+export function createTable(columns: TableColumn[], rows: TableRow[]): PdfBlock[] {
   return splitIntoChunks(rows, ROWS_PER_BLOCK).map((chunk, chunkIndex) => ({
     measure(canvas) {
       const leadingRows = rows.length <= SHORT_TABLE_ROW_COUNT ? chunk : chunk.slice(0, 1);
@@ -192,14 +200,14 @@ export function createFieldTable(
 }
 
 /** A table in smaller type, for many columns or rows. */
-export function createCompactTable(columns: TableColumn[], rows: TableCell[][]): PdfBlock[] {
+export function createCompactTable(columns: TableColumn[], rows: TableRow[]): PdfBlock[] {
   const reduceFontSize = ({ style = TEXT_STYLES.body, ...cell }: StyledCell): StyledCell => ({
     ...cell,
     style: { ...style, fontSize: COMPACT_FONT_SIZE },
   });
   return createTable(
     columns,
-    rows.map(row => row.map(toStyledCell).map(reduceFontSize)),
+    rows.map(row => () => getRowCells(row).map(toStyledCell).map(reduceFontSize)),
   );
 }
 

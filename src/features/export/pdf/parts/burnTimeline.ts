@@ -118,7 +118,7 @@ export function createTimelineBlocks(
       { header: t('burn.timeline.details') },
       { header: t('burn.timeline.remarks'), width: 124 },
     ],
-    numberedBurn.timeline.map(item => createTimelineRow(numberedBurn, item, preferences)),
+    numberedBurn.timeline.map(item => () => createTimelineRow(numberedBurn, item, preferences)),
   );
   return table.length > 0 ? [createCaption(t('burn.timeline.legend')), ...table] : [];
 }
