@@ -76,18 +76,33 @@ test.each([
   '@gate',
   ' =1+1',
   '=1+1\nsecond line',
+  '\t=1+1',
+  '\r=1+1',
+  '\u00a0=1+1',
   '00421',
   '1234567890123456',
+  '12-3',
+  '3/4',
+  '4-2027',
+  '2027-04',
+  '1-9-27',
+  '27E104',
+  "'=1+1",
 ])('marks %j as text for a spreadsheet', async notes => {
   expect(await exportNotes(notes)).toBe(`'${notes}`);
 });
 
-test.each(['Peña said "low", then left\nRH ≥ 30 🔥', '5 - 3 = 2', '421'])(
-  'keeps %j unchanged',
-  async notes => {
-    expect(await exportNotes(notes)).toBe(notes);
-  },
-);
+test.each([
+  'Peña said "low", then left\nRH ≥ 30 🔥',
+  '5 - 3 = 2',
+  '421',
+  '555-0100',
+  '229-555-0121',
+  'GA-136-04417',
+  '2027-0412',
+])('keeps %j unchanged', async notes => {
+  expect(await exportNotes(notes)).toBe(notes);
+});
 
 test.each([
   ['2027-01-09T16:00:00.999Z', 'America/New_York', '2027-01-09T11:00:00-05:00'],

@@ -28,11 +28,17 @@ export interface CsvTable {
 const LINE_ENDING = '\r\n';
 const CONVERTED_DECIMALS = 4;
 
-/**
- * Text that a spreadsheet would evaluate as a formula, or damage by reading it as a number with
- * leading zeros or too many digits. Papa Parse's default pattern misses text with a line break.
- */
-const TEXT_TO_ESCAPE = /^(\s*[=+\-@]|[\t\r]|(0\d+|\d{12,})$)/;
+const ESCAPED_TEXT_PATTERNS = [
+  // A formula. Papa Parse's default pattern misses one with leading whitespace or a line break.
+  /^(\s*[=+\-@]|[\t\r])/,
+  // An identifier that loses digits as a number: 00421, 1234567890123456, 27E104.
+  /^(0\d+|\d{12,}|\d+[eE]\d+)$/,
+  // An identifier that a spreadsheet converts to a date: 12-3, 2027-04, 1/9/27, 4-2027.
+  /^(\d{1,4}[-/]\d{1,2}([-/]\d{1,4})?|\d{1,2}[-/]\d{4})$/,
+  // The escape character itself, so that removing one always restores the original text.
+  /^'/,
+];
+const TEXT_TO_ESCAPE = new RegExp(ESCAPED_TEXT_PATTERNS.map(({ source }) => source).join('|'));
 
 export function createCsvTable<Row>(
   name: CsvTable['name'],
