@@ -1,4 +1,5 @@
 import { Buffer } from 'node:buffer';
+import { createFactGrid } from '../../src/features/export/pdf/blocks/factGrid';
 import { createPhotoGrid } from '../../src/features/export/pdf/blocks/photoBlocks';
 import { createTable } from '../../src/features/export/pdf/blocks/tableBlocks';
 import { createNumberedSections } from '../../src/features/export/pdf/blocks/textBlocks';
@@ -58,6 +59,21 @@ test.each([1, 3, 23])(
     );
   },
 );
+
+test('widens a fact whose name of unprintable characters is taller than a page in one column', async () => {
+  const facts = ['森'.repeat(200), 'second', 'third'].map(value => ({ label: 'Name', value }));
+
+  const [{ pages }] = await renderBlocks(createFactGrid(facts));
+
+  expect(pages).toHaveLength(1);
+  expect(pages[0].text.replaceAll(' ', '')).toContain('[U+68EE]'.repeat(200));
+});
+
+test('prints every word of a 20,000-character cell', async () => {
+  const [{ text }] = await renderBlocks(createTable(COLUMNS, [['word '.repeat(4000)]]));
+
+  expect(text.match(/word/g)).toHaveLength(4000);
+});
 
 test('continues in a second file when more photos follow a full file', async () => {
   const volumes = await renderBlocks(createPhotoGrid(createLargePhotos(3), 2));

@@ -2,11 +2,12 @@ import { pdfColors } from '../../../../theme/pdfColors';
 import { splitIntoChunks } from '../../chunks';
 import type { PdfBlock, PdfCanvas } from '../PdfCanvas';
 import { CONTENT_WIDTH, PAGE, TEXT_STYLES } from '../pdfStyles';
-import type { LabeledText } from './tableBlocks';
+import { createFieldTable, type LabeledText } from './tableBlocks';
 
 const COLUMN_COUNT = 3;
 const COLUMN_WIDTH = CONTENT_WIDTH / COLUMN_COUNT;
 const PADDING = { x: 8, y: 5.5 };
+const MAX_ROW_HEIGHT = 300;
 
 function createFactRow(facts: LabeledText[]): PdfBlock {
   const cells = facts.map(({ label, value }, index) => ({
@@ -39,7 +40,19 @@ function createFactRow(facts: LabeledText[]): PdfBlock {
   };
 }
 
-/** The key facts of a record, in framed cells below its title. Values are names, not long text. */
+/** A frame cannot continue on the next page, so a row that is too tall becomes a full-width table. */
+function createFittedFactRow(facts: LabeledText[]): PdfBlock {
+  const row = createFactRow(facts);
+  const [table = row] = createFieldTable(facts);
+  const selectBlock = (canvas: PdfCanvas): PdfBlock =>
+    row.measure(canvas) > MAX_ROW_HEIGHT ? table : row;
+  return {
+    measure: canvas => selectBlock(canvas).measure(canvas),
+    draw: canvas => selectBlock(canvas).draw(canvas),
+  };
+}
+
+/** The key facts of a record, in framed cells below its title. */
 export function createFactGrid(facts: LabeledText[]): PdfBlock[] {
-  return splitIntoChunks(facts, COLUMN_COUNT).map(createFactRow);
+  return splitIntoChunks(facts, COLUMN_COUNT).map(createFittedFactRow);
 }
