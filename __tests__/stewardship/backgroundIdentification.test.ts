@@ -4,6 +4,7 @@ import { updateSpeciesEntry } from '../../src/features/stewardship/species.repos
 import { fetchSpeciesSuggestions } from '../../src/services/api/endpoints/identify.api';
 import { getRecord, updateRecord } from '../../src/services/records';
 import { createSignedInDevice, syncDevice } from '../../test/accountHelpers';
+import { exportCsvRows } from '../../test/exportHelpers';
 import { createErrorResponse } from '../../test/fakeApi';
 import { FAKE_SUGGESTIONS, fakeIdentificationEndpoint } from '../../test/fakeIdentification';
 import { openUnitTab, renderApp, tap } from '../../test/renderApp';
@@ -24,11 +25,11 @@ beforeEach(async () => {
 
 afterEach(() => abortController.abort());
 
-async function runBackgroundTask() {
+async function runBackgroundTask(taskDevice = device) {
   const task = startBackgroundIdentification({
-    ...device,
+    ...taskDevice,
     signal: abortController.signal,
-    fetchSuggestions: request => fetchSpeciesSuggestions(device.apiClient, request),
+    fetchSuggestions: request => fetchSpeciesSuggestions(taskDevice.apiClient, request),
   });
   await task.waitUntilIdle();
   return task;
@@ -120,6 +121,70 @@ describe('an earlier change that another device pushes after the identification'
     await syncAfterIdentification(otherDevice => deleteRecord(otherDevice, 'units', entry.unitId));
 
     expect((await getRecord(device.store.database, 'units', entry.unitId)).deleted).toBe(true);
+  });
+});
+
+test('suggestions that a pull overwrites are requested exactly once more', async () => {
+  await syncDevice(device);
+  const otherDevice = await createSignedInDevice({ server: device.server });
+  const task = await runBackgroundTask();
+  await editEntry(otherDevice, { lat: 30, lon: -84 });
+
+  for (const syncingDevice of [otherDevice, device, otherDevice, device]) {
+    await syncDevice(syncingDevice);
+    await task.waitUntilIdle();
+  }
+
+  expect(await readEntry()).toMatchObject({ lat: 30, aiSuggestions: FAKE_SUGGESTIONS.plant });
+  expect(device.handleIdentify).toHaveBeenCalledTimes(2);
+});
+
+describe('the export of a second device', () => {
+  let secondDevice;
+
+  function exportSpeciesLog() {
+    return exportCsvRows(
+      secondDevice,
+      { kind: 'stewardship', unitId: entry.unitId },
+      'Species log',
+    );
+  }
+
+  beforeEach(async () => {
+    await syncDevice(device);
+    await runBackgroundTask();
+    secondDevice = await createSignedInDevice({
+      server: device.server,
+      endpoints: [fakeIdentificationEndpoint],
+    });
+  });
+
+  test('says "Identify later" until that device has suggestions', async () => {
+    expect(await exportSpeciesLog()).toMatchObject([
+      { Status: 'Identify later', 'Common name': '' },
+    ]);
+  });
+
+  test('says "Ready to confirm", without a name, after its own request', async () => {
+    await runBackgroundTask(secondDevice);
+
+    expect(await exportSpeciesLog()).toMatchObject([
+      { Status: 'Ready to confirm', 'Common name': '' },
+    ]);
+  });
+
+  test('has the confidence of a background suggestion that the first device confirmed', async () => {
+    const { photoId, category, aiSuggestions: suggestions } = await readEntry();
+    const identification = { photoId, category, suggestions };
+    const input = { fields: {}, identification, confirmedSuggestion: suggestions[0] };
+    await device.store.write(context => updateSpeciesEntry(context, entry.id, input));
+
+    await syncDevice(device);
+    await syncDevice(secondDevice);
+
+    expect(await exportSpeciesLog()).toMatchObject([
+      { 'Name source': 'Suggested', 'Confidence (0–1)': '0.87' },
+    ]);
   });
 });
 
