@@ -84,6 +84,32 @@ describe('the summary page', () => {
 
     expect((await exportBurn(burn)).text).toContain('with no later note: 1 (entry 1)');
   });
+
+  describe('after an Out of Rx reading of a Complete burn is corrected', () => {
+    let burn;
+
+    beforeEach(async () => {
+      burn = await createPlannedBurn();
+      const entry = await addTestReading(device, burn.id, { windMph: 18 });
+      device.clock.advance(MINUTE_MS);
+      await completeTestBurn(device, burn.id);
+      device.clock.advance(MINUTE_MS);
+      const input = { kind: 'weather', reading: { windMph: 8 }, at: entry.at };
+      await correctTestEntry(device, entry.id, input, 'Typed 18 for 8');
+    });
+
+    test('still mentions the reading', async () => {
+      const [{ text }] = (await exportBurn(burn)).pages;
+
+      expect(text).toContain('Out of Rx readings None Plus corrected: 1 (entry 1)');
+    });
+
+    test('says that the correction followed completion', async () => {
+      const [{ text }] = (await exportBurn(burn)).pages;
+
+      expect(text).toContain('Corrections 1 (entry 2) After completion: 1 (entry 2)');
+    });
+  });
 });
 
 describe('the attachments', () => {

@@ -128,10 +128,12 @@ export const pdf = {
       notifications: 'Notifications',
       readings: 'Weather readings',
       outOfRx: 'Out of Rx readings',
+      correctedOutOfRx: 'Plus corrected: {{entries}}',
       notChecked: 'Not checked (no plan)',
       spotFires: 'Spot fires',
       smokeReports: 'Smoke reports',
       corrections: 'Corrections',
+      laterCorrections: 'After completion: {{entries}}',
       afterCompletion: 'Entries after completion',
     },
     omissions: {

@@ -63,8 +63,37 @@ function formatAuditSummary({ burn, audit, isAuditExcluded }: NumberedBurn): str
   return joinLines([formatAuditResult(audit), formatDateTime(audit.auditedAt, burn.timeZone)]);
 }
 
+/** Also counts corrected readings, so that a correction cannot hide one from the summary. */
+function formatOutOfRxCount(numberedBurn: NumberedBurn): string {
+  const { burn, timeline, currentEntries } = numberedBurn;
+  if (!burn.prescriptionSnapshot) {
+    return t('notChecked');
+  }
+  const correctedReadings = timeline
+    .filter(item => item.isCorrected)
+    .map(item => item.entry)
+    .filter(isOutOfPrescription);
+  return joinLines([
+    formatEntryCount(numberedBurn, currentEntries.filter(isOutOfPrescription)),
+    correctedReadings.length > 0 &&
+      t('correctedOutOfRx', { entries: formatEntryCount(numberedBurn, correctedReadings) }),
+  ]);
+}
+
+/** Also counts the corrections after completion, which the burn's digest does not cover. */
+function formatCorrectionCount(numberedBurn: NumberedBurn): string {
+  const items = numberedBurn.timeline.filter(item => item.entry.correctsEntryId);
+  const corrections = items.map(item => item.entry);
+  const laterCorrections = items.filter(item => item.afterCompletion).map(item => item.entry);
+  return joinLines([
+    formatEntryCount(numberedBurn, corrections),
+    laterCorrections.length > 0 &&
+      t('laterCorrections', { entries: formatEntryCount(numberedBurn, laterCorrections) }),
+  ]);
+}
+
 function listLogFacts(numberedBurn: NumberedBurn): LabeledText[] {
-  const { burn, timeline, currentEntries, entries } = numberedBurn;
+  const { burn, timeline, currentEntries } = numberedBurn;
   const listKind = (kind: LogEntryKind): LogEntry[] =>
     currentEntries.filter(entry => entry.kind === kind);
   const createTimeFact = (kind: LogEntryKind, index: number): LabeledText => {
@@ -73,17 +102,16 @@ function listLogFacts(numberedBurn: NumberedBurn): LabeledText[] {
   };
   const formatCount = (matchingEntries: LogEntry[]): string =>
     formatEntryCount(numberedBurn, matchingEntries);
-  const outOfRxCount = formatCount(currentEntries.filter(isOutOfPrescription));
   const laterEntries = timeline.filter(item => item.afterCompletion).map(item => item.entry);
   return [
     createTimeFact('ignition_start', 0),
     createTimeFact('ignition_end', -1),
     createFact(t('notifications'), formatCount(listKind('notification'))),
     createFact(t('readings'), formatCount(listKind('weather'))),
-    createFact(t('outOfRx'), burn.prescriptionSnapshot ? outOfRxCount : t('notChecked')),
+    createFact(t('outOfRx'), formatOutOfRxCount(numberedBurn)),
     createFact(t('spotFires'), formatCount(listKind('spot'))),
     createFact(t('smokeReports'), formatCount(listKind('smoke'))),
-    createFact(t('corrections'), formatCount(entries.filter(entry => entry.correctsEntryId))),
+    createFact(t('corrections'), formatCorrectionCount(numberedBurn)),
     createFact(t('afterCompletion'), formatCount(laterEntries)),
   ];
 }
