@@ -28,7 +28,7 @@ async function openUnitExport() {
   await screen.findByText('What to export');
 }
 
-async function shareAs(formatName) {
+async function shareFormat(formatName) {
   await tap(formatName, 'radio');
   await tap(`Share ${formatName}`);
   await screen.findByText('Export ready');
@@ -61,7 +61,7 @@ test('shares an audit as a PDF while offline', async () => {
   await tap(/Green · 9/);
   await tap('Export');
 
-  await shareAs('PDF');
+  await shareFormat('PDF');
 
   expect(listSharedNames()).toEqual(['North Pasture - Site audit 2027-01-09.pdf']);
   expect((await readPdf(shareSheet.sharedFiles[0])).text).toContain(
@@ -86,7 +86,7 @@ test('widens the scope to all units of the client', async () => {
   await openUnitExport();
 
   await tap(/^All of this client’s units/, 'radio');
-  await shareAs('CSV');
+  await shareFormat('CSV');
 
   expect(shareSheet.sharedFiles).toMatchObject([
     {
@@ -112,7 +112,7 @@ test('applies the saved unit preference', async () => {
   await device.store.write(context => saveSetting(context, 'temperatureUnit', 'celsius'));
   await openUnitExport();
 
-  await shareAs('CSV');
+  await shareFormat('CSV');
 
   expect(shareSheet.sharedFiles.at(-1).content).toContain('Temperature (°C)');
 });
@@ -140,7 +140,7 @@ test('explains an empty scope and disables sharing', async () => {
 test('shares the same files again after the share sheet was cancelled', async () => {
   jest.spyOn(shareSheet, 'shareFiles').mockResolvedValueOnce('cancelled');
   await openUnitExport();
-  await shareAs('CSV');
+  await shareFormat('CSV');
 
   await tap('Share again');
 
@@ -158,7 +158,7 @@ test('does not share a cancelled export', async () => {
 
   await tap('Cancel');
   await resumeExport();
-  await shareAs('CSV');
+  await shareFormat('CSV');
 
   expect(listSharedNames()).toEqual(['North Pasture - Units 2027-01-09.csv']);
 });
@@ -169,7 +169,7 @@ test('does not share an export after the user has left the screen', async () => 
   await tap('Back');
   await resumeExport();
   await tap('Export unit');
-  await shareAs('CSV');
+  await shareFormat('CSV');
 
   expect(listSharedNames()).toEqual(['North Pasture - Units 2027-01-09.csv']);
 });

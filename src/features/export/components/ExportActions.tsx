@@ -17,7 +17,7 @@ export function ExportActions({
   const { t } = useTranslation(['exporting', 'common']);
   const { shareSheet } = usePlatform();
   const startExport = (): Promise<void> => shareExport(summary.scope, format);
-  const showOptions = { label: t('changeOptions'), onPress: resetExport };
+  const optionsAction = { label: t('changeOptions'), onPress: resetExport };
   switch (state.status) {
     case 'idle':
       return (
@@ -49,7 +49,7 @@ export function ExportActions({
     case 'ready':
       return (
         <ActionBar
-          secondary={showOptions}
+          secondary={optionsAction}
           primary={{
             label: t(state.result.problems.length > 0 ? 'shareAnyway' : 'shareAgain'),
             icon: 'share-outline',
@@ -60,7 +60,7 @@ export function ExportActions({
     case 'failed':
       return (
         <ActionBar
-          secondary={showOptions}
+          secondary={optionsAction}
           primary={{ label: t('common:tryAgain'), icon: 'refresh', onPress: startExport }}
         />
       );

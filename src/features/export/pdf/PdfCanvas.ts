@@ -30,8 +30,8 @@ export interface StyledText {
 /** A piece of content that is drawn at `canvas.y` and moves it down. */
 export interface PdfBlock {
   /** Returns the height that must be free on the page where the block starts. */
-  measure(canvas: PdfCanvas): number;
-  draw(canvas: PdfCanvas): void | Promise<void>;
+  measureHeight(canvas: PdfCanvas): number;
+  drawContent(canvas: PdfCanvas): void | Promise<void>;
   /** True for a heading, which must not end a page. */
   isKeptWithNext?: boolean;
   hasPhotos?: boolean;
@@ -88,12 +88,12 @@ export class PdfCanvas {
   /** Returns sanitized lines of at most `width`. */
   wrapText({ text, style }: StyledText, width: number): string[] {
     this.setFont(style);
-    return this.pdf.splitTextToSize(this.sanitize(text), width);
+    return this.pdf.splitTextToSize(this.sanitizeForFont(text), width);
   }
 
   measureTextWidth({ text, style }: StyledText): number {
     this.setFont(style);
-    return this.pdf.getTextWidth(this.sanitize(text));
+    return this.pdf.getTextWidth(this.sanitizeForFont(text));
   }
 
   /** Draws without wrapping. `y` is the top of the line box. */
@@ -104,7 +104,7 @@ export class PdfCanvas {
   ): void {
     this.setFont(style);
     this.pdf.setTextColor(style.textColor);
-    this.pdf.text(this.sanitize(text), x, y + style.fontSize, { align });
+    this.pdf.text(this.sanitizeForFont(text), x, y + style.fontSize, { align });
   }
 
   measureTextColumn(paragraphs: StyledText[], width: number): number {
@@ -146,7 +146,7 @@ export class PdfCanvas {
     this.pdf.setFont(FONT_FAMILY, fontStyle).setFontSize(fontSize);
   }
 
-  private sanitize(text: string): string {
+  private sanitizeForFont(text: string): string {
     const { metadata } = this.pdf.getFont();
     return sanitizeText(text, codePoint => metadata.characterToGlyph(codePoint) !== 0);
   }

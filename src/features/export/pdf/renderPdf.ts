@@ -76,7 +76,7 @@ function measureKeptBlocks(canvas: PdfCanvas, blocks: PdfBlock[], index: number)
     return 0;
   }
   const keptHeight = block.isKeptWithNext ? measureKeptBlocks(canvas, blocks, index + 1) : 0;
-  return block.measure(canvas) + keptHeight;
+  return block.measureHeight(canvas) + keptHeight;
 }
 
 /** Draws `parts` in order, and passes each finished file to `options.onVolume`. */
@@ -90,7 +90,7 @@ export async function renderPdf(parts: PdfPart[], options: RenderOptions): Promi
       canvas.startPage();
     }
     canvas.reserveHeight(measureKeptBlocks(canvas, part.blocks, index));
-    await block.draw(canvas);
+    await block.drawContent(canvas);
     while (pageParts.length < canvas.getPageNumber()) {
       pageParts.push(part);
     }

@@ -35,14 +35,14 @@ export function SpeciesActionBar({ editor }: { editor: SpeciesEditor }): ReactEl
   const { t } = useTranslation('stewardship', { keyPrefix: 'speciesEntries' });
   const { identification, selectedSuggestion, hasTypedName } = editor;
   const identificationAction = useIdentificationAction(identification);
-  const onPress = (): Promise<void> => editor.saveEntry(selectedSuggestion);
+  const saveEntry = (): Promise<void> => editor.saveEntry(selectedSuggestion);
 
   if (selectedSuggestion && !editor.isSelectionConfirmed) {
     const label = t('confirm', { name: selectedSuggestion.name });
-    return <ActionBar primary={{ label, icon: 'checkmark', onPress }} />;
+    return <ActionBar primary={{ label, icon: 'checkmark', onPress: saveEntry }} />;
   }
   const isIdentifiedLater = editor.photo && !identification.result && !hasTypedName;
-  const saveAction = { label: t(isIdentifiedLater ? 'saveForLater' : 'save'), onPress };
+  const saveAction = { label: t(isIdentifiedLater ? 'saveForLater' : 'save'), onPress: saveEntry };
   return identificationAction && !hasTypedName ? (
     <ActionBar primary={identificationAction} secondary={saveAction} />
   ) : (

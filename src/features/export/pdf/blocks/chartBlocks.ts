@@ -82,8 +82,8 @@ function drawPanel(canvas: PdfCanvas, panel: ChartPanel): void {
 /** Stacks panels that were laid out for `PLOT_SIZE` on one page. */
 export function createChart(panels: ChartPanel[]): PdfBlock {
   return {
-    measure: () => panels.length * PANEL_HEIGHT,
-    draw(canvas) {
+    measureHeight: () => panels.length * PANEL_HEIGHT,
+    drawContent(canvas) {
       panels.forEach(panel => drawPanel(canvas, panel));
       canvas.y += BLOCK_GAP;
     },

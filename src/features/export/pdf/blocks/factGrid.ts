@@ -19,16 +19,16 @@ function createFactRow(facts: LabeledText[]): PdfBlock {
       { text: value, style: TEXT_STYLES.strong },
     ],
   }));
-  const measure = (canvas: PdfCanvas): number =>
+  const measureHeight = (canvas: PdfCanvas): number =>
     2 * PADDING.y +
     Math.max(
       ...cells.map(cell => canvas.measureTextColumn(cell.paragraphs, cell.width - 2 * PADDING.x)),
     );
   return {
-    measure,
-    draw(canvas) {
+    measureHeight,
+    drawContent(canvas) {
       const { y } = canvas;
-      const height = measure(canvas);
+      const height = measureHeight(canvas);
       canvas.fillBox({ x: PAGE.left, y, width: CONTENT_WIDTH, height }, pdfColors.panel);
       for (const { x, width, paragraphs } of cells) {
         canvas.strokeBox({ x, y, width, height }, pdfColors.rule);
@@ -45,10 +45,10 @@ function createFittedFactRow(facts: LabeledText[]): PdfBlock {
   const row = createFactRow(facts);
   const [table = row] = createFieldTable(facts);
   const selectBlock = (canvas: PdfCanvas): PdfBlock =>
-    row.measure(canvas) > MAX_ROW_HEIGHT ? table : row;
+    row.measureHeight(canvas) > MAX_ROW_HEIGHT ? table : row;
   return {
-    measure: canvas => selectBlock(canvas).measure(canvas),
-    draw: canvas => selectBlock(canvas).draw(canvas),
+    measureHeight: canvas => selectBlock(canvas).measureHeight(canvas),
+    drawContent: canvas => selectBlock(canvas).drawContent(canvas),
   };
 }
 

@@ -62,12 +62,12 @@ export function createPhotoGrid(photos: PdfPhoto[], columnCount: number): PdfBlo
   const height = Math.min(width / FRAME_ASPECT_RATIO, MAX_FRAME_HEIGHT);
   const captionOffset = SPACE_ABOVE + height + CAPTION_GAP;
   return splitIntoChunks(photos, columnCount).map(row => {
-    const measure = (canvas: PdfCanvas): number =>
+    const measureHeight = (canvas: PdfCanvas): number =>
       captionOffset + Math.max(...row.map(photo => canvas.measureTextColumn(photo.caption, width)));
     return {
       hasPhotos: true,
-      measure,
-      async draw(canvas) {
+      measureHeight,
+      async drawContent(canvas) {
         const { y } = canvas;
         for (const [columnIndex, photo] of row.entries()) {
           const x = PAGE.left + columnIndex * (width + COLUMN_GAP);
@@ -75,7 +75,7 @@ export function createPhotoGrid(photos: PdfPhoto[], columnCount: number): PdfBlo
           canvas.y = y + captionOffset;
           canvas.drawTextColumn(photo.caption, x, width);
         }
-        canvas.y = y + measure(canvas) + BLOCK_GAP / 2;
+        canvas.y = y + measureHeight(canvas) + BLOCK_GAP / 2;
       },
     };
   });

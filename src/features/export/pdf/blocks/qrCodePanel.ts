@@ -30,21 +30,21 @@ function drawQrCode({ pdf }: PdfCanvas, url: string, { x, y }: Point): void {
 
 /** Groups of paragraphs beside a QR code that is also a link to `url`. */
 export function createQrCodePanel(url: string, groups: StyledText[][]): PdfBlock {
-  const measure = (canvas: PdfCanvas): number =>
+  const measureHeight = (canvas: PdfCanvas): number =>
     Math.max(
       QR_CODE_MARGIN + QR_CODE_SIZE,
       canvas.measureTextColumn(groups.flat(), TEXT_WIDTH) + groups.length * GROUP_GAP,
     );
   return {
-    measure,
-    draw(canvas) {
+    measureHeight,
+    drawContent(canvas) {
       const { y } = canvas;
       drawQrCode(canvas, url, { x: PAGE.right - QR_CODE_SIZE, y: y + QR_CODE_MARGIN });
       for (const paragraphs of groups) {
         canvas.y += GROUP_GAP;
         canvas.drawTextColumn(paragraphs, PAGE.left, TEXT_WIDTH);
       }
-      canvas.y = y + measure(canvas);
+      canvas.y = y + measureHeight(canvas);
     },
   };
 }

@@ -43,8 +43,8 @@ function drawScale(canvas: PdfCanvas, score: number): void {
 /** An audit's rating and score, beside a scale that marks the score. */
 export function createScoreBlock({ score, rating }: Audit): PdfBlock {
   return {
-    measure: () => BLOCK_HEIGHT,
-    draw(canvas) {
+    measureHeight: () => BLOCK_HEIGHT,
+    drawContent(canvas) {
       const x = PAGE.left + 5;
       const scoreText = i18n.t('pdf:audit.score', { score, maxScore: MAX_AUDIT_SCORE });
       const ratingText = i18n.t(`audits:ratings.${rating}`);

@@ -56,12 +56,12 @@ export function createSignatureBlock(
   ];
   const values = details.map(({ value }) => ({ text: value, style: TEXT_STYLES.body }));
   return {
-    measure: canvas =>
+    measureHeight: canvas =>
       DETAILS.top +
       details.length * DETAILS.rowGap +
       canvas.measureTextColumn(values, VALUE_WIDTH) +
       BLOCK_GAP,
-    draw(canvas) {
+    drawContent(canvas) {
       const roleLabel = { text: formatSignatureRole(role), style: TEXT_STYLES.strong };
       canvas.drawText(roleLabel, { x: PAGE.left, y: canvas.y + 7 });
       drawSignatureLine(canvas, signature);

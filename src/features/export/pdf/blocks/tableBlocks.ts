@@ -176,13 +176,13 @@ function drawRows(
 /** A ruled table that repeats its header on each page. */
 export function createTable(columns: TableColumn[], rows: TableRow[]): PdfBlock[] {
   return splitIntoChunks(rows, ROWS_PER_BLOCK).map((chunk, chunkIndex) => ({
-    measure(canvas) {
+    measureHeight(canvas) {
       const leadingRows = rows.length <= SHORT_TABLE_ROW_COUNT ? chunk : chunk.slice(0, 1);
       const leadingHeight = sumHeights(leadingRows.map(row => wrapRow(canvas, columns, row)));
       const headerHeight = sumHeights(wrapHeaderRows(canvas, columns));
       return Math.ceil(headerHeight + Math.min(leadingHeight, MAX_UNBROKEN_HEIGHT));
     },
-    draw(canvas) {
+    drawContent(canvas) {
       drawRows(canvas, columns, chunk, chunkIndex === 0 || canvas.y === PAGE.top);
     },
   }));

@@ -18,8 +18,8 @@ const TEXT_INSET = 5;
 function createTextBlock(paragraph: StyledText, spaceBelow: number, indent = 0): PdfBlock {
   const width = CONTENT_WIDTH - indent;
   return {
-    measure: canvas => TEXT_INSET + canvas.measureTextColumn([paragraph], width) + spaceBelow,
-    draw(canvas) {
+    measureHeight: canvas => TEXT_INSET + canvas.measureTextColumn([paragraph], width) + spaceBelow,
+    drawContent(canvas) {
       canvas.y += TEXT_INSET;
       canvas.drawTextColumn([paragraph], PAGE.left + indent, width);
       canvas.y += spaceBelow;
@@ -30,8 +30,8 @@ function createTextBlock(paragraph: StyledText, spaceBelow: number, indent = 0):
 /** Sets the next row apart from the table above it. */
 export const SEPARATOR: PdfBlock = {
   isKeptWithNext: true,
-  measure: () => BLOCK_GAP,
-  draw(canvas) {
+  measureHeight: () => BLOCK_GAP,
+  drawContent(canvas) {
     canvas.y += BLOCK_GAP;
     canvas.drawRule(canvas.y);
   },
@@ -49,12 +49,12 @@ export function createCaption(text: string, style: PdfTextStyle = TEXT_STYLES.ca
 export function createBulletList(items: string[]): PdfBlock[] {
   return items.map(text => {
     const style = TEXT_STYLES.body;
-    const { measure, draw } = createTextBlock({ text, style }, 0, BULLET_INDENT);
+    const { measureHeight, drawContent } = createTextBlock({ text, style }, 0, BULLET_INDENT);
     return {
-      measure,
-      draw(canvas) {
+      measureHeight,
+      drawContent(canvas) {
         canvas.drawText({ text: '•', style }, { x: PAGE.left + 1, y: canvas.y + TEXT_INSET });
-        return draw(canvas);
+        return drawContent(canvas);
       },
     };
   });
@@ -66,8 +66,9 @@ function createHeading(sectionNumber: number, text: string): PdfBlock {
   const width = CONTENT_WIDTH - indent;
   return {
     isKeptWithNext: true,
-    measure: canvas => spaceAbove + canvas.measureTextColumn([{ text, style }], width) + spaceBelow,
-    draw(canvas) {
+    measureHeight: canvas =>
+      spaceAbove + canvas.measureTextColumn([{ text, style }], width) + spaceBelow,
+    drawContent(canvas) {
       canvas.y += canvas.y > PAGE.top ? spaceAbove : 0;
       canvas.drawText(
         { text: `${sectionNumber}.`, style: { ...style, textColor: pdfColors.brand } },
@@ -102,8 +103,8 @@ function drawStatusBadge(canvas: PdfCanvas, status: string): number {
 /** Opens a part. */
 export function createTitleBlock(title: string, subtitle: string, status?: string): PdfBlock {
   return {
-    measure: () => 0,
-    draw(canvas) {
+    measureHeight: () => 0,
+    drawContent(canvas) {
       const badgeWidth = status ? drawStatusBadge(canvas, status) + BLOCK_GAP : 0;
       const titleText = { text: title, style: TEXT_STYLES.title };
       canvas.drawTextColumn([titleText], PAGE.left, CONTENT_WIDTH - badgeWidth);
@@ -121,12 +122,17 @@ export function createWarning(title: string, message: string): PdfBlock {
     { text: message, style: TEXT_STYLES.body },
   ];
   const textWidth = CONTENT_WIDTH - 2 * NOTICE_PADDING;
-  const measure = (canvas: PdfCanvas): number =>
+  const measureHeight = (canvas: PdfCanvas): number =>
     canvas.measureTextColumn(paragraphs, textWidth) + 2 * NOTICE_PADDING;
   return {
-    measure,
-    draw(canvas) {
-      const box = { x: PAGE.left, y: canvas.y, width: CONTENT_WIDTH, height: measure(canvas) };
+    measureHeight,
+    drawContent(canvas) {
+      const box = {
+        x: PAGE.left,
+        y: canvas.y,
+        width: CONTENT_WIDTH,
+        height: measureHeight(canvas),
+      };
       canvas.fillBox(box, pdfColors.alertFill);
       canvas.strokeBox(box, pdfColors.alert, 1.5);
       canvas.y += NOTICE_PADDING;
