@@ -5,7 +5,7 @@ import { WaterEditorScreen } from './screens/WaterEditorScreen';
 export { BackgroundIdentification } from './components/BackgroundIdentification';
 export { StewardshipTab } from './components/StewardshipTab';
 export { createSpeciesEntry } from './species.repository';
-export { getConfirmedConfidence, getSpeciesStatus } from './species.rules';
+export { getConfirmedConfidence } from './species.rules';
 export * from './stewardship.format';
 export {
   listSpeciesEntries,
