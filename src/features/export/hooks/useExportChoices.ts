@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { ExportScope } from '../../../shared/navigation/routes';
-import type { ExportSummary } from '../scope.repository';
 import type { ExportFormat } from '../export.types';
+import type { ExportSummary } from '../scope.repository';
 
 export interface ExportChoices {
   summary: ExportSummary;

@@ -14,10 +14,10 @@ import { ExportActions } from '../components/ExportActions';
 import { ExportStatus } from '../components/ExportStatus';
 import { FormatPicker } from '../components/FormatPicker';
 import { ScopeCard } from '../components/ScopeCard';
-import type { ExportSummary } from '../scope.repository';
 import { useExport } from '../hooks/useExport';
 import { useExportChoices } from '../hooks/useExportChoices';
 import { useScopeOptions } from '../hooks/useScopeOptions';
+import type { ExportSummary } from '../scope.repository';
 
 interface ExportFormProps {
   initialScope: ExportScope;
