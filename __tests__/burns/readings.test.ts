@@ -41,6 +41,14 @@ test.each([
   expect(getReadingStatus(entry, burn.prescriptionSnapshot)).toBe(expectedStatus);
 });
 
+test('a reading is In Rx under a plan that limits mixing height', async () => {
+  ({ device, burn } = await createBurnFixture({ planOverrides: { rxMixingHeightMinFt: 1700 } }));
+
+  const entry = await addTestReading(device, burn.id, IN_RANGE_VALUES);
+
+  expect(getReadingStatus(entry, burn.prescriptionSnapshot)).toBe('in');
+});
+
 test('no check runs on a burn without a plan', async () => {
   const { id: burnId } = await createTestBurn(device, burn.unitId);
 

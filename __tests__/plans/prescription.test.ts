@@ -44,6 +44,12 @@ describe('checkPrescription', () => {
     });
   });
 
+  test.each(['manual', 'live'])('mixing height is not checked for a %s reading', source => {
+    const { parameters } = checkReading({ source }, { rxMixingHeightMinFt: 1700 });
+
+    expect(parameters).not.toHaveProperty('mixing_height');
+  });
+
   test('a parameter without a limit is not checked', () => {
     const { parameters } = checkReading({ gustMph: 90, fuelMoisture: 1, mixingHeightFt: 0 });
 
@@ -53,7 +59,7 @@ describe('checkPrescription', () => {
   test.each([
     ['gust', { gustMph: 21 }, { rxGustMaxMph: 20 }],
     ['fuel_moisture', { fuelMoisture: 6 }, { rxFuelMoistureMin: 7 }],
-    ['mixing_height', { mixingHeightFt: 1500 }, { rxMixingHeightMinFt: 1700 }],
+    ['mixing_height', { source: 'forecast', mixingHeightFt: 1500 }, { rxMixingHeightMinFt: 1700 }],
   ])('%s is checked when the plan limits it', (parameter, reading, limits) => {
     expect(checkReading(reading, limits).parameters[parameter].state).toBe('out_of_range');
   });

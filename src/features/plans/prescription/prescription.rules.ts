@@ -38,7 +38,7 @@ export interface RxParameterCheck extends RxLimits {
 }
 
 export interface RxCheck {
-  /** Has a key only for the parameters that the prescription limits. */
+  /** Has a key only for the limited parameters that the reading's source can measure. */
   parameters: Partial<Record<RxParameter, RxParameterCheck>>;
   violations: RxViolation[];
   /** The wind at the plan's height. Null if no adjustment applies. */
@@ -132,13 +132,20 @@ export function listLimitedParameters(prescription: Prescription): RxParameter[]
   return prescription.rxWindDirs.length > 0 ? [...parameters, 'wind_direction'] : parameters;
 }
 
+/** Only a forecast has a mixing height: neither a crew nor a surface station can measure it. */
+function listCheckedParameters(prescription: Prescription, { source }: RxReading): RxParameter[] {
+  return listLimitedParameters(prescription).filter(
+    parameter => parameter !== 'mixing_height' || source === 'forecast',
+  );
+}
+
 export function checkPrescription(prescription: Prescription, reading: RxReading): RxCheck {
   const windFactor = getWindFactor(prescription, reading);
   const values = getComparedValues(reading, windFactor);
   const parameters: RxCheck['parameters'] = {};
   const violations: RxViolation[] = [];
 
-  for (const parameter of listLimitedParameters(prescription)) {
+  for (const parameter of listCheckedParameters(prescription, reading)) {
     const value = values[parameter];
     const violation = value === null ? null : findViolation(prescription, parameter, value);
     const measuredState = violation ? 'out_of_range' : 'in_range';

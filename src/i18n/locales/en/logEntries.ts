@@ -78,7 +78,7 @@ export const logEntries = {
     notMeasured: 'Not measured: {{parameters}}',
     statuses: { out: 'Out of Rx', partial: 'Partly checked', in: 'In Rx' },
     partialMessage: 'What was measured is in range.',
-    inMessage: 'Every prescribed value is in range.',
+    inMessage: 'Every prescribed value that a reading can measure is in range.',
     savedOutOfRx: 'Saved. This reading is out of prescription.',
     addNote: 'Add note',
     noteAction: 'Note the action taken',
