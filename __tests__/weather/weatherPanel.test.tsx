@@ -126,6 +126,16 @@ describe('source and age', () => {
 
     await expectText('Reading due. Last one 1 h 0 min ago');
   });
+
+  it('asks for the first reading one hour after ignition', async () => {
+    const device = await renderPanel({ ignitedAt: TEST_START_TIME });
+    await advanceMinutes(device, 59);
+    await expectText('No reading recorded yet');
+
+    await advanceMinutes(device, 1);
+
+    await expectText('Reading due. None recorded yet');
+  });
 });
 
 describe('refresh and failures', () => {

@@ -72,7 +72,7 @@ export function formatStation(reading: WeatherObservation, now: Date): string {
 /** `ageMs` is null if the burn has no weather entry. */
 export function formatLastRecorded(ageMs: number | null, isOverdue: boolean): string {
   if (ageMs === null) {
-    return t('panel.neverRecorded');
+    return t(isOverdue ? 'panel.firstOverdue' : 'panel.neverRecorded');
   }
   const age = preventLineBreaks(formatDuration(ageMs));
   return t(isOverdue ? 'panel.overdue' : 'panel.lastRecorded', { age });

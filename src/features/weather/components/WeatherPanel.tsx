@@ -18,6 +18,8 @@ interface WeatherPanelProps {
   prescription: Prescription | null;
   /** The `at` of the burn's latest weather entry. */
   lastRecordedAt: string | null;
+  /** Without `lastRecordedAt`, the first reading is due an hour after this time. */
+  ignitedAt?: string | null;
   onSetPosition(): void;
   onEnterManually(): void;
 }
@@ -39,6 +41,7 @@ export function WeatherPanel({
   weather: { reading, failure },
   prescription,
   lastRecordedAt,
+  ignitedAt,
   onSetPosition,
   onEnterManually,
 }: WeatherPanelProps): ReactElement {
@@ -46,7 +49,8 @@ export function WeatherPanel({
   const styles = useStyles();
   const now = useNow();
   const recordedAgeMs = lastRecordedAt === null ? null : getAgeMs(lastRecordedAt, now);
-  const isOverdue = recordedAgeMs !== null && recordedAgeMs >= millisecondsInHour;
+  const intervalStart = lastRecordedAt ?? ignitedAt;
+  const isOverdue = intervalStart ? getAgeMs(intervalStart, now) >= millisecondsInHour : false;
   return (
     <Card style={styles.card}>
       {failure && (

@@ -33,6 +33,7 @@ export const weather = {
     station: '{{name}} · {{distance}} mi away · observed {{time}}',
     lastRecorded: 'Last recorded {{age}} ago',
     overdue: 'Reading due. Last one {{age}} ago',
+    firstOverdue: 'Reading due. None recorded yet',
     neverRecorded: 'No reading recorded yet',
     enterManually: 'Enter manually',
   },
