@@ -47,6 +47,15 @@ describe('RedFlagNotice', () => {
     expect(await screen.findByText('Red Flag status unknown')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['a watch', { kind: 'fire_weather_watch' }],
+    ['a warning that begins later', { startsAt: getHourStart(26), endsAt: getHourStart(33) }],
+  ])('reports an unknown status after a failure, although %s is cached', async (_, overrides) => {
+    await failRequestsAfter(await renderNotice({ alerts: [createTestAlert(overrides)] }), 5);
+
+    expect(await screen.findByText('Red Flag status unknown')).toBeOnTheScreen();
+  });
+
   it('keeps a known warning after a failure', async () => {
     await failRequestsAfter(await renderNotice({ alerts: [createTestAlert()] }), 5);
 

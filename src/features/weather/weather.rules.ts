@@ -92,6 +92,10 @@ export function listUnexpiredAlerts(alerts: FireAlert[], now: Date): FireAlert[]
     .sort((first, second) => getRank(first) - getRank(second));
 }
 
+export function isWarningInEffect({ kind, startsAt, endsAt }: FireAlert, now: Date): boolean {
+  return kind === 'red_flag_warning' && getAgeMs(startsAt, now) >= 0 && getAgeMs(endsAt, now) < 0;
+}
+
 export function listUnmeasuredParameters({ parameters }: RxCheck): RxParameter[] {
   const limitedParameters = Object.keys(parameters) as RxParameter[];
   return limitedParameters.filter(parameter => parameters[parameter]?.state === 'not_measured');

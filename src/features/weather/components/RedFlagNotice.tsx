@@ -6,7 +6,7 @@ import type { Coordinates } from '../../../shared/platform/platformServices';
 import { formatDuration } from '../../../shared/utils/date.utils';
 import { ALERTS_RESOURCE, useWeatherResource } from '../hooks/useWeatherResource';
 import { formatAlertPeriod } from '../weather.format';
-import { getAgeMs, isRecentFetch, listUnexpiredAlerts } from '../weather.rules';
+import { getAgeMs, isRecentFetch, isWarningInEffect, listUnexpiredAlerts } from '../weather.rules';
 import { IconLine } from './IconLine';
 
 /** Renders nothing only if a recent request succeeded and found no warning or watch. */
@@ -40,6 +40,9 @@ export function RedFlagNotice({
           />
         );
       })}
+      {failure && !alerts.some(alert => isWarningInEffect(alert, now)) && (
+        <IconLine icon="flag-outline" text={t('alerts.unknown')} />
+      )}
     </>
   );
 }
