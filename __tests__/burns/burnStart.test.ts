@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { completeTestBurn, createTestBurn } from '../../test/burnHelpers';
+import { chooseFromMore } from '../../test/burnSteps';
 import { TEST_COORDINATES } from '../../test/fakeServices';
 import { createFakeWeather, createTestAlert } from '../../test/fakeWeather';
 import { createTestFinalPlan } from '../../test/planHelpers';
@@ -25,8 +26,8 @@ async function openStartScreen() {
   await screen.findByLabelText('Permit number');
 }
 
-async function answerFirstQuestion(answer) {
-  const radio = within(screen.getByLabelText(FIRST_QUESTION)).getByRole('radio', { name: answer });
+async function answerQuestion(question, answer) {
+  const radio = within(screen.getByLabelText(question)).getByRole('radio', { name: answer });
   await act(async () => fireEvent.press(radio));
 }
 
@@ -84,7 +85,7 @@ test('the person in charge is prefilled from the last burn, but not its permit',
 test('a partly answered checklist is logged with its skipped questions', async () => {
   await openStartScreen();
 
-  await answerFirstQuestion('Yes');
+  await answerQuestion(FIRST_QUESTION, 'Yes');
   await finishStart();
 
   expect(screen.getByText('1 yes · 8 not answered')).toBeVisible();
@@ -95,7 +96,7 @@ test.each([
   ['Start anyway', 'active'],
 ])('after a No answer, "%s" stores the burn as %s', async (choice, expectedStatus) => {
   await openStartScreen();
-  await answerFirstQuestion('No');
+  await answerQuestion(FIRST_QUESTION, 'No');
   await tap('Start burn');
 
   await finishStart(choice);
@@ -133,4 +134,54 @@ test('a burn that is already in progress is offered instead', async () => {
   await finishStart('Open its log');
 
   expect(await listRows(device, 'burns')).toHaveLength(1);
+});
+
+describe('the checklist of a plan', () => {
+  const PLAN_QUESTION = 'The cattle are out of the pasture';
+  const TEXAS_PLAN = {
+    templateId: 'TX',
+    fields: { go_no_go_checklist: [{ item: PLAN_QUESTION }] },
+  };
+  const NWCG_PLAN = { templateId: 'NWCG', fields: { go_no_go_additions: PLAN_QUESTION } };
+
+  test('replaces the standard questions under a Texas plan', async () => {
+    await createTestFinalPlan(device, unit, TEXAS_PLAN);
+    await openStartScreen();
+
+    await answerQuestion(PLAN_QUESTION, 'Yes');
+    await finishStart();
+
+    expect(await listRows(device, 'logEntries')).toMatchObject([
+      { kindDetails: { items: [{ question: PLAN_QUESTION, answer: 'yes' }] } },
+    ]);
+  });
+
+  test('follows the standard questions under an NWCG plan', async () => {
+    await createTestFinalPlan(device, unit, NWCG_PLAN);
+    await openStartScreen();
+
+    await answerQuestion(PLAN_QUESTION, 'Yes');
+
+    expect(screen.getByText('1 of 10 answered')).toBeVisible();
+  });
+
+  test('is removed when the plan is deselected, and the other answers remain', async () => {
+    await createTestFinalPlan(device, unit, NWCG_PLAN);
+    await openStartScreen();
+    await answerQuestion(FIRST_QUESTION, 'Yes');
+
+    await tap('No plan', 'radio');
+
+    expect(screen.getByText('1 of 9 answered')).toBeVisible();
+  });
+
+  test('is also used for a checklist that is logged after the start', async () => {
+    await createTestFinalPlan(device, unit, TEXAS_PLAN);
+    await openStartScreen();
+    await finishStart();
+
+    await chooseFromMore('Go/no-go checklist');
+
+    expect(await screen.findByLabelText(PLAN_QUESTION)).toBeVisible();
+  });
 });

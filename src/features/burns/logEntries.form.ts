@@ -1,7 +1,7 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { i18n } from '../../i18n';
-import type { LogEntry } from '../../services/records';
+import type { LogEntry, Plan } from '../../services/records';
 import { createNameInput, createTextInput, requireInput } from '../../shared/forms';
 import type { CallContact, ManualEntryKind } from '../../shared/navigation/routes';
 import type { UnitPreferences } from '../../shared/preferences/unitPreferences';
@@ -48,6 +48,8 @@ export interface EntryFormSource {
   original?: LogEntry;
   contact?: CallContact;
   elevationFt?: number | null;
+  /** Supplies the questions of a new checklist. */
+  plan?: Plan | null;
 }
 
 const notificationSchema = z
@@ -114,7 +116,7 @@ export function getEntryFormInput(
       details?.kind === 'smoke'
         ? details
         : { kind: 'smoke', direction: null, roadVisibility: null, hasComplaints: null },
-    checklist: details?.kind === 'checklist' ? details.items : createChecklist(),
+    checklist: details?.kind === 'checklist' ? details.items : createChecklist(source.plan),
     notification: getNotificationInput(source),
   };
 }

@@ -45,7 +45,12 @@ export {
   updateDraft,
   type SignatureInput,
 } from './plans.repository';
-export { getPlanContacts, listSignatureBlocks, type SignatureBlock } from './plans.rules';
+export {
+  getPlanContacts,
+  listGoNoGoQuestions,
+  listSignatureBlocks,
+  type SignatureBlock,
+} from './plans.rules';
 export { buildPlanSections, type PlanItem, type PlanSection } from './planSections';
 export { SIGNATURE_BOX } from './signing/signaturePath';
 export { getPlanTemplate } from './templates';

@@ -1,7 +1,7 @@
 import { i18n } from '../../i18n';
 import type { Plan, Signature } from '../../services/records';
 import { UserFacingError } from '../../shared/utils/errors';
-import { getListRows, isRowFilled } from './fieldValues';
+import { getListRows, getTextValue, isRowFilled } from './fieldValues';
 import { listPlanIssues } from './finalization.rules';
 import { hasSameContent } from './plans.digest';
 import {
@@ -69,6 +69,16 @@ export function getPlanContacts(plan: Plan): PlanContact[] {
     phone: phone || null,
   }));
   return [...new Map(contacts.map(contact => [JSON.stringify(contact), contact])).values()];
+}
+
+/**
+ * Returns the go/no-go questions for a burn under `plan`: its written checklist, or
+ * `standardQuestions` if it has none, then its added conditions.
+ */
+export function listGoNoGoQuestions({ fields }: Plan, standardQuestions: string[]): string[] {
+  const writtenQuestions = getListRows(fields.go_no_go_checklist).flatMap(row => row.item || []);
+  const questions = writtenQuestions.length > 0 ? writtenQuestions : standardQuestions;
+  return [...new Set(questions.concat(getTextValue(fields.go_no_go_additions) || []))];
 }
 
 /** Returns a block for each role of the template, then one for each other stored signature. */

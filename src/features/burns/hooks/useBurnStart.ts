@@ -32,6 +32,8 @@ export interface BurnStartData {
 interface BurnStart {
   form: UseFormReturn<StartFormInput, unknown, StartFormOutput>;
   hasForecast: boolean;
+  /** Also replaces the checklist with that plan's questions. */
+  selectPlan(planId: string | null): void;
   submitStart(): Promise<void>;
 }
 
@@ -62,11 +64,20 @@ export function useBurnStart(
   const store = useRecordStore();
   const { showDialog } = useFeedback();
   const forecast = useDayForecast(toCoordinates(unit));
+  const defaultPlanId = initialPlanId ?? plans[0]?.id ?? null;
+  const findPlan = (planId: string | null): PlanRow | undefined =>
+    plans.find(plan => plan.id === planId);
   const { form, submitForm } = useEditorForm(startFormSchema, {
     ...getDetailsFormInput(latestManager),
-    planId: initialPlanId ?? plans[0]?.id ?? null,
-    checklist: createChecklist(),
+    planId: defaultPlanId,
+    checklist: createChecklist(findPlan(defaultPlanId)),
   });
+
+  function selectPlan(planId: string | null): void {
+    const checklist = createChecklist(findPlan(planId), form.getValues('checklist'));
+    form.setValue('planId', planId, { shouldDirty: true });
+    form.setValue('checklist', checklist, { shouldDirty: true });
+  }
 
   function chooseStatus(noAnswerCount: number): Promise<'active' | 'cancelled' | null> {
     return showDialog({
@@ -97,5 +108,10 @@ export function useBurnStart(
     navigation.replace('BurnLog', { burnId });
   }
 
-  return { form, hasForecast: forecast !== null, submitStart: () => submitForm(saveBurn) };
+  return {
+    form,
+    hasForecast: forecast !== null,
+    selectPlan,
+    submitStart: () => submitForm(saveBurn),
+  };
 }

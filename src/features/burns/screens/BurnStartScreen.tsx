@@ -37,7 +37,7 @@ function OpenBurnNotice({ burnId }: { burnId: string }): ReactElement {
 
 function BurnStartForm({ data, planId }: { data: BurnStartData; planId?: string }): ReactElement {
   const { t } = useTranslation(['burns', 'logEntries']);
-  const { form, hasForecast, submitStart } = useBurnStart(data, planId);
+  const { form, hasForecast, selectPlan, submitStart } = useBurnStart(data, planId);
   const { field: planField } = useController({ control: form.control, name: 'planId' });
   const { field: checklistField } = useController({ control: form.control, name: 'checklist' });
   const itemCount = checklistField.value.length;
@@ -49,7 +49,7 @@ function BurnStartForm({ data, planId }: { data: BurnStartData; planId?: string 
         {data.openBurnId ? <OpenBurnNotice burnId={data.openBurnId} /> : null}
         <RedFlagNotice coordinates={toCoordinates(data.unit)} />
         <SectionCaption title={t('plan')} />
-        <PlanChoice plans={data.plans} planId={planField.value} onChange={planField.onChange} />
+        <PlanChoice plans={data.plans} planId={planField.value} onChange={selectPlan} />
         <SectionCaption title={t('start.responsibility')} />
         <FormProvider {...form}>
           <BurnDetailsFields hint={t('start.laterHint')} />

@@ -3,7 +3,7 @@ import { useRecordQuery, type Burn } from '../../../services/records';
 import { QueryScreen } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { EntryForm } from '../components/EntryForm';
-import { useBurn } from '../hooks/useBurns';
+import { useBurn, useLinkedBurn } from '../hooks/useBurns';
 import { formatEntryTitle } from '../logEntries.format';
 import { findLatestElevationFt } from '../timeline.repository';
 
@@ -21,18 +21,30 @@ function ReadingForm({ burn, title }: { burn: Burn; title: string }): ReactEleme
   );
 }
 
+/** Asks the go/no-go questions of the burn's plan. */
+function ChecklistForm({ burn, title }: { burn: Burn; title: string }): ReactElement {
+  return (
+    <QueryScreen query={useLinkedBurn(burn.id)} title={title} isEditor>
+      {({ plan }) => <EntryForm burn={burn} source={{ kind: 'checklist', plan }} />}
+    </QueryScreen>
+  );
+}
+
 export function LogEntryEditorScreen({ route }: ScreenProps<'LogEntryEditor'>): ReactElement {
   const { burnId, ...source } = route.params;
   const title = formatEntryTitle(source);
   return (
     <QueryScreen query={useBurn(burnId)} title={title} isEditor>
-      {burn =>
-        source.kind === 'weather' ? (
-          <ReadingForm burn={burn} title={title} />
-        ) : (
-          <EntryForm burn={burn} source={source} />
-        )
-      }
+      {burn => {
+        switch (source.kind) {
+          case 'weather':
+            return <ReadingForm burn={burn} title={title} />;
+          case 'checklist':
+            return <ChecklistForm burn={burn} title={title} />;
+          default:
+            return <EntryForm burn={burn} source={source} />;
+        }
+      }}
     </QueryScreen>
   );
 }
