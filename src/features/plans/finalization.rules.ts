@@ -1,5 +1,5 @@
 import type { Plan } from '../../services/records';
-import { getNumberValue, isValueFilled } from './fieldValues';
+import { getNumberValue, isValueFilled, matchesFieldType } from './fieldValues';
 import { getRxLimits, type RxLimits } from './prescription/prescription.rules';
 import {
   getPlanTemplate,
@@ -36,8 +36,10 @@ export function hasFieldValue(plan: Plan, field: TemplateField): boolean {
       return plan.rxWindDirs.length > 0;
     case 'rx_wind_height':
       return plan.rxWindHeight !== null;
-    default:
-      return isValueFilled(plan.fields[field.key]);
+    default: {
+      const value = plan.fields[field.key];
+      return isValueFilled(value) && matchesFieldType(value, field);
+    }
   }
 }
 

@@ -1,11 +1,9 @@
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import { i18n } from '../../i18n';
 import type { Plan, PlanFieldValue } from '../../services/records';
 import { formatMeasurement, type UnitPreferences } from '../../shared/preferences/unitPreferences';
 import { formatInstant } from '../../shared/utils/date.utils';
 import { formatNumber } from '../../shared/utils/number.utils';
-import { isRowFilled, isValueFilled } from './fieldValues';
+import { isRowFilled, isValueFilled, parseDate } from './fieldValues';
 import { getFieldUnit } from './plans.format';
 import { formatPrescriptionRows, type PrescriptionRow } from './prescription/prescription.format';
 import {
@@ -19,10 +17,12 @@ import {
 type ItemContent =
   | { type: 'text'; text: string }
   | { type: 'table'; columns: string[]; rows: string[][]; isOrdered: boolean }
-  | { type: 'photo'; photoId: string }
-  | { type: 'prescription'; rows: PrescriptionRow[] };
+  | { type: 'photo'; photoId: string };
 
-export type PlanItem = ItemContent & { key: string; label: string };
+type FieldItem = ItemContent & { key: string; label: string };
+export type PlanItem =
+  | FieldItem
+  | { type: 'prescription'; key: string; label: string; rows: PrescriptionRow[] };
 
 export interface PlanSection {
   key: string;
@@ -49,7 +49,10 @@ function buildTable(rows: ListRowValue[], field: TemplateField | undefined): Ite
   return {
     type: 'table',
     columns: columnKeys.map(key => labelsByKey.get(key) ?? formatKeyAsLabel(key)),
-    rows: rows.filter(isRowFilled).map(row => columnKeys.map(key => row[key] ?? '')),
+    rows: rows
+      .filter(isRowFilled)
+      .map(row => new Map(Object.entries(row)))
+      .map(cells => columnKeys.map(key => cells.get(key) ?? '')),
     isOrdered: listField?.kind === 'steps',
   };
 }
@@ -60,8 +63,8 @@ function formatScalar(
   preferences: UnitPreferences,
 ): string {
   if (typeof value === 'string') {
-    const isDate = field?.type === 'date' && isValid(parseISO(value));
-    return isDate ? formatInstant(parseISO(value), 'date') : value;
+    const date = field?.type === 'date' && parseDate(value);
+    return date ? formatInstant(date, 'date') : value;
   }
   const unit = field?.type === 'number' ? getFieldUnit(field, preferences) : undefined;
   const decimals = unit === preferences.speed ? CONVERTED_DECIMALS : STORED_DECIMALS;
@@ -82,12 +85,13 @@ function buildContent(
     : { type: 'text', text: formatScalar(value, field, preferences) };
 }
 
-function buildFieldItems(
+/** Returns one item, or none if the field is empty. */
+export function buildFieldItems(
   plan: Plan,
   key: string,
   preferences: UnitPreferences,
   field?: TemplateField,
-): PlanItem[] {
+): FieldItem[] {
   const value = plan.fields[key];
   const label = field?.label ?? formatKeyAsLabel(key);
   return isValueFilled(value) ? [{ key, label, ...buildContent(value, field, preferences) }] : [];
@@ -100,13 +104,14 @@ function buildSectionItems(
 ): PlanItem[] {
   const firstRxField = section.fields.find(field => field.type === 'rx_range');
   return section.fields.flatMap((field): PlanItem[] => {
-    if (field !== firstRxField) {
-      return buildFieldItems(plan, field.key, preferences, field);
-    }
-    const rows = formatPrescriptionRows(plan, preferences);
+    const fieldItems = buildFieldItems(plan, field.key, preferences, field);
+    const rows = field === firstRxField ? formatPrescriptionRows(plan, preferences) : [];
     return rows.length > 0
-      ? [{ type: 'prescription', key: 'prescription', label: i18n.t('prescription:title'), rows }]
-      : [];
+      ? [
+          { type: 'prescription', key: 'prescription', label: i18n.t('prescription:title'), rows },
+          ...fieldItems,
+        ]
+      : fieldItems;
   });
 }
 

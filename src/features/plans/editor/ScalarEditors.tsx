@@ -1,11 +1,10 @@
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChoiceField, DateTimeField, Field, TextField } from '../../../shared/components';
 import { useUnitPreferences } from '../../../shared/preferences/unitPreferences';
 import { PhotoField } from '../../photos';
+import { parseDate } from '../fieldValues';
 import { getFieldUnit } from '../plans.format';
 import type {
   NumberTemplateField,
@@ -78,16 +77,11 @@ export const DateEditor = memo((props: ScalarEditorProps<PlainTemplateField>): R
   const { field, value } = props;
   const { t } = useTranslation('plans');
   const { saveChanges } = useInputActions();
-  const storedDate = parseISO(value ?? '');
   const saveDate = (date: Date | null): void =>
     saveChanges({ fields: { [field.key]: date && formatISO(date, { representation: 'date' }) } });
   return (
     <>
-      <DateTimeField
-        {...getFieldProps(props)}
-        value={isValid(storedDate) ? storedDate : null}
-        onChange={saveDate}
-      />
+      <DateTimeField {...getFieldProps(props)} value={parseDate(value ?? '')} onChange={saveDate} />
       {value !== null && (
         <Button
           variant="link"

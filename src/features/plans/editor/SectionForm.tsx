@@ -6,11 +6,13 @@ import { useUnitPreferences } from '../../../shared/preferences/unitPreferences'
 import { spacing } from '../../../theme';
 import { useUnit } from '../../units';
 import { UnitMap } from '../components/UnitMap';
+import { isValueFilled, matchesFieldType } from '../fieldValues';
 import { findFieldIssue } from '../finalization.rules';
 import { formatIssue } from '../plans.format';
 import type { TemplateField, TemplateSection } from '../templates';
 import { EditorNotice } from './EditorNotice';
 import { FieldEditor } from './FieldEditor';
+import { MismatchedValue } from './MismatchedValue';
 import { InputActionsContext, type DraftEditor } from './useDraftEditor';
 
 interface SectionFormProps {
@@ -60,6 +62,7 @@ export function SectionForm({
       <InputActionsContext key={editor.inputsKey} value={editor.inputActions}>
         {section.fields.map(field => {
           const isTarget = field.key === targetFieldKey;
+          const value = plan.fields[field.key];
           return (
             <View key={field.key} onLayout={isTarget ? scrollToTarget : undefined}>
               <FieldEditor
@@ -68,6 +71,9 @@ export function SectionForm({
                 error={getFieldError(field)}
                 isTarget={isTarget}
               />
+              {isValueFilled(value) && !matchesFieldType(value, field) && (
+                <MismatchedValue plan={plan} field={field} />
+              )}
             </View>
           );
         })}

@@ -2,7 +2,8 @@ import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WIND_HEIGHTS, type WindHeight } from '../../../services/records';
 import { Card, ChoiceField, Field, Footnote } from '../../../shared/components';
-import { COMPASS_DIRECTIONS, type CompassDirection } from '../../../shared/utils/compass.utils';
+import type { CompassDirection } from '../../../shared/utils/compass.utils';
+import { parseDirections } from '../fieldValues';
 import { formatDirections, formatSmokeDirections } from '../prescription/prescription.format';
 import { WindRoseInput } from '../prescription/WindRose';
 import type { PlainTemplateField } from '../templates';
@@ -12,10 +13,6 @@ import { useInputActions } from './useDraftEditor';
 interface DirectionsEditorProps extends FieldEditorProps<PlainTemplateField> {
   /** As `formatDirections` writes it. */
   storedText: string;
-}
-
-function parseDirections(text: string): CompassDirection[] {
-  return COMPASS_DIRECTIONS.filter(direction => text.split(', ').includes(direction));
 }
 
 export const DirectionsEditor = memo((props: DirectionsEditorProps): ReactElement => {

@@ -72,6 +72,8 @@ export const plans = {
     nextSection: 'Next section',
     example: 'e.g. {{example}}',
     requiredBound: { min: 'Only the minimum is required.', max: 'Only the maximum is required.' },
+    mismatchedValue:
+      'Saved in a form that doesn’t fit this field. Filling in the field replaces it.',
     clearDate: 'Clear date',
     saveFailedTitle: 'Couldn’t save your last change',
     saveFailedMessage: 'What you typed is still here. Free up some storage and try again.',
