@@ -195,6 +195,44 @@ describe('duplicating', () => {
     test('shares no photo', () => {
       expect(getPlanPhotoIds(draft)).toEqual([]);
     });
+
+    test.each(['smoke_sensitive_areas', 'topography', 'fuel_load', 'ignition_steps'])(
+      'omits %s, which describes the source site',
+      key => {
+        expect(draft.fields).not.toHaveProperty(key);
+      },
+    );
+  });
+
+  async function duplicateForClient(clientName, fields = {}) {
+    const plan = await createTestFinalPlan(device, unit, { templateId: 'NWCG', fields });
+    const otherUnit = await createTestUnit(device, { name: 'Creek Bottom', clientName });
+    return duplicateTestPlan(plan, otherUnit.id);
+  }
+
+  test('for another unit of the same client keeps the contacts', async () => {
+    expect(getPlanContacts(await duplicateForClient('cedar hill farm'))).toHaveLength(4);
+  });
+
+  describe.each(['Gum Creek', null])('for a unit whose client is %s', clientName => {
+    test('omits the contacts', async () => {
+      expect(getPlanContacts(await duplicateForClient(clientName))).toEqual([]);
+    });
+
+    test('omits the title', async () => {
+      expect((await duplicateForClient(clientName)).title).toBeNull();
+    });
+
+    test.each([
+      ['the cost', 'estimated_cost', '$30 per acre'],
+      ['text that names the source client', 'objectives', 'Restore Cedar Hill Farm’s glades'],
+      ['a list that names the source client', 'personnel', [{ name: 'Cedar Hill Farm foreman' }]],
+      ['a field that no template defines', 'gate_code', '1234'],
+    ])('omits %s', async (_, key, value) => {
+      const draft = await duplicateForClient(clientName, { [key]: value });
+
+      expect(draft.fields).not.toHaveProperty(key);
+    });
   });
 });
 

@@ -84,11 +84,11 @@ test('a released template version never changes', () => {
   ]);
 
   expect(Object.fromEntries(digests)).toEqual({
-    'MO_MDC v1': '644c7c70737d8a258f1c60bf320bb4a7c1a63cbdeafb83ea7238edf4425df498',
-    'TX v1': '8c41f7c616e9dacdcc2cf102c985d52770184f829a810dba8f06123da2a944a8',
-    'FL_FFS v1': 'd7206c5074203100c322c1f4a34effef324a4b7954fbdc70d2a10552e26d412b',
-    'AL_AFC v1': '5c039d4c248c4f764ee039a5e25339417036e6db93f7d14bfc30b551430cf210',
-    'GA v1': 'b10e6a07f330f5dd1766a1942afcf9cc400ddd598241c51beefb327e5b0f87cf',
-    'NWCG v1': '1261033f2b501a9ec9db64a28d0a44362982078b860258ac731952a997b9e989',
+    'MO_MDC v1': '12b289145c8ba58a7170a2e4c374c3086eafcf49dbc0ba36862171b8c82cf1d2',
+    'TX v1': '602286da5d473f5bd7fb39374f9d05a2b1206ac17c470ee663d1452a99b1a97e',
+    'FL_FFS v1': '016131b1b6b0194a8dcc77317d775b35a724809742d157b5e0a55ee13799d457',
+    'AL_AFC v1': '3eb4833c9d7626f121000202bd134258eb8536125758bc451ed43f410e0c607f',
+    'GA v1': '0cdf7def05eff191eaa044e650c93decfa3f482cf5f2e283702b7a051abbe3d2',
+    'NWCG v1': '3a496a3317f8d0320e3171f9dc26c52237a129b612a0d0fd1fcfcaad07875577',
   });
 });

@@ -9,14 +9,13 @@ import {
 } from '../../services/records';
 import { formatCoordinates } from '../../shared/utils/coordinates.utils';
 import { countCodePoints, toComparisonKey } from '../../shared/utils/text.utils';
-import { formatUnitLocation } from '../units';
-import { getPhotoId, isValueFilled } from './fieldValues';
+import { belongsToClient, formatUnitLocation } from '../units';
+import { getListRows, getPhotoId, getTextValue, isValueFilled } from './fieldValues';
 import { getPlanContent, type PlanContent } from './plans.digest';
 import { formatPlanTitle } from './plans.format';
 import {
   getPlanTemplate,
   listTemplateFields,
-  RELEASED_TEMPLATES,
   type PlanTemplate,
   type PrefillSource,
 } from './templates';
@@ -29,12 +28,6 @@ export interface DraftChanges extends Partial<Prescription> {
   title?: string | null;
   fields?: FieldChanges;
 }
-
-const UNIT_SPECIFIC_KEYS = new Set(
-  RELEASED_TEMPLATES.flatMap(listTemplateFields)
-    .filter(field => field.isUnitSpecific)
-    .map(field => field.key),
-);
 
 function omitEmptyFields(fields: FieldChanges): Plan['fields'] {
   return Object.fromEntries(
@@ -89,19 +82,35 @@ export function createInitialFields(template: PlanTemplate, unit: Unit): Plan['f
   return { ...Object.fromEntries(defaultEntries), ...getPrefilledFields(template, unit) };
 }
 
-function mentionsUnit(
-  title: string,
-  { name, clientName }: Pick<Unit, 'name' | 'clientName'>,
-): boolean {
-  return [name, clientName].some(
-    text => text && toComparisonKey(title).includes(toComparisonKey(text)),
-  );
+function containsAnyName(value: PlanFieldValue, names: Array<string | null | undefined>): boolean {
+  const texts = [getTextValue(value), ...getListRows(value).flatMap(row => Object.values(row))];
+  const searchedText = toComparisonKey(texts.join(' '));
+  return names.some(name => name && searchedText.includes(toComparisonKey(name)));
 }
 
-/**
- * Returns the content of a duplicate of `plan`. A duplicate for another unit has no value that
- * identifies `sourceUnit`, and no photo, because photos are purged with their unit.
- */
+/** Units without a client are the user's own land. */
+function hasSameClient({ clientName }: Unit, otherUnit: Unit): boolean {
+  return clientName === null
+    ? otherUnit.clientName === null
+    : belongsToClient(otherUnit, clientName);
+}
+
+/** Omits every photo, because photos are purged with their unit, and every field outside the template. */
+function getReusableFields(plan: Plan, sourceUnit: Unit, targetUnit: Unit): Plan['fields'] {
+  const isSameClient = hasSameClient(sourceUnit, targetUnit);
+  const clientNames = [sourceUnit.clientName, plan.unitSnapshot?.clientName];
+  const entries = listTemplateFields(getPlanTemplate(plan)).flatMap(field => {
+    const value = plan.fields[field.key];
+    if (value === undefined || field.isUnitSpecific || getPhotoId(value) !== null) {
+      return [];
+    }
+    const isPrivate = field.isClientSpecific || containsAnyName(value, clientNames);
+    return isPrivate && !isSameClient ? [] : [[field.key, value]];
+  });
+  return Object.fromEntries(entries);
+}
+
+/** Returns the content of a duplicate of `plan`, without the values that do not apply to `targetUnit`. */
 export function createDuplicateContent(
   plan: Plan,
   sourceUnit: Unit,
@@ -113,15 +122,15 @@ export function createDuplicateContent(
     const copyTitle = i18n.t('plans:copyTitle', { title });
     return { ...content, title: countCodePoints(copyTitle) > MAX_NAME_LENGTH ? title : copyTitle };
   }
-  const reusableEntries = Object.entries(plan.fields).filter(
-    ([key, value]) => !UNIT_SPECIFIC_KEYS.has(key) && getPhotoId(value) === null,
-  );
+  const keepsTitle =
+    hasSameClient(sourceUnit, targetUnit) &&
+    !containsAnyName(title, [sourceUnit.name, plan.unitSnapshot?.name]);
   return {
     ...content,
     unitId: targetUnit.id,
-    title: mentionsUnit(title, plan.unitSnapshot ?? sourceUnit) ? null : plan.title,
+    title: keepsTitle ? plan.title : null,
     fields: {
-      ...Object.fromEntries(reusableEntries),
+      ...getReusableFields(plan, sourceUnit, targetUnit),
       ...getPrefilledFields(getPlanTemplate(plan), targetUnit),
     },
   };

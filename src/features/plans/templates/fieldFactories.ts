@@ -45,6 +45,10 @@ export function markUnitSpecific<Field extends TemplateField>(field: Field): Fie
   return { ...field, isUnitSpecific: true };
 }
 
+export function markClientSpecific<Field extends TemplateField>(field: Field): Field {
+  return { ...field, isClientSpecific: true };
+}
+
 export function requireBounds(
   field: RxRangeTemplateField,
   ...requiredBounds: RxRangeTemplateField['requiredBounds']

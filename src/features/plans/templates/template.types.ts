@@ -16,6 +16,8 @@ interface BaseField {
   help?: string;
   /** The value describes one unit, so a copy of the plan for another unit omits it. */
   isUnitSpecific?: boolean;
+  /** The value is private to one client, so a copy of the plan for another client omits it. */
+  isClientSpecific?: boolean;
   prefill?: PrefillSource;
 }
 

@@ -3,6 +3,7 @@ import {
   createNameField,
   createNotesField,
   markOptional,
+  markUnitSpecific,
   requireBounds,
 } from '../fieldFactories';
 import type { PlanTemplate } from '../template.types';
@@ -72,10 +73,12 @@ export const ALABAMA_V1: PlanTemplate = {
       title: 'Precautions and contacts',
       help: 'Note anything that needs special care, and who hears about the burn.',
       fields: [
-        createNotesField(
-          'special_precautions',
-          'Special precautions',
-          'Rake around the power poles and keep fire out of the streamside zone',
+        markUnitSpecific(
+          createNotesField(
+            'special_precautions',
+            'Special precautions',
+            'Rake around the power poles and keep fire out of the streamside zone',
+          ),
         ),
         markOptional(OPERATIONS.contingency),
         markOptional(OPERATIONS.notifications),

@@ -1,4 +1,10 @@
-import { createLineField, createNotesField, markOptional, requireBounds } from '../fieldFactories';
+import {
+  createLineField,
+  createNotesField,
+  markOptional,
+  markUnitSpecific,
+  requireBounds,
+} from '../fieldFactories';
 import type { PlanTemplate } from '../template.types';
 import { OPERATIONS } from './operationFields';
 import { SITE } from './siteFields';
@@ -106,10 +112,12 @@ export const FLORIDA_V1: PlanTemplate = {
         OPERATIONS.smokeManagement,
         markOptional(OPERATIONS.smokeAreas),
         markOptional(
-          createNotesField(
-            'smoke_impact_evaluation',
-            'Smoke screening result',
-            'Passed. No sensitive area lies in the plume on the prescribed winds.',
+          markUnitSpecific(
+            createNotesField(
+              'smoke_impact_evaluation',
+              'Smoke screening result',
+              'Passed. No sensitive area lies in the plume on the prescribed winds.',
+            ),
           ),
         ),
       ],
@@ -131,7 +139,13 @@ export const FLORIDA_V1: PlanTemplate = {
       fields: [
         OPERATIONS.managerName,
         markOptional(OPERATIONS.certificationNumber),
-        { type: 'date', key: 'planned_burn_date', label: 'Planned burn date', isOptional: true },
+        {
+          type: 'date',
+          key: 'planned_burn_date',
+          label: 'Planned burn date',
+          isOptional: true,
+          isUnitSpecific: true,
+        },
         markOptional(
           createLineField(
             'authorization_period',

@@ -1,4 +1,4 @@
-import { createNotesField, markOptional, requireBounds } from '../fieldFactories';
+import { createNotesField, markOptional, markUnitSpecific, requireBounds } from '../fieldFactories';
 import type { PlanTemplate } from '../template.types';
 import { OPERATIONS } from './operationFields';
 import { SITE } from './siteFields';
@@ -79,10 +79,12 @@ export const GEORGIA_V1: PlanTemplate = {
       help: 'Give the distance to each sensitive area, and say where smoke will settle at night.',
       fields: [
         OPERATIONS.smokeAreas,
-        createNotesField(
-          'down_drainage_smoke',
-          'Down-drainage smoke',
-          'Night smoke follows the creek to the bridge. Check it at dusk and before dawn.',
+        markUnitSpecific(
+          createNotesField(
+            'down_drainage_smoke',
+            'Down-drainage smoke',
+            'Night smoke follows the creek to the bridge. Check it at dusk and before dawn.',
+          ),
         ),
         markOptional(OPERATIONS.smokeManagement),
       ],

@@ -1,4 +1,4 @@
-import { createNotesField, markOptional } from '../fieldFactories';
+import { createNotesField, markOptional, markUnitSpecific } from '../fieldFactories';
 import type { PlanTemplate } from '../template.types';
 import { OPERATIONS } from './operationFields';
 import { SITE } from './siteFields';
@@ -37,10 +37,12 @@ export const MISSOURI_V1: PlanTemplate = {
       help: 'Describe the layout so that a new crew member could find each point.',
       hasUnitMap: true,
       fields: [
-        createNotesField(
-          'map_notes',
-          'Map description',
-          'Point A is the northeast corner, by the pond. Trucks park at the south gate.',
+        markUnitSpecific(
+          createNotesField(
+            'map_notes',
+            'Map description',
+            'Point A is the northeast corner, by the pond. Trucks park at the south gate.',
+          ),
         ),
         markOptional(SITE.map),
       ],

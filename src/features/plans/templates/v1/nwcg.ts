@@ -1,4 +1,10 @@
-import { createLineField, createNotesField, markOptional } from '../fieldFactories';
+import {
+  createLineField,
+  createNotesField,
+  markClientSpecific,
+  markOptional,
+  markUnitSpecific,
+} from '../fieldFactories';
 import type { PlanTemplate } from '../template.types';
 import { NWCG_PLANNING_ELEMENTS } from './nwcgPlanningElements';
 import { OPERATIONS } from './operationFields';
@@ -48,10 +54,12 @@ export const NWCG_V1: PlanTemplate = {
       help: 'Cover hazards and their mitigation, medical procedures and evacuation.',
       fields: [
         OPERATIONS.safety,
-        createNotesField(
-          'medical_plan',
-          'Medical plan',
-          'Call 911 and meet the ambulance at the main gate. The hospital is 20 minutes away.',
+        markClientSpecific(
+          createNotesField(
+            'medical_plan',
+            'Medical plan',
+            'Call 911 and meet the ambulance at the main gate. The hospital is 20 minutes away.',
+          ),
         ),
       ],
     },
@@ -60,10 +68,12 @@ export const NWCG_V1: PlanTemplate = {
       title: 'Test fire',
       help: 'Record the weather and the result in the burn log on the day.',
       fields: [
-        createNotesField(
-          'test_fire_location',
-          'Test fire location',
-          'The downwind corner, in typical fuel, within reach of the engine',
+        markUnitSpecific(
+          createNotesField(
+            'test_fire_location',
+            'Test fire location',
+            'The downwind corner, in typical fuel, within reach of the engine',
+          ),
         ),
       ],
     },
@@ -91,10 +101,12 @@ export const NWCG_V1: PlanTemplate = {
       fields: [
         OPERATIONS.holding,
         markOptional(
-          createNotesField(
-            'critical_holding_points',
-            'Critical holding points',
-            'Wet the bend in the east line before lighting it',
+          markUnitSpecific(
+            createNotesField(
+              'critical_holding_points',
+              'Critical holding points',
+              'Wet the bend in the east line before lighting it',
+            ),
           ),
         ),
       ],

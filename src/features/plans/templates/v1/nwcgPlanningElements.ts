@@ -3,6 +3,7 @@ import {
   createLineField,
   createNameField,
   createNotesField,
+  markClientSpecific,
   markOptional,
   markUnitSpecific,
   requireBounds,
@@ -43,6 +44,7 @@ export const NWCG_PLANNING_ELEMENTS: TemplateSection[] = [
         key: 'authorization_end_date',
         label: 'Authorization expires',
         isOptional: true,
+        isUnitSpecific: true,
       },
       markOptional(
         createNotesField(
@@ -65,10 +67,12 @@ export const NWCG_PLANNING_ELEMENTS: TemplateSection[] = [
         options: ['Low', 'Moderate', 'High'],
         isUnitSpecific: true,
       },
-      createNotesField(
-        'complexity_rationale',
-        'Rationale',
-        'Uniform fuel and strong lines, with one highway to keep clear of smoke',
+      markUnitSpecific(
+        createNotesField(
+          'complexity_rationale',
+          'Rationale',
+          'Uniform fuel and strong lines, with one highway to keep clear of smoke',
+        ),
       ),
     ],
   },
@@ -97,8 +101,10 @@ export const NWCG_PLANNING_ELEMENTS: TemplateSection[] = [
     title: 'Funding',
     help: 'Give the cost and who pays it.',
     fields: [
-      createLineField('funding_source', 'Funding source', 'Habitat cost-share'),
-      markOptional(createLineField('estimated_cost', 'Estimated cost', '$30 per acre')),
+      markClientSpecific(createLineField('funding_source', 'Funding source', 'Habitat cost-share')),
+      markOptional(
+        markClientSpecific(createLineField('estimated_cost', 'Estimated cost', '$30 per acre')),
+      ),
     ],
   },
   {

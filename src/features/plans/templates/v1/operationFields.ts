@@ -3,12 +3,14 @@ import {
   createNameField,
   createNotesField,
   createPhoneField,
+  markUnitSpecific,
 } from '../fieldFactories';
 import type { ListTemplateField, TemplateField } from '../template.types';
 
 const CONTACT_LIST = {
   type: 'list',
   kind: 'contacts',
+  isClientSpecific: true,
   columns: [
     { key: 'name', label: 'Name', format: 'name', example: 'County dispatch' },
     { key: 'role', label: 'Role', format: 'line', example: 'Sheriff' },
@@ -30,10 +32,12 @@ export const OPERATIONS = {
     help: 'Use numbers you can check after the burn.',
   },
   season: createLineField('burn_season', 'Season', 'Mid-February to late March'),
-  firebreaks: createNotesField(
-    'firebreaks',
-    'Firebreaks',
-    'Gravel road on the south; a 10 ft disked line on the other three sides',
+  firebreaks: markUnitSpecific(
+    createNotesField(
+      'firebreaks',
+      'Firebreaks',
+      'Gravel road on the south; a 10 ft disked line on the other three sides',
+    ),
   ),
   firingTechniques: createNotesField(
     'firing_techniques',
@@ -44,6 +48,7 @@ export const OPERATIONS = {
     type: 'list',
     kind: 'steps',
     key: 'ignition_steps',
+    isUnitSpecific: true,
     label: 'Ignition sequence',
     rowLabel: 'Step',
     columns: [
@@ -93,10 +98,12 @@ export const OPERATIONS = {
     'Escape response',
     'Stop ignition and attack the spot. If it is not held in 10 minutes, call 911 and fall back to the road.',
   ),
-  secondaryLines: createNotesField(
-    'secondary_lines',
-    'Secondary control lines',
-    'The county road to the north and the creek to the east',
+  secondaryLines: markUnitSpecific(
+    createNotesField(
+      'secondary_lines',
+      'Secondary control lines',
+      'The county road to the north and the creek to the east',
+    ),
   ),
   smokeManagement: createNotesField(
     'smoke_management',
@@ -107,6 +114,7 @@ export const OPERATIONS = {
     type: 'list',
     kind: 'smoke_areas',
     key: 'smoke_sensitive_areas',
+    isUnitSpecific: true,
     label: 'Smoke-sensitive areas',
     help: 'Roads, homes, schools, hospitals, airports and poultry houses. If there are none, say so.',
     rowLabel: 'Sensitive area',

@@ -39,28 +39,36 @@ export const SITE = {
       'Open pine over native grass on a gentle south slope, with a wooded draw on the east side',
     ),
   ),
-  overstory: createNotesField(
-    'overstory_description',
-    'Overstory type and size',
-    'Longleaf pine, 10 to 14 inches, 60 sq ft of basal area',
+  overstory: markUnitSpecific(
+    createNotesField(
+      'overstory_description',
+      'Overstory type and size',
+      'Longleaf pine, 10 to 14 inches, 60 sq ft of basal area',
+    ),
   ),
-  understory: createNotesField(
-    'understory_description',
-    'Understory type and size',
-    'Wiregrass and gallberry, with sweetgum sprouts to 6 ft',
+  understory: markUnitSpecific(
+    createNotesField(
+      'understory_description',
+      'Understory type and size',
+      'Wiregrass and gallberry, with sweetgum sprouts to 6 ft',
+    ),
   ),
-  fuelType: createNotesField(
-    'fuel_type',
-    'Fuel type',
-    'Cured grass and pine litter, with scattered brush',
+  fuelType: markUnitSpecific(
+    createNotesField('fuel_type', 'Fuel type', 'Cured grass and pine litter, with scattered brush'),
   ),
-  fuelLoad: createLineField('fuel_load', 'Fuel amount', 'Moderate, about 3 tons per acre'),
-  adjacentFuels: createNotesField(
-    'adjacent_fuels',
-    'Adjacent fuels',
-    'Grazed pasture north and west; unburned timber east',
+  fuelLoad: markUnitSpecific(
+    createLineField('fuel_load', 'Fuel amount', 'Moderate, about 3 tons per acre'),
   ),
-  topography: createLineField('topography', 'Topography', 'Rolling, slopes under 10%'),
+  adjacentFuels: markUnitSpecific(
+    createNotesField(
+      'adjacent_fuels',
+      'Adjacent fuels',
+      'Grazed pasture north and west; unburned timber east',
+    ),
+  ),
+  topography: markUnitSpecific(
+    createLineField('topography', 'Topography', 'Rolling, slopes under 10%'),
+  ),
   burnHistory: markUnitSpecific(
     createNotesField(
       'burn_history',
@@ -68,10 +76,12 @@ export const SITE = {
       'Last burned two winters ago. No wildfire on record.',
     ),
   ),
-  values: createNotesField(
-    'values_at_risk',
-    'Values to protect',
-    'Power poles on the west line, a hay barn and the boundary fence',
+  values: markUnitSpecific(
+    createNotesField(
+      'values_at_risk',
+      'Values to protect',
+      'Power poles on the west line, a hay barn and the boundary fence',
+    ),
   ),
   map: {
     type: 'photo',
