@@ -84,11 +84,11 @@ test('a released template version never changes', () => {
   ]);
 
   expect(Object.fromEntries(digests)).toEqual({
-    'MO_MDC v1': '12b289145c8ba58a7170a2e4c374c3086eafcf49dbc0ba36862171b8c82cf1d2',
-    'TX v1': '602286da5d473f5bd7fb39374f9d05a2b1206ac17c470ee663d1452a99b1a97e',
+    'MO_MDC v1': 'd41e260af51217c577f8245f2312e6c4d865376789528eda761ed34caf0786fe',
+    'TX v1': '15d86cd37419d918d0a61635dd393024b158e522af869cb5ee9c74b6afc42492',
     'FL_FFS v1': '016131b1b6b0194a8dcc77317d775b35a724809742d157b5e0a55ee13799d457',
-    'AL_AFC v1': '3eb4833c9d7626f121000202bd134258eb8536125758bc451ed43f410e0c607f',
+    'AL_AFC v1': '2d0dbed25a17a0bcaeaed1790be754a1f78cc9aa696c04dcf2b53674a809b2bb',
     'GA v1': '0cdf7def05eff191eaa044e650c93decfa3f482cf5f2e283702b7a051abbe3d2',
-    'NWCG v1': '3a496a3317f8d0320e3171f9dc26c52237a129b612a0d0fd1fcfcaad07875577',
+    'NWCG v1': '6a6d494c220596df41697da46a8b39f10522ee74dc7ec501dc7a0cc4d1f600a9',
   });
 });

@@ -19,7 +19,7 @@ export const ALABAMA_V1: PlanTemplate = {
   basis: 'Follows the content list of the Alabama Forestry Commission’s rule 390-X-6-.06.',
   signatureRoles: ['burn_manager', 'witness'],
   signatureHelp:
-    'Alabama’s liability protection depends on a plan that is witnessed or notarized before the burn.',
+    'To have Alabama’s liability protection, sign in front of a witness or a notary before you light.',
   sections: [
     {
       key: 'parties',
@@ -65,7 +65,7 @@ export const ALABAMA_V1: PlanTemplate = {
     {
       key: 'smoke_management',
       title: 'Smoke screening',
-      help: 'Use Alabama’s published smoke screening system to find the areas that smoke could harm.',
+      help: 'Run the state’s smoke screening for this tract, then list each place it puts at risk.',
       fields: [OPERATIONS.smokeAreas, markOptional(OPERATIONS.smokeManagement)],
     },
     {

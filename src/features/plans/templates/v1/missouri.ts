@@ -79,7 +79,7 @@ export const MISSOURI_V1: PlanTemplate = {
     {
       key: 'crew_equipment',
       title: 'Crew and equipment',
-      help: 'MDC’s course suggests three or four people on each flank.',
+      help: 'As a guide from MDC’s course, staff each flank with a crew of three or four.',
       fields: [OPERATIONS.crew, OPERATIONS.equipment],
     },
     {
@@ -101,19 +101,19 @@ export const MISSOURI_V1: PlanTemplate = {
     {
       key: 'smoke_management',
       title: 'Smoke management',
-      help: 'In an ozone nonattainment area, the Department of Natural Resources needs 48 hours’ written notice from April 15 to September 15.',
+      help: 'Does the unit lie in a nonattainment area for ozone? Between April 15 and September 15, write to Missouri DNR at least 48 hours before you light.',
       fields: [OPERATIONS.smokeManagement, markOptional(OPERATIONS.smokeAreas)],
     },
     {
       key: 'notification_contacts',
       title: 'Notification list',
-      help: 'List neighbors, the fire department and law enforcement. Call them before the burn and again after mop-up.',
+      help: 'Plan on two calls each to your neighbors, fire department and law enforcement: one ahead of lighting, and one when mop-up is done.',
       fields: [OPERATIONS.notifications],
     },
     {
       key: 'mopup_standards',
       title: 'Mop-up standards',
-      help: 'Do more near neighbors, roads and sensitive areas. Woodland may need days of watching.',
+      help: 'Say how far in you will put fire out, and how long you will patrol. Be strictest beside homes and roads, and expect timber to smolder for days.',
       fields: [OPERATIONS.mopUp],
     },
     {

@@ -38,7 +38,7 @@ export const NWCG_V1: PlanTemplate = {
     {
       key: 'communication',
       title: 'Communication',
-      help: 'Give command, tactical and air frequencies, and phone numbers.',
+      help: 'Say which channel carries command, tactical and air traffic, and who can be reached by phone.',
       fields: [
         createNotesField(
           'radio_frequencies',

@@ -56,7 +56,7 @@ export const TEXAS_V1: PlanTemplate = {
     {
       key: 'personnel',
       title: 'Personnel and equipment',
-      help: 'A certified manager who is named as burn boss must be on site during the burn.',
+      help: 'Name a certified manager here only if that person will be there while the unit burns.',
       fields: [
         OPERATIONS.managerName,
         markOptional(createLineField('insurance_policy', 'Insurer and policy number')),
@@ -91,7 +91,7 @@ export const TEXAS_V1: PlanTemplate = {
     {
       key: 'smoke_management',
       title: 'Smoke management',
-      help: 'People in sensitive structures within 300 ft and downwind need written notice. Post flaggers if smoke may cross a road.',
+      help: 'Write ahead to anyone in a home or other sensitive building up to 300 ft downwind. Where smoke could reach a road, plan for flaggers.',
       fields: [OPERATIONS.smokeManagement, markOptional(OPERATIONS.smokeAreas)],
     },
     {
