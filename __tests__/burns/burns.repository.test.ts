@@ -29,7 +29,7 @@ async function completeFromActive(acresBurned = null) {
 
 test('exactly four status transitions exist', () => {
   const statuses = ['active', 'mopup', 'complete', 'cancelled'];
-  const progress = { ignitedAt: null, hasSmokeReport: true };
+  const progress = { hasFireEntry: false, hasSmokeReport: true };
 
   const transitions = statuses.flatMap(from =>
     statuses.filter(to => !getTransitionError(from, to, progress)).map(to => `${from} > ${to}`),
@@ -85,13 +85,16 @@ describe('starting', () => {
 });
 
 describe('cancelling', () => {
-  test.each(['ignition_start', 'ignition_end'])('is refused after %s', async kind => {
-    await addTestEntry(device, burn.id, { kind });
+  test.each(['ignition_start', 'ignition_end', 'behavior', 'spot', 'mopup'])(
+    'is refused after %s',
+    async kind => {
+      await addTestEntry(device, burn.id, { kind });
 
-    await expect(setTestBurnStatus(device, burn.id, 'cancelled')).rejects.toThrow(
-      'Ignition is logged',
-    );
-  });
+      await expect(setTestBurnStatus(device, burn.id, 'cancelled')).rejects.toThrow(
+        'Fire is logged',
+      );
+    },
+  );
 
   test('is allowed after the ignition entry is corrected to a note', async () => {
     const ignition = await addTestEntry(device, burn.id, { kind: 'ignition_start' });
@@ -106,13 +109,12 @@ describe('cancelling', () => {
     const ignition = await addTestEntry(device, burn.id, { kind: 'ignition_start' });
     await correctTestEntry(device, ignition.id, { kind: 'ignition_start', text: 'NE corner' });
 
-    await expect(setTestBurnStatus(device, burn.id, 'cancelled')).rejects.toThrow(
-      'Ignition is logged',
-    );
+    await expect(setTestBurnStatus(device, burn.id, 'cancelled')).rejects.toThrow('Fire is logged');
   });
 
   test.each([
     ['ignition_start', 'active'],
+    ['spot', 'active'],
     ['note', 'cancelled'],
   ])('a later %s entry leaves the burn %s', async (kind, expectedStatus) => {
     await setTestBurnStatus(device, burn.id, 'cancelled');

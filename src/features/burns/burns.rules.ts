@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { Burn, LogEntryKind } from '../../services/records';
 import type { BurnProgress, BurnStatus, ChecklistItem } from './burns.types';
 
-export type TransitionError = 'not_allowed' | 'has_ignition' | 'no_smoke_report';
+export type TransitionError = 'not_allowed' | 'has_fire_entry' | 'no_smoke_report';
 
 const NEXT_STATUSES: Record<BurnStatus, BurnStatus[]> = {
   active: ['mopup', 'cancelled'],
@@ -12,6 +12,9 @@ const NEXT_STATUSES: Record<BurnStatus, BurnStatus[]> = {
 };
 
 export const IGNITION_KINDS: LogEntryKind[] = ['ignition_start', 'ignition_end'];
+
+/** The kinds that show that the unit was lit, even if nobody logged the ignition. */
+export const FIRE_KINDS: LogEntryKind[] = [...IGNITION_KINDS, 'behavior', 'spot', 'mopup'];
 
 /** The kinds that record an event on the fire. A correction may change an entry to any of them. */
 export const OBSERVATION_KINDS = [
@@ -36,13 +39,13 @@ export function isBurnOpen({ status }: Pick<Burn, 'status'>): boolean {
 export function getTransitionError(
   status: BurnStatus,
   nextStatus: BurnStatus,
-  { ignitedAt, hasSmokeReport }: Pick<BurnProgress, 'ignitedAt' | 'hasSmokeReport'>,
+  { hasFireEntry, hasSmokeReport }: Record<'hasFireEntry' | 'hasSmokeReport', boolean>,
 ): TransitionError | null {
   if (!NEXT_STATUSES[status].includes(nextStatus)) {
     return 'not_allowed';
   }
-  if (nextStatus === 'cancelled' && ignitedAt !== null) {
-    return 'has_ignition';
+  if (nextStatus === 'cancelled' && hasFireEntry) {
+    return 'has_fire_entry';
   }
   return nextStatus === 'complete' && !hasSmokeReport ? 'no_smoke_report' : null;
 }

@@ -9,7 +9,7 @@ import {
   type WriteContext,
 } from '../../services/records';
 import { UserFacingError } from '../../shared/utils/errors';
-import { IGNITION_KINDS, isFutureTime } from './burns.rules';
+import { FIRE_KINDS, isFutureTime } from './burns.rules';
 import type { LiveReading, LogEntryInput } from './burns.types';
 import {
   createCorrectedReading,
@@ -60,8 +60,8 @@ async function insertEntry(
   if (photo && 'sha256' in photo) {
     await insertPhoto(context, burn.unitId, photo);
   }
-  // Logging a fire is never refused, and a Cancelled burn has no ignition.
-  if (burn.status === 'cancelled' && IGNITION_KINDS.includes(kind)) {
+  // Logging a fire is never refused, and a Cancelled burn has no fire entry.
+  if (burn.status === 'cancelled' && FIRE_KINDS.includes(kind)) {
     await updateRecord(context, 'burns', burnId, { status: 'active' });
   }
   return insertRecord(context, 'logEntries', {
@@ -79,7 +79,7 @@ async function insertEntry(
   });
 }
 
-/** Adds an entry to a burn in any status. An ignition entry reopens a Cancelled burn. */
+/** Adds an entry to a burn in any status. An entry of `FIRE_KINDS` reopens a Cancelled burn. */
 export function addLogEntry(
   context: WriteContext,
   burnId: string,

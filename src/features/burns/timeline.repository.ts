@@ -78,6 +78,18 @@ export function listCorrectionLinks(database: Database, burnId: string): Promise
   return selectCorrections(database, burnId).select(['id', 'correctsEntryId']).execute();
 }
 
+export async function hasCurrentEntry(
+  database: Database,
+  burnId: string,
+  kinds: LogEntryKind[],
+): Promise<boolean> {
+  const entry = await selectCurrentEntries(database, burnId, kinds, 'desc')
+    .select('id')
+    .limit(1)
+    .executeTakeFirst();
+  return entry !== undefined;
+}
+
 export async function findLatestLiveReading(
   database: Database,
   burnId: string,

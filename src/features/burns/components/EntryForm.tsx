@@ -17,7 +17,7 @@ import {
 } from '../../../shared/components';
 import type { ManualEntryKind } from '../../../shared/navigation/routes';
 import { PhotoField } from '../../photos';
-import { IGNITION_KINDS, OBSERVATION_KINDS } from '../burns.rules';
+import { FIRE_KINDS, OBSERVATION_KINDS } from '../burns.rules';
 import { useEntryEditor } from '../hooks/useEntryEditor';
 import type { EntryFormControl, EntryFormSource } from '../logEntries.form';
 import { formatEntryTitle } from '../logEntries.format';
@@ -87,7 +87,7 @@ export function EntryForm({ burn, source }: { burn: Burn; source: EntryFormSourc
         {burn.status === 'complete' && (
           <Notice tone="blue" icon="lock-closed" message={t('form.afterCompletion')} />
         )}
-        {burn.status === 'cancelled' && IGNITION_KINDS.includes(kind) && (
+        {burn.status === 'cancelled' && FIRE_KINDS.includes(kind) && (
           <Notice message={t('form.reopens')} />
         )}
         {isCorrection && <CorrectionFields control={control} originalKind={source.kind} />}

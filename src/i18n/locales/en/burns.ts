@@ -119,7 +119,7 @@ export const burns = {
   },
   errors: {
     not_allowed: 'This burn is {{status}}, so it can’t be changed to {{nextStatus}}.',
-    has_ignition: 'Ignition is logged, so this burn can’t be cancelled.',
+    has_fire_entry: 'Fire is logged, so this burn can’t be cancelled.',
     no_smoke_report: 'Add a smoke report before you complete this burn.',
     tooManyAcres: 'Acres burned can’t be more than the unit’s {{acres}}.',
     locked: 'This burn is complete, so its details can’t change.',

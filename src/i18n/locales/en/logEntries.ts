@@ -34,7 +34,7 @@ export const logEntries = {
     save: 'Save entry',
     saved: '{{title}} saved',
     afterCompletion: 'This burn is complete, so the entry will be marked “Added after completion”.',
-    reopens: 'Logging ignition reopens this cancelled burn.',
+    reopens: 'Saving this entry reopens this cancelled burn.',
   },
   correction: {
     action: 'Correct entry',
