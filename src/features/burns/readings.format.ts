@@ -16,7 +16,7 @@ import {
   type NumericRxParameter,
   type RxParameter,
 } from '../plans';
-import { listUnmeasuredParameters } from './readings.rules';
+import { listMissingParameters } from './readings.rules';
 
 const t = i18n.getFixedT(null, 'logEntries');
 
@@ -127,7 +127,7 @@ export function formatReadingCheck(
   if (entry.rxViolations === null || !prescription) {
     return lines;
   }
-  const names = listUnmeasuredParameters(entry, prescription).map(parameter =>
+  const names = listMissingParameters(entry, prescription).map(parameter =>
     i18n.t(`prescription:parameters.${parameter}.short`),
   );
   return names.length > 0

@@ -1,6 +1,6 @@
 import type { LogEntry, Prescription } from '../../services/records';
 import { roundNumber } from '../../shared/utils/number.utils';
-import { checkPrescription, type RxParameter } from '../plans';
+import { checkPrescription, listUnmeasuredParameters, type RxParameter } from '../plans';
 import type { BurnProgress, LiveReading, ReadingStation, ReadingValues } from './burns.types';
 
 /** `partial`: no measured value is out of range, but a prescribed parameter was not measured. */
@@ -110,14 +110,8 @@ export function createCorrectedReading(
 }
 
 /** Lists the parameters that `prescription` limits and `entry` has no value for. */
-export function listUnmeasuredParameters(
-  entry: LogEntry,
-  prescription: Prescription,
-): RxParameter[] {
-  const { parameters } = checkPrescription(prescription, { ...entry, source: 'manual' });
-  return (Object.keys(parameters) as RxParameter[]).filter(
-    parameter => parameters[parameter]?.state === 'not_measured',
-  );
+export function listMissingParameters(entry: LogEntry, prescription: Prescription): RxParameter[] {
+  return listUnmeasuredParameters(checkPrescription(prescription, { ...entry, source: 'manual' }));
 }
 
 export function isOutOfRx({ rxViolations }: LogEntry): boolean {
@@ -134,7 +128,7 @@ export function getReadingStatus(
   if (entry.rxViolations === null || !prescription) {
     return 'unchecked';
   }
-  return listUnmeasuredParameters(entry, prescription).length > 0 ? 'partial' : 'in';
+  return listMissingParameters(entry, prescription).length > 0 ? 'partial' : 'in';
 }
 
 /** True if `entry` is the burn's latest reading, is Out of Rx, and no note follows it. */

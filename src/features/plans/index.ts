@@ -22,6 +22,7 @@ export {
   checkPrescription,
   getPrescription,
   getRxLimits,
+  listUnmeasuredParameters,
   type NumericRxParameter,
   type RxCheck,
   type RxParameter,

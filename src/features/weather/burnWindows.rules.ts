@@ -1,8 +1,12 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { FireAlert } from '../../services/api/endpoints/weather.api';
 import type { ForecastHour, Prescription } from '../../services/records';
-import { checkPrescription, type RxCheck, type RxParameter } from '../plans';
-import { listUnmeasuredParameters } from './weather.rules';
+import {
+  checkPrescription,
+  listUnmeasuredParameters,
+  type RxCheck,
+  type RxParameter,
+} from '../plans';
 
 export type HourStatus = 'in_rx' | 'one_out' | 'more_out' | 'incomplete' | 'red_flag';
 

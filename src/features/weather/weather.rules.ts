@@ -8,7 +8,6 @@ import type {
 import type { ForecastHour } from '../../services/records';
 import { formatLocalIso, type Instant } from '../../shared/utils/date.utils';
 import { roundNumber } from '../../shared/utils/number.utils';
-import type { RxCheck, RxParameter } from '../plans';
 
 const MAX_FRESH_AGE_MS = 15 * millisecondsInMinute;
 /** `useNow` lags the clock, so a time that was just written can be slightly ahead of it. */
@@ -94,9 +93,4 @@ export function listUnexpiredAlerts(alerts: FireAlert[], now: Date): FireAlert[]
 
 export function isWarningInEffect({ kind, startsAt, endsAt }: FireAlert, now: Date): boolean {
   return kind === 'red_flag_warning' && getAgeMs(startsAt, now) >= 0 && getAgeMs(endsAt, now) < 0;
-}
-
-export function listUnmeasuredParameters({ parameters }: RxCheck): RxParameter[] {
-  const limitedParameters = Object.keys(parameters) as RxParameter[];
-  return limitedParameters.filter(parameter => parameters[parameter]?.state === 'not_measured');
 }

@@ -162,3 +162,8 @@ export function checkPrescription(prescription: Prescription, reading: RxReading
   }
   return { parameters, violations, adjustedWindMph: windFactor === null ? null : values.wind };
 }
+
+export function listUnmeasuredParameters({ parameters }: RxCheck): RxParameter[] {
+  const checkedParameters = Object.keys(parameters) as RxParameter[];
+  return checkedParameters.filter(parameter => parameters[parameter]?.state === 'not_measured');
+}

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnitPreferences } from '../../../shared/preferences/unitPreferences';
-import { formatShortViolation, type RxCheck } from '../../plans';
+import { formatShortViolation, listUnmeasuredParameters, type RxCheck } from '../../plans';
 import { formatParameterNames } from '../weather.format';
-import { listUnmeasuredParameters } from '../weather.rules';
 import { PanelBanner } from './PanelBanner';
 
 interface RxBannerProps {
