@@ -8,7 +8,7 @@ import {
   importTestPhoto,
 } from '../../test/burnHelpers';
 import { exportCsvRows, exportPdf, runTestExport } from '../../test/exportHelpers';
-import { createTestFinalPlan } from '../../test/planHelpers';
+import { createTestDraft, createTestFinalPlan } from '../../test/planHelpers';
 import { createTestDevice, createTestUnit } from '../../test/testDevice';
 
 const CLIENT_SCOPE = { kind: 'client', clientName: 'Cedar Hill Farm' };
@@ -86,6 +86,19 @@ test('a client export excludes an Active burn that started under the earlier cli
   await assignClient(CLIENT_SCOPE.clientName);
 
   expect((await exportPdf(device, CLIENT_SCOPE)).text).not.toContain('Gum Creek');
+});
+
+test('a client export excludes a Draft whose landowner was prefilled with the earlier client', async () => {
+  await createTestDraft(device, await assignClient('Gum Creek'), { templateId: 'GA' });
+  await assignClient(CLIENT_SCOPE.clientName);
+
+  expect((await exportPdf(device, CLIENT_SCOPE)).text).not.toContain('Gum Creek');
+});
+
+test('a client export keeps a Draft whose landowner is not a client', async () => {
+  await createTestDraft(device, unit, { templateId: 'GA', fields: { owner_name: 'Cedar Trust' } });
+
+  expect((await exportPdf(device, CLIENT_SCOPE)).text).toContain('Landowner Cedar Trust');
 });
 
 test.each([null, 'cedar hill farm'])(

@@ -10,8 +10,9 @@ import { sumNumbers } from '../../shared/utils/number.utils';
 import { listAudits } from '../audits';
 import { findPlanByDigest } from '../plans';
 import { STEWARDSHIP_TABLES } from '../stewardship';
-import { belongsToClient, findUnit, listClientUnits } from '../units';
+import { findUnit, listClientUnits } from '../units';
 import type { BurnFile, ExportSelection, ExportTable } from './export.types';
+import { listOtherClientRecords } from './otherClientRecords';
 
 const LOCKABLE_TABLES = { plan: 'plans', audit: 'audits', burn: 'burns' } as const;
 const BURN_FILE_TABLES = ['plans', 'audits', 'burns', 'logEntries'] as const;
@@ -74,25 +75,10 @@ async function selectRecord(
   return selectUnit(database, kind, record.unitId, [recordId, ...attachmentIds]);
 }
 
-/** A reassigned unit keeps records whose `unitSnapshot` names its earlier client. */
 async function selectClient(database: Database, clientName: string): Promise<ExportSelection> {
   const units = await listClientUnits(database, clientName);
   const unitIds = units.map(unit => unit.id);
-  const recordsByTable = await Promise.all(
-    Object.values(LOCKABLE_TABLES).map(table =>
-      database
-        .selectFrom(table)
-        .select(['id', 'unitId', 'unitSnapshot'])
-        .where('unitId', 'in', unitIds)
-        .where('deleted', '=', false)
-        .execute(),
-    ),
-  );
-  const excludedRecords = recordsByTable
-    .flat()
-    .filter(
-      ({ unitSnapshot }) => unitSnapshot?.clientName && !belongsToClient(unitSnapshot, clientName),
-    );
+  const excludedRecords = await listOtherClientRecords(database, unitIds, clientName);
   return { units, tables: SCOPE_TABLES.client, recordIds: null, excludedRecords };
 }
 

@@ -54,7 +54,7 @@ export {
 } from './plans.rules';
 export { buildPlanSections, type PlanItem, type PlanSection } from './planSections';
 export { SIGNATURE_BOX } from './signing/signaturePath';
-export { getPlanTemplate } from './templates';
+export { getPlanTemplate, listTemplateFields } from './templates';
 
 export const planScreens = {
   Plan: PlanScreen,
