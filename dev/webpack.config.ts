@@ -35,7 +35,11 @@ export function createWebpackConfig(mode: 'development' | 'production'): Configu
             presets: [
               [
                 'module:@react-native/babel-preset',
-                { disableImportExportTransform: true, dev: mode === 'development' },
+                {
+                  disableImportExportTransform: true,
+                  unstable_transformProfile: 'hermes-stable',
+                  dev: mode === 'development',
+                },
               ],
             ],
           },

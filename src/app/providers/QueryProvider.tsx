@@ -1,7 +1,16 @@
-import { focusManager, QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
+import {
+  focusManager,
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+  type Query,
+} from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useRecordStore, type TableName } from '../../services/records';
+
+// The default, a zero timeout, delays each result by a frame on the phone.
+notifyManager.setScheduler(notify => Promise.resolve().then(notify));
 
 function createQueryClient(): QueryClient {
   return new QueryClient({

@@ -7,6 +7,6 @@ export { createAudit, listAudits } from './audits.repository';
 export * from './audits.rules';
 export { AuditsTab } from './components/AuditsTab';
 export { RatingPill } from './components/RatingPill';
-export { useAudits } from './hooks/useAudits';
+export { createAuditListQuery, useAudits } from './hooks/useAudits';
 
 export const auditScreens = { Audit: AuditScreen, AuditWizard: AuditWizardScreen };

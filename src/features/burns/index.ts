@@ -13,6 +13,7 @@ export { createChecklist, formatBurnStatus } from './burns.format';
 export { changeBurnStatus, completeBurn, listBurns, startBurn } from './burns.repository';
 export type { LogEntryInput } from './burns.types';
 export { BurnsTab } from './components/BurnsTab';
+export { useBurnLink } from './hooks/useBurnLink';
 export {
   formatEntryDetails,
   formatEntrySummary,

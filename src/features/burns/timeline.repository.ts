@@ -52,14 +52,15 @@ export function listCurrentEntries(
 
 /**
  * Returns the burn's `limit` newest entries. Entries never change, so only those absent from
- * `entryCache` are read in full; they are added to it.
+ * `knownEntries` are read in full.
  */
 export async function listNewestEntries(
   database: Database,
   burnId: string,
   limit: number,
-  entryCache: Map<string, LogEntry>,
+  knownEntries: LogEntry[],
 ): Promise<LogEntry[]> {
+  const entryCache = new Map(knownEntries.map(entry => [entry.id, entry]));
   const rows = await selectEntries(database, burnId, 'desc').select('id').limit(limit).execute();
   const ids = rows.map(row => row.id);
   const uncachedIds = ids.filter(id => !entryCache.has(id));

@@ -1,6 +1,6 @@
 import { UnitEditorScreen } from './screens/UnitEditorScreen';
 
-export { useUnit } from './hooks/useUnit';
+export { createUnitQuery, useUnit } from './hooks/useUnit';
 export { formatUnitLocation } from './units.format';
 export { createUnit, findUnit, listClientNames, listClientUnits } from './units.repository';
 export { belongsToClient, createUnitSnapshot, getClientNames, getStateName } from './units.rules';

@@ -12,4 +12,5 @@ export * from './ownership';
 export * from './records.repository';
 export * from './recordStore';
 export * from './schemas';
+export * from './useRecordQuery';
 export * from './useRecordStore';

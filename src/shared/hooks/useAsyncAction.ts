@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { i18n } from '../../i18n';
 import { useFeedback } from '../components/feedback/useFeedback';
 import { UserFacingError } from '../utils/errors';
 
@@ -10,14 +10,13 @@ interface AsyncAction {
 
 /** Returns a function that shows `error` in a toast, and logs it if it is unexpected. */
 export function useErrorReporter(): (error: unknown) => void {
-  const { t } = useTranslation();
   const { showToast } = useFeedback();
   return error => {
     if (error instanceof UserFacingError) {
       showToast({ message: error.message, isError: true });
     } else {
       console.error(error);
-      showToast({ message: t('errors.actionFailed'), isError: true });
+      showToast({ message: i18n.t('errors.actionFailed'), isError: true });
     }
   };
 }

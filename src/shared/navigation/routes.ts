@@ -89,6 +89,12 @@ export type RouteName = keyof RootStackParams;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParams, Name>;
 export type ScreenRegistry = { [Name in RouteName]: ComponentType<ScreenProps<Name>> };
 
+/** Press handlers that read a screen's data on press-in, and open it on release. */
+export interface ScreenLink {
+  onPressIn(): void;
+  onPress(): void;
+}
+
 export function useAppNavigation(): NativeStackNavigationProp<RootStackParams> {
   return useNavigation();
 }

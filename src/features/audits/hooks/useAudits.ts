@@ -1,14 +1,23 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { findRecord, useRecordQuery, type AuditRow } from '../../../services/records';
+import {
+  findRecord,
+  useRecordQuery,
+  type AuditRow,
+  type RecordQuery,
+} from '../../../services/records';
 import { listAudits } from '../audits.repository';
 
-/** Returns the unit's audits, newest first. */
-export function useAudits(unitId: string): UseQueryResult<AuditRow[]> {
-  return useRecordQuery({
+export function createAuditListQuery(unitId: string): RecordQuery<AuditRow[]> {
+  return {
     queryKey: ['audits', unitId],
     tables: ['audits'],
     read: database => listAudits(database, unitId),
-  });
+  };
+}
+
+/** Returns the unit's audits, newest first. */
+export function useAudits(unitId: string): UseQueryResult<AuditRow[]> {
+  return useRecordQuery(createAuditListQuery(unitId));
 }
 
 export function useAudit(auditId: string): UseQueryResult<AuditRow | null> {

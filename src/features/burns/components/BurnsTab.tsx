@@ -15,12 +15,13 @@ import { formatInstant } from '../../../shared/utils/date.utils';
 import { formatAcres } from '../../../shared/utils/format.utils';
 import { formatBurnStatus } from '../burns.format';
 import { isBurnOpen } from '../burns.rules';
+import { useBurnLink } from '../hooks/useBurnLink';
 import { useBurns } from '../hooks/useBurns';
 import { STATUS_APPEARANCES } from './burnAppearance';
 
 function BurnCard({ burn }: { burn: Burn }): ReactElement {
   const { t } = useTranslation('burns');
-  const navigation = useAppNavigation();
+  const link = useBurnLink(burn.id);
   const { status, startedAt, timeZone, acresBurned, permitNumber } = burn;
   const facts = [
     acresBurned !== null && t('tab.acresBurned', { acres: formatAcres(acresBurned) }),
@@ -28,7 +29,7 @@ function BurnCard({ burn }: { burn: Burn }): ReactElement {
     burn.planDigest === null && t('noPlan'),
   ].flatMap(fact => fact || []);
   return (
-    <Card onPress={() => navigation.navigate('BurnLog', { burnId: burn.id })}>
+    <Card {...link}>
       <ItemSummary
         icon={status === 'cancelled' ? 'flame-outline' : 'flame'}
         iconTone={isBurnOpen(burn) ? 'brand' : 'neutral'}

@@ -5,6 +5,7 @@ import {
   type BurnRow,
   type PlanRow,
   type Unit,
+  type RecordQuery,
 } from '../../../services/records';
 import { findPlanByDigest } from '../../plans';
 import { listBurns } from '../burns.repository';
@@ -25,12 +26,16 @@ export function useBurns(unitId: string): UseQueryResult<BurnRow[]> {
   });
 }
 
-export function useBurn(burnId: string): UseQueryResult<BurnRow | null> {
-  return useRecordQuery({
+export function createBurnQuery(burnId: string): RecordQuery<BurnRow | null> {
+  return {
     queryKey: ['burn', burnId],
     tables: ['burns'],
     read: database => findRecord(database, 'burns', burnId),
-  });
+  };
+}
+
+export function useBurn(burnId: string): UseQueryResult<BurnRow | null> {
+  return useRecordQuery(createBurnQuery(burnId));
 }
 
 /** Returns the burn with its unit as it is now, and the plan whose digest it holds. */

@@ -1,12 +1,12 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import {
   findRecord,
   useRecordQuery,
-  useRecordStore,
   type Burn,
   type LogEntry,
   type LogEntryKind,
+  type RecordQuery,
 } from '../../../services/records';
 import type { BurnProgress } from '../burns.types';
 import {
@@ -36,29 +36,42 @@ export interface BurnTimelineItem {
   item: TimelineItem;
 }
 
-/** Reads the newest entries a page at a time. After a write it decodes only the new ones. */
-export function useTimeline(burnId: string): PagedTimeline {
-  const { database } = useRecordStore();
-  const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
-  const [entryCache] = useState(() => new Map<string, LogEntry>());
-  const query = useQuery({
-    queryKey: ['timeline', burnId, entryLimit],
-    queryFn: async () => ({
-      entries: await listNewestEntries(database, burnId, entryLimit, entryCache),
+export function createTimelineQuery(
+  burnId: string,
+  entryLimit = PAGE_SIZE,
+): RecordQuery<TimelineData> {
+  return {
+    queryKey: ['timeline', burnId],
+    tables: ['logEntries'],
+    read: async (database, previousData) => ({
+      entries: await listNewestEntries(database, burnId, entryLimit, previousData?.entries ?? []),
       correctionLinks: await listCorrectionLinks(database, burnId),
       progress: await getBurnProgress(database, burnId),
     }),
-    meta: { tables: ['logEntries'] },
-    staleTime: Infinity,
-    placeholderData: keepPreviousData,
-    // Sharing compares by index and would copy every entry after an insertion at the start.
+  };
+}
+
+/** Reads the newest entries a page at a time. After a write it decodes only the new ones. */
+export function useTimeline(burnId: string): PagedTimeline {
+  const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
+  // Structural sharing compares by index, and would copy every entry after an insertion at the start.
+  const query = useRecordQuery(createTimelineQuery(burnId, entryLimit), {
     structuralSharing: false,
   });
+  const { refetch } = query;
+  const entryCount = query.data?.entries.length ?? 0;
+
+  useEffect(() => {
+    if (entryLimit > PAGE_SIZE) {
+      refetch();
+    }
+  }, [entryLimit, refetch]);
+
   return {
     query,
     loadNextPage() {
-      if (query.data?.entries.length === entryLimit) {
-        setEntryLimit(entryLimit + PAGE_SIZE);
+      if (entryCount >= entryLimit) {
+        setEntryLimit(entryCount + PAGE_SIZE);
       }
     },
   };

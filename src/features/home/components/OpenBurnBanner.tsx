@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, ItemSummary } from '../../../shared/components';
 import { useNow } from '../../../shared/hooks/useNow';
-import { useAppNavigation } from '../../../shared/navigation/routes';
 import { formatDuration } from '../../../shared/utils/date.utils';
 import { createThemedStyles, spacing } from '../../../theme';
+import { useBurnLink } from '../../burns';
 import type { OpenBurn } from '../home.types';
 
 export function OpenBurnBanner({ burn }: { burn: OpenBurn }): ReactElement {
   const { t } = useTranslation('home');
   const styles = useStyles();
-  const navigation = useAppNavigation();
+  const link = useBurnLink(burn.id);
   const duration = formatDuration(useNow().getTime() - Date.parse(burn.startedAt));
   return (
-    <Card onPress={() => navigation.navigate('BurnLog', { burnId: burn.id })} style={styles.banner}>
+    <Card {...link} style={styles.banner}>
       <ItemSummary
         leading={<Icon name="flame" size={26} color="ember" />}
         title={t(`banner.${burn.status}`, { unitName: burn.unitName })}

@@ -2,13 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Row } from '../../../shared/components';
-import { useAppNavigation } from '../../../shared/navigation/routes';
 import { formatInstant } from '../../../shared/utils/date.utils';
 import { formatNumber } from '../../../shared/utils/number.utils';
 import { spacing } from '../../../theme';
 import { RatingPill } from '../../audits';
 import { formatUnitLocation } from '../../units';
 import type { OpenBurn, UnitSummary } from '../home.types';
+import { useUnitLink } from '../hooks/useUnitLink';
 
 interface UnitCardProps {
   unit: UnitSummary;
@@ -17,13 +17,13 @@ interface UnitCardProps {
 
 export const UnitCard = memo(({ unit, openBurnStatus }: UnitCardProps): ReactElement => {
   const { t } = useTranslation(['home', 'units']);
-  const navigation = useAppNavigation();
+  const link = useUnitLink(unit.id);
   const subtitle = formatUnitLocation(unit) || unit.clientName;
   const burnHistory = unit.lastBurnedAt
     ? t('card.lastBurned', { date: formatInstant(unit.lastBurnedAt, 'monthYear') })
     : t('card.neverBurned');
   return (
-    <Card onPress={() => navigation.navigate('UnitDetail', { unitId: unit.id })}>
+    <Card {...link}>
       <View style={styles.heading}>
         <View style={styles.names}>
           <AppText variant="subheading">{unit.name}</AppText>

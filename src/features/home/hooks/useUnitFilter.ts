@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { belongsToClient, getClientNames } from '../../units';
 import { searchUnits } from '../home.rules';
 import type { UnitSummary } from '../home.types';
@@ -21,15 +21,17 @@ export function useUnitFilter(units: UnitSummary[]): UnitFilter {
   const selectedClient =
     chosenClient && units.some(unit => belongsToClient(unit, chosenClient)) ? chosenClient : null;
 
+  // The field shows each keystroke at once, and the list follows.
+  const deferredText = useDeferredValue(searchText);
   const results = useMemo(() => {
-    const foundUnits = searchUnits(units, searchText);
+    const foundUnits = searchUnits(units, deferredText);
     return {
       clientNames: getClientNames([{ clientName: selectedClient }, ...foundUnits]),
       matchingUnits: selectedClient
         ? foundUnits.filter(unit => belongsToClient(unit, selectedClient))
         : foundUnits,
     };
-  }, [units, searchText, selectedClient]);
+  }, [units, deferredText, selectedClient]);
 
   return {
     ...results,

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Plan } from '../../../services/records';
+import { useRecordPrefetch, type Plan } from '../../../services/records';
 import {
   AppText,
   Card,
@@ -16,7 +16,7 @@ import { useUnitPreferences } from '../../../shared/preferences/unitPreferences'
 import { useClock } from '../../../shared/utils/clock';
 import { joinDetails } from '../../../shared/utils/text.utils';
 import { calculatePlanProgress } from '../finalization.rules';
-import type { PlanListItem } from '../hooks/usePlans';
+import { createFocusedPlanQuery, type PlanListItem } from '../hooks/usePlans';
 import { formatPlanActivity, formatPlanStatus, formatPlanTitle } from '../plans.format';
 import { formatPrescriptionRows } from '../prescription/prescription.format';
 import type { RxParameter } from '../prescription/prescription.rules';
@@ -61,10 +61,14 @@ function DraftProgress({ plan }: { plan: Plan }): ReactElement {
 export const PlanCard = memo(({ plan }: { plan: PlanListItem }): ReactElement => {
   const { t } = useTranslation('plans');
   const navigation = useAppNavigation();
+  const prefetchQuery = useRecordPrefetch();
   const now = useClock().now();
   const isFinal = plan.status === 'final';
   return (
-    <Card onPress={() => navigation.navigate('Plan', { planId: plan.id })}>
+    <Card
+      onPressIn={() => prefetchQuery(createFocusedPlanQuery(plan.id))}
+      onPress={() => navigation.navigate('Plan', { planId: plan.id })}
+    >
       <ItemSummary
         icon={STATUS_ICONS[plan.status]}
         iconTone={isFinal ? 'brand' : 'neutral'}

@@ -1,12 +1,17 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { findRecord, useRecordQuery, type PlanRow } from '../../../services/records';
+import {
+  findRecord,
+  useRecordQuery,
+  type PlanRow,
+  type RecordQuery,
+} from '../../../services/records';
 import { countBurnsByPlanDigest, findPlan, listPlans } from '../plans.repository';
 import { useFocusedQuery } from './useFocusedQuery';
 
 export type PlanListItem = PlanRow & { burnCount: number };
 
-export function usePlanList(unitId: string): UseQueryResult<PlanListItem[]> {
-  return useFocusedQuery({
+export function createPlanListQuery(unitId: string): RecordQuery<PlanListItem[]> {
+  return {
     queryKey: ['planList', unitId],
     tables: ['plans', 'burns'],
     async read(database) {
@@ -14,7 +19,11 @@ export function usePlanList(unitId: string): UseQueryResult<PlanListItem[]> {
       const burnCounts = await countBurnsByPlanDigest(database, unitId);
       return plans.map(plan => ({ ...plan, burnCount: burnCounts.get(plan.digest) ?? 0 }));
     },
-  });
+  };
+}
+
+export function usePlanList(unitId: string): UseQueryResult<PlanListItem[]> {
+  return useFocusedQuery(createPlanListQuery(unitId));
 }
 
 /** The data is null if the plan is missing or deleted. */
@@ -26,20 +35,28 @@ export function usePlan(planId: string): UseQueryResult<PlanRow | null> {
   });
 }
 
-/** Like `usePlan`, but the data may be a deleted plan. */
-export function useStoredPlan(planId: string): UseQueryResult<PlanRow | null> {
-  return useRecordQuery({
+export function createStoredPlanQuery(planId: string): RecordQuery<PlanRow | null> {
+  return {
     queryKey: ['storedPlan', planId],
     tables: ['plans'],
     read: database => findRecord(database, 'plans', planId),
-  });
+  };
+}
+
+/** Like `usePlan`, but the data may be a deleted plan. */
+export function useStoredPlan(planId: string): UseQueryResult<PlanRow | null> {
+  return useRecordQuery(createStoredPlanQuery(planId));
+}
+
+export function createFocusedPlanQuery(planId: string): RecordQuery<PlanRow | null> {
+  return {
+    queryKey: ['focusedPlan', planId],
+    tables: ['plans'],
+    read: database => findPlan(database, planId),
+  };
 }
 
 /** Like `usePlan`, but current only while its screen is focused. */
 export function useFocusedPlan(planId: string): UseQueryResult<PlanRow | null> {
-  return useFocusedQuery({
-    queryKey: ['focusedPlan', planId],
-    tables: ['plans'],
-    read: database => findPlan(database, planId),
-  });
+  return useFocusedQuery(createFocusedPlanQuery(planId));
 }

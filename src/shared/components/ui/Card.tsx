@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 interface CardProps {
   tone?: Tone;
   onPress?(): void;
+  onPressIn?(): void;
   /** Without it, a screen reader reads the text inside the card. */
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
@@ -15,6 +16,7 @@ interface CardProps {
 export function Card({
   tone = 'neutral',
   onPress,
+  onPressIn,
   accessibilityLabel,
   style,
   children,
@@ -22,7 +24,12 @@ export function Card({
   const { tint, border } = useTheme().tones[tone];
   const cardStyle = [styles.card, { backgroundColor: tint, borderColor: border }, style];
   return onPress ? (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      onPressIn={onPressIn}
+      style={cardStyle}
+    >
       {children}
     </Touchable>
   ) : (

@@ -24,14 +24,15 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
 interface ListRowProps extends ItemSummaryProps {
   /** May return a promise, as for `Button`. */
   onPress?(): unknown;
+  onPressIn?(): void;
 }
 
-export function ListRow({ onPress, ...summaryProps }: ListRowProps): ReactElement {
+export function ListRow({ onPress, onPressIn, ...summaryProps }: ListRowProps): ReactElement {
   const styles = useStyles();
   const { runAction } = useAsyncAction(() => onPress?.());
   const label = [summaryProps.title, summaryProps.subtitle].filter(Boolean).join(', ');
   return onPress ? (
-    <Touchable aria-label={label} onPress={runAction} style={styles.row}>
+    <Touchable aria-label={label} onPress={runAction} onPressIn={onPressIn} style={styles.row}>
       <ItemSummary hasChevron {...summaryProps} />
     </Touchable>
   ) : (

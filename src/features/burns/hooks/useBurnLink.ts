@@ -1,0 +1,16 @@
+import { useRecordPrefetch } from '../../../services/records';
+import { useAppNavigation, type ScreenLink } from '../../../shared/navigation/routes';
+import { createBurnQuery } from './useBurns';
+import { createTimelineQuery } from './useTimeline';
+
+export function useBurnLink(burnId: string): ScreenLink {
+  const navigation = useAppNavigation();
+  const prefetchQuery = useRecordPrefetch();
+  return {
+    onPressIn() {
+      prefetchQuery(createBurnQuery(burnId));
+      prefetchQuery(createTimelineQuery(burnId));
+    },
+    onPress: () => navigation.navigate('BurnLog', { burnId }),
+  };
+}
