@@ -201,7 +201,7 @@ describe('a new entry', () => {
     device.services.CameraView = createFakeCameraView('denied');
     await openNewEntry();
     await tap('Take photo');
-    await tap('Choose from library');
+    await tap('Library');
     await fillField('Common name', 'Wiregrass');
     await tap('Save entry');
 

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import type { ImportedPhoto } from '../../../services/photos/importPhoto';
 import {
   Button,
   Footnote,
   IconTile,
+  Notice,
   Row,
   useFeedback,
   type MenuItem,
 } from '../../../shared/components';
 import { createThemedStyles, radius, spacing } from '../../../theme';
-import { usePhotoPicker, type PhotoPicker } from '../hooks/usePhotoPicker';
+import { usePhotoPicker, type CameraState, type PhotoPicker } from '../hooks/usePhotoPicker';
 import { CameraSheet } from './CameraSheet';
 import { ExpandablePhoto } from './ExpandablePhoto';
 import type { PhotoSource } from './PhotoImage';
@@ -66,6 +67,25 @@ function PhotoSourceButtons({
   );
 }
 
+function CameraFailure({ state }: { state: CameraState }): ReactElement | null {
+  const { t } = useTranslation(['photos', 'common']);
+  if (state === 'closed' || state === 'open') {
+    return null;
+  }
+  const settingsAction = {
+    label: t('common:openSettings'),
+    onPress: (): unknown => Linking.openSettings(),
+  };
+  return (
+    <Notice
+      icon="camera"
+      title={t(`camera.${state}Title`)}
+      message={t(`camera.${state}Message`)}
+      action={state === 'denied' ? settingsAction : undefined}
+    />
+  );
+}
+
 /** Adds, replaces or removes one photo. Wrap it in `Field` to give it a label. */
 export function PhotoField({ photo, prompt, onPick, onRemove }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation('photos');
@@ -78,7 +98,8 @@ export function PhotoField({ photo, prompt, onPick, onRemove }: PhotoFieldProps)
     { icon: 'trash', tone: 'red', label: t('remove'), onPress: onRemove },
   ];
   return (
-    <View>
+    <View style={styles.field}>
+      <CameraFailure state={picker.cameraState} />
       {photo ? (
         <>
           <ExpandablePhoto photo={photo} />
@@ -94,13 +115,14 @@ export function PhotoField({ photo, prompt, onPick, onRemove }: PhotoFieldProps)
       ) : (
         <PhotoSourceButtons picker={picker} prompt={prompt} />
       )}
-      {picker.isCameraOpen && <CameraSheet picker={picker} />}
+      {picker.cameraState === 'open' && <CameraSheet picker={picker} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) =>
   StyleSheet.create({
+    field: { gap: spacing.md },
     prompt: {
       alignItems: 'center',
       gap: spacing.md,

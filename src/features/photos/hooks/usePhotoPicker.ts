@@ -10,10 +10,12 @@ import { usePlatform } from '../../../shared/platform/usePlatform';
 import { useClock } from '../../../shared/utils/clock';
 import { UserFacingError } from '../../../shared/utils/errors';
 
+export type CameraState = 'closed' | 'open' | 'denied' | 'unavailable';
+
 export interface PhotoPicker {
-  isCameraOpen: boolean;
+  cameraState: CameraState;
   openCamera(): void;
-  closeCamera(): void;
+  setCameraState(state: CameraState): void;
   takePhoto(capture: () => Promise<string | null>): Promise<void>;
   pickFromLibrary(): Promise<void>;
 }
@@ -23,7 +25,7 @@ export function usePhotoPicker(onPick: (photo: ImportedPhoto) => unknown): Photo
   const { t } = useTranslation('photos');
   const services = usePlatform();
   const clock = useClock();
-  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [cameraState, setCameraState] = useState<CameraState>('closed');
 
   async function acquirePhoto(
     captureSource: PhotoCapture['captureSource'],
@@ -36,8 +38,7 @@ export function usePhotoPicker(onPick: (photo: ImportedPhoto) => unknown): Photo
     } catch {
       throw new UserFacingError(t('unreadable'));
     } finally {
-      // Closing the sheet any earlier would dismiss the library picker with it on iOS.
-      setIsCameraOpen(false);
+      setCameraState('closed');
     }
   }
 
@@ -48,12 +49,12 @@ export function usePhotoPicker(onPick: (photo: ImportedPhoto) => unknown): Photo
   }
 
   return {
-    isCameraOpen,
+    cameraState,
+    setCameraState,
     openCamera() {
       Keyboard.dismiss();
-      setIsCameraOpen(true);
+      setCameraState('open');
     },
-    closeCamera: () => setIsCameraOpen(false),
     takePhoto: capture => acquirePhoto('camera', capture).then(deliverPhoto),
     pickFromLibrary: () =>
       acquirePhoto('library', services.photoLibrary.pickPhoto).then(deliverPhoto),
