@@ -20,6 +20,10 @@
       * {
         scrollbar-width: none;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSettings } from '../../services/settings/settings.repository';
 import type { RootStackParams, RouteName } from '../../shared/navigation/routes';
 import { createThemedStyles, useTheme, type Theme } from '../../theme';
@@ -28,7 +28,8 @@ export function RootNavigator(): ReactElement {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const { data: settings } = useSettings();
   return (
-    <View style={styles.root}>
+    // Android needs padding too, because an edge-to-edge window does not resize for the keyboard.
+    <KeyboardAvoidingView behavior="padding" style={styles.root}>
       <NavigationContainer theme={navigationTheme}>
         <Stack.Navigator
           initialRouteName={settings?.hasSeenWelcome ? 'Home' : 'Welcome'}
@@ -43,7 +44,7 @@ export function RootNavigator(): ReactElement {
           ))}
         </Stack.Navigator>
       </NavigationContainer>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

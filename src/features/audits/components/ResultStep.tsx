@@ -48,13 +48,12 @@ export function ResultStep({ unitName, factors, wizard }: ResultStepProps): Reac
           isOptional
           multiline
         />
+        <Footnote>{t('immutable')}</Footnote>
       </ScrollBody>
       <ActionBar
         secondary={{ label: t('common:back'), onPress: wizard.showPreviousStep }}
         primary={{ label: t('save'), onPress: () => wizard.saveAudit(factors) }}
-      >
-        <Footnote>{t('immutable')}</Footnote>
-      </ActionBar>
+      />
     </Screen>
   );
 }

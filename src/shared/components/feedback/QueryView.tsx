@@ -3,6 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
+import { ScrollBody } from '../layout/ScrollBody';
 import { EmptyState } from './EmptyState';
 import { Skeleton } from './Skeleton';
 
@@ -17,21 +18,25 @@ function QueryFallback({ query }: { query: UseQueryResult }): ReactElement {
   if (query.isPending) {
     return <Skeleton />;
   }
-  return query.isError ? (
-    <EmptyState
-      icon="warning"
-      tone="red"
-      title={t('errors.loadTitle')}
-      message={t('errors.loadMessage')}
-      action={{ label: t('tryAgain'), icon: 'refresh', onPress: () => query.refetch() }}
-    />
-  ) : (
-    <EmptyState
-      icon="trash"
-      tone="neutral"
-      title={t('errors.missingTitle')}
-      message={t('errors.missingMessage')}
-    />
+  return (
+    <ScrollBody>
+      {query.isError ? (
+        <EmptyState
+          icon="warning"
+          tone="red"
+          title={t('errors.loadTitle')}
+          message={t('errors.loadMessage')}
+          action={{ label: t('tryAgain'), icon: 'refresh', onPress: () => query.refetch() }}
+        />
+      ) : (
+        <EmptyState
+          icon="trash"
+          tone="neutral"
+          title={t('errors.missingTitle')}
+          message={t('errors.missingMessage')}
+        />
+      )}
+    </ScrollBody>
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
@@ -22,6 +23,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <View style={styles.line}>

@@ -43,6 +43,8 @@ export function InputBox({
         cursorColor={colors.primary}
         maxFontSizeMultiplier={maxFontScale.content}
         returnKeyType={inputProps.multiline ? 'default' : 'done'}
+        // iOS scrolls the caret above the keyboard only if the field grows instead of scrolling.
+        scrollEnabled={!inputProps.multiline}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
@@ -83,6 +85,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       fontSize: typography.body.fontSize,
       color: colors.text,
     },
-    multiline: { minHeight: 112, maxHeight: 240, paddingTop: spacing.md, textAlignVertical: 'top' },
+    multiline: { minHeight: 112, paddingTop: spacing.md, textAlignVertical: 'top' },
   }),
 );

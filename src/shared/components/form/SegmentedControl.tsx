@@ -6,6 +6,8 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import type { ChoiceOption } from './ChoiceField';
 
+const TRACK_PADDING = (touchTarget.large - touchTarget.standard) / 2;
+
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
   options: ReadonlyArray<ChoiceOption<Value>>;
@@ -32,6 +34,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
+            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
@@ -54,7 +57,7 @@ const useStyles = createThemedStyles(({ colors, tones }) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
-      padding: 3,
+      padding: TRACK_PADDING,
       borderRadius: radius.card,
       backgroundColor: tones.neutral.fill,
     },

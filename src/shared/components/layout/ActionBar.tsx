@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../../theme';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { Button } from '../ui/Button';
 
 interface ActionBarProps {
@@ -14,7 +15,8 @@ interface ActionBarProps {
 /** The main action of a screen, fixed above the home indicator and the keyboard. */
 export function ActionBar({ primary, secondary, children }: ActionBarProps): ReactElement {
   const styles = useStyles();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useIsKeyboardVisible() ? spacing.md : Math.max(insets.bottom, spacing.md);
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       {children}

@@ -6,6 +6,8 @@ import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const HIT_SLOP = (touchTarget.large - touchTarget.standard) / 2;
+
 interface IconButtonProps extends Required<ButtonAction> {
   color?: ColorName;
 }
@@ -13,7 +15,7 @@ interface IconButtonProps extends Required<ButtonAction> {
 export function IconButton({ icon, label, onPress, color }: IconButtonProps): ReactElement {
   const { runAction } = useAsyncAction(onPress);
   return (
-    <Touchable aria-label={label} onPress={runAction} style={styles.button}>
+    <Touchable aria-label={label} hitSlop={HIT_SLOP} onPress={runAction} style={styles.button}>
       <Icon name={icon} size={24} color={color} />
     </Touchable>
   );

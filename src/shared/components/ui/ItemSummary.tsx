@@ -66,5 +66,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  // With flexShrink, Yoga would ignore the basis, and the badge would never wrap.
+  text: { flexGrow: 1, maxWidth: '100%', flexBasis: 120 },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, radius } from '../../../theme';
+import { createThemedStyles, maxFontScale, radius } from '../../../theme';
 import type { MapViewProps } from '../../platform/platformServices';
 import { usePlatform } from '../../platform/usePlatform';
+import { clampNumber } from '../../utils/number.utils';
 
 interface MapFrameProps extends Pick<MapViewProps, 'pin' | 'onPress'> {
   /** A tall map that pans and zooms, for a sheet. The default is a static preview. */
@@ -18,7 +19,11 @@ export function MapFrame({
   const { t } = useTranslation();
   const styles = useStyles();
   const { MapView } = usePlatform();
-  const interactiveStyle = { height: useWindowDimensions().height * 0.55 };
+  const { height, fontScale } = useWindowDimensions();
+  // Larger text needs more of the sheet, which cannot scroll around a map.
+  const interactiveStyle = {
+    height: (height * 0.55) / clampNumber(fontScale, 1, maxFontScale.content),
+  };
   return (
     MapView && (
       <View style={[styles.frame, isInteractive ? interactiveStyle : styles.preview]}>
