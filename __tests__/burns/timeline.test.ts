@@ -97,14 +97,13 @@ test('an earlier entry that the digest does not cover is labeled as received', a
 });
 
 test('a page holds the newest entries, and reuses those that it read before', async () => {
-  const entryCache = new Map();
   await addNote('oldest', -3);
   await addNote('middle', -2);
-  const [cachedEntry] = await listNewestEntries(device.store.database, burn.id, 2, entryCache);
+  const firstPage = await listNewestEntries(device.store.database, burn.id, 2, []);
   await addNote('newest', -1);
 
-  const page = await listNewestEntries(device.store.database, burn.id, 2, entryCache);
+  const page = await listNewestEntries(device.store.database, burn.id, 2, firstPage);
 
   expect(page.map(entry => entry.text)).toEqual(['newest', 'middle']);
-  expect(page[1]).toBe(cachedEntry);
+  expect(page[1]).toBe(firstPage[0]);
 });
