@@ -19,7 +19,7 @@ interface WeatherPanelProps {
   /** The `at` of the burn's latest weather entry. */
   lastRecordedAt: string | null;
   /** Without `lastRecordedAt`, the first reading is due an hour after this time. */
-  ignitedAt?: string | null;
+  ignitedAt: string | null;
   onSetPosition(): void;
   onEnterManually(): void;
 }
