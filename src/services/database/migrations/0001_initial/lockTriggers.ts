@@ -63,10 +63,11 @@ const LOCK_TRIGGERS: LockTrigger[] = [
     name: 'lock_ignited_burn_cancellation',
     event: 'UPDATE OF status ON burns',
     condition: `NEW.status = 'cancelled' AND EXISTS (SELECT 1 FROM log_entries AS entry
-      WHERE entry.burn_id = OLD.id AND entry.kind IN ('ignition_start', 'ignition_end')
+      WHERE entry.burn_id = OLD.id
+        AND entry.kind IN ('ignition_start', 'ignition_end', 'behavior', 'spot', 'mopup')
         AND NOT EXISTS (SELECT 1 FROM log_entries
           WHERE burn_id = OLD.id AND corrects_entry_id = entry.id))`,
-    message: 'a burn with an ignition entry cannot be cancelled',
+    message: 'a burn with a fire entry cannot be cancelled',
   },
   { name: 'lock_burn_deletion', event: 'DELETE ON burns', message: 'a burn cannot be deleted' },
   {
