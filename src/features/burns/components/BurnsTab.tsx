@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Burn } from '../../../services/records';
 import {
@@ -48,7 +48,13 @@ function BurnCard({ burn }: { burn: Burn }): ReactElement {
   );
 }
 
-export function BurnsTab({ unitId }: { unitId: string }): ReactElement {
+interface BurnsTabProps {
+  unitId: string;
+  /** Scrolls with the list, above the burns. */
+  header: ReactNode;
+}
+
+export function BurnsTab({ unitId, header }: BurnsTabProps): ReactElement {
   const { t } = useTranslation('burns');
   const navigation = useAppNavigation();
   return (
@@ -57,7 +63,12 @@ export function BurnsTab({ unitId }: { unitId: string }): ReactElement {
         <CardList
           items={burns}
           renderItem={burn => <BurnCard burn={burn} />}
-          header={burns.length > 0 && <SectionCaption title={t('tab.history')} />}
+          header={
+            <>
+              {header}
+              {burns.length > 0 && <SectionCaption title={t('tab.history')} />}
+            </>
+          }
           emptyState={{ icon: 'flame', title: t('tab.emptyTitle'), message: t('tab.emptyMessage') }}
           createAction={{
             label: t('startBurn'),

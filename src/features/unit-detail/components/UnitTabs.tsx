@@ -34,7 +34,9 @@ export const UnitTabs = memo(({ unitId }: { unitId: string }): ReactElement => {
         {() => <PlansTab unitId={unitId} header={<UnitWeather unitId={unitId} />} />}
       </Tab.Screen>
       <Tab.Screen name="Audits">{() => <AuditsTab unitId={unitId} />}</Tab.Screen>
-      <Tab.Screen name="Burns">{() => <BurnsTab unitId={unitId} />}</Tab.Screen>
+      <Tab.Screen name="Burns">
+        {() => <BurnsTab unitId={unitId} header={<UnitWeather unitId={unitId} />} />}
+      </Tab.Screen>
       <Tab.Screen name="Stewardship">{() => <StewardshipTab unitId={unitId} />}</Tab.Screen>
     </Tab.Navigator>
   );
