@@ -102,6 +102,7 @@ export function ReadingFields({ control, prescription }: ReadingFieldsProps): Re
       <Row>
         <Chip
           role="checkbox"
+          isLarge
           icon="water-outline"
           label={t('reading.useWetBulb')}
           isSelected={wetBulbToggle.value}

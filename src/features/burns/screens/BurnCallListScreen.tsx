@@ -28,7 +28,11 @@ function CallListBody({ burn, rows, otherCalls }: CallList & { burn: Burn }): Re
   const navigation = useAppNavigation();
   const units = useUnitPreferences();
   if (rows.length === 0 && otherCalls.length === 0) {
-    return <EmptyState icon="call" title={t('emptyTitle')} message={t('emptyMessage')} />;
+    return (
+      <ScrollBody>
+        <EmptyState icon="call" title={t('emptyTitle')} message={t('emptyMessage')} />
+      </ScrollBody>
+    );
   }
   const reachedCount = rows.filter(row => row.lastCall?.kindDetails.outcome === 'reached').length;
   return (

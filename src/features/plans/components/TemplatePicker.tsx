@@ -34,6 +34,7 @@ export function TemplatePicker({
           <RadioCard
             key={id}
             accessibilityLabel={name}
+            accessibilityHint={basis}
             isSelected={id === selectedId}
             onPress={() => onSelect(id)}
             heading={

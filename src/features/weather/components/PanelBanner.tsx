@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, type IconName } from '../../../shared/components';
+import { useAnnouncement } from '../../../shared/hooks/useAnnouncement';
 import { spacing, useTheme, type Tone } from '../../../theme';
 
 export interface PanelBannerProps {
@@ -13,6 +14,7 @@ export interface PanelBannerProps {
 /** A full-width status line of the weather panel. */
 export function PanelBanner({ tone, icon, title, detail }: PanelBannerProps): ReactElement {
   const backgroundColor = useTheme().tones[tone].fill;
+  useAnnouncement(title);
   return (
     <View accessible aria-live="polite" style={[styles.banner, { backgroundColor }]}>
       <Icon name={icon} tone={tone} />

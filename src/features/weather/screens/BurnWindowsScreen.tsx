@@ -9,6 +9,7 @@ import {
   ScreenHeader,
   Skeleton,
   type ButtonAction,
+  ScrollBody,
 } from '../../../shared/components';
 import { useNow } from '../../../shared/hooks/useNow';
 import { useAppNavigation, type ScreenProps } from '../../../shared/navigation/routes';
@@ -39,12 +40,15 @@ function FailureView({ failure, unitId, onRetry }: FailureViewProps): ReactEleme
       }
     : { label: t('common:tryAgain'), icon: 'refresh', onPress: onRetry };
   return (
-    <EmptyState
-      icon={needsPosition ? 'map' : 'cloud-offline'}
-      title={t(`windows.failures.${failure}.title`)}
-      message={t(`windows.failures.${failure}.message`)}
-      action={action}
-    />
+    <ScrollBody>
+      {' '}
+      <EmptyState
+        icon={needsPosition ? 'map' : 'cloud-offline'}
+        title={t(`windows.failures.${failure}.title`)}
+        message={t(`windows.failures.${failure}.message`)}
+        action={action}
+      />
+    </ScrollBody>
   );
 }
 

@@ -6,6 +6,8 @@ import { Touchable } from '../ui/Touchable';
 
 interface RadioCardProps {
   accessibilityLabel: string;
+  /** The label replaces the card's text for a screen reader, so pass any description here. */
+  accessibilityHint?: string;
   isSelected: boolean;
   onPress(): void;
   /** Shown beside the selection mark. */
@@ -16,6 +18,7 @@ interface RadioCardProps {
 
 export function RadioCard({
   accessibilityLabel,
+  accessibilityHint,
   isSelected,
   onPress,
   heading,
@@ -26,6 +29,7 @@ export function RadioCard({
     <Touchable
       role="radio"
       aria-label={accessibilityLabel}
+      accessibilityHint={accessibilityHint}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.card, isSelected && styles.selected]}

@@ -8,7 +8,7 @@ import { Button } from '../ui/Button';
 interface ActionBarProps {
   primary: ComponentProps<typeof Button>;
   secondary?: ComponentProps<typeof Button>;
-  /** Shown above the buttons. */
+  /** Shown above the buttons, except while the keyboard needs the room. */
   children?: ReactNode;
 }
 
@@ -16,10 +16,11 @@ interface ActionBarProps {
 export function ActionBar({ primary, secondary, children }: ActionBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const paddingBottom = useIsKeyboardVisible() ? spacing.md : Math.max(insets.bottom, spacing.md);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const paddingBottom = isKeyboardVisible ? spacing.md : Math.max(insets.bottom, spacing.md);
   return (
     <View style={[styles.bar, { paddingBottom }]}>
-      {children}
+      {!isKeyboardVisible && children}
       <View style={styles.buttons}>
         {secondary && <Button variant="secondary" {...secondary} style={styles.secondary} />}
         <Button {...primary} style={styles.primary} />
