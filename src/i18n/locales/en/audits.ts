@@ -1,7 +1,7 @@
 export const audits = {
   title: 'Site audit',
   step: 'Step {{stepNumber}} of {{stepCount}}',
-  stepHint: 'Pick the highest level that fits any part of the unit.',
+  stepHint: 'If the unit varies, rate its hardest part.',
   seeResult: 'See result',
   resultTitle: 'Audit result',
   save: 'Save audit',
@@ -31,53 +31,58 @@ export const audits = {
     slope: {
       name: 'Slope',
       question: 'How steep is the ground?',
-      level1: 'Under 20%. Flat or gently rolling.',
-      level2: '20 to 40%, or several aspects and draws.',
-      level3: 'Over 40%, or chutes where burning debris can roll.',
+      level1: 'Level to rolling ground, less than 20% slope.',
+      level2: 'Slopes of 20–40%, or broken ground that faces several ways.',
+      level3: 'Steeper than 40%, or places where burning material could roll downhill.',
     },
     fuelGroup: {
       name: 'Fuel group',
       question: 'What will carry the fire?',
-      level1: 'Leaf litter, or mown or grazed grass. Flames under 4 ft.',
-      level2: 'Standing grass, mixed brush or a few years of buildup. Flames 4 to 8 ft.',
+      level1: 'Short grass or leaf litter. Expect flames below 4 ft.',
+      level2: 'Uncut grass, scattered brush or a few years without fire. Expect 4–8 ft flames.',
       level3:
-        'Heavy tall grass, cedar, dense palmetto, slash or deep duff. Flames over 8 ft, or long smoldering.',
+        'Rank grass, cedar, thick palmetto, slash or deep duff. Expect flames above 8 ft or days of smoldering.',
     },
     ignition: {
       name: 'Ignition method',
       question: 'How will you light it?',
-      level1: 'One hand crew, mostly backing fire.',
-      level2: 'Flank, strip, spot or ring firing with up to two crews.',
-      level3: 'Aerial ignition, three or more crews, or tightly timed interior firing.',
+      level1: 'A single crew lights by hand, mainly into the wind.',
+      level2: 'One or two crews use flanking, strip, point or ring fire.',
+      level3:
+        'More than two crews, lighting from the air, or interior fire that depends on close timing.',
     },
     containment: {
       name: 'Containment',
       question: 'What will hold the fire inside the unit?',
-      level1: 'Roads, water or bare soil all around, with vehicle access and a good backup line.',
-      level2: 'Some mown, wet or hand line. Partial access or a weak backup line.',
-      level3: 'Narrow or broken lines, heavy fuel outside, poor access or no backup line.',
+      level1:
+        'Every side is road, water or mineral soil. Vehicles can reach it, and there is a solid fallback line.',
+      level2:
+        'Parts of the line are mown, wetted or raked. Access is limited, or the fallback is weak.',
+      level3:
+        'The line is thin or has gaps, heavy fuel lies beyond it, vehicles can’t reach it, or there is no fallback.',
     },
     structures: {
       name: 'Structural exposure',
       question: 'What could be damaged if fire crosses the line?',
-      level1: 'No buildings or utilities within a quarter mile.',
-      level2: 'Buildings or utilities between 300 ft and a quarter mile away.',
-      level3: 'Buildings or vulnerable utilities inside the unit or within 300 ft.',
+      level1: 'The nearest building or utility is more than a quarter mile away.',
+      level2: 'The nearest is within a quarter mile, but more than 300 ft away.',
+      level3: 'A building, or a utility that fire could harm, is in the unit or within 300 ft.',
     },
     neighbors: {
       name: 'Neighbor posture',
       question: 'Who gets the smoke, and how do they feel about it?',
-      level1: 'Everyone is told and supportive. Nothing sensitive downwind.',
-      level2: 'Some are concerned or not reached. Brief smoke on homes or local roads.',
+      level1: 'Neighbors know about the burn and back it. Smoke won’t reach anything sensitive.',
+      level2:
+        'Some neighbors have worries or haven’t heard. Smoke may briefly reach homes or back roads.',
       level3:
-        'Opposition or past complaints, or a highway, school, hospital or vulnerable person downwind.',
+        'Someone objects or has complained before, or smoke could reach a highway, school, hospital or person at risk.',
     },
     crew: {
       name: 'Crew size',
       question: 'Who will be on the line?',
-      level1: 'Up to 8 experienced people under one leader, with at least 3 per flank.',
-      level2: '9 to 20 people, or enough people but several are new.',
-      level3: 'Fewer than the plan needs, mostly untrained, or more than 20 people.',
+      level1: 'One leader and no more than 8 seasoned people, with 3 or more on each flank.',
+      level2: 'A crew of 9 to 20, or a full crew with several first-timers.',
+      level3: 'Short-handed for the plan, largely without training, or larger than 20.',
     },
   },
 } as const;
