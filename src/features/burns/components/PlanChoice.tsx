@@ -41,7 +41,7 @@ export function PlanChoice({ plans, planId, onChange }: PlanChoiceProps): ReactE
         <RadioCard
           key={id ?? title}
           accessibilityLabel={title}
-          accessibilityHint={subtitle}
+          accessibilityHint={subtitle ?? undefined}
           isSelected={id === planId}
           onPress={() => onChange(id)}
           heading={<ItemSummary title={title} subtitle={subtitle} />}
