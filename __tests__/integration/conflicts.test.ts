@@ -185,6 +185,15 @@ test('a pulled edit that an open editor overwrites is kept as a conflict copy', 
   expect(await listConflictCopies(deviceB)).toMatchObject([{ title: 'Edited on A' }]);
 });
 
+test('a pending edit creates no conflict copy when its device signs in again', async () => {
+  await updateTestDraft(deviceA, draft.id, { title: 'Edited on A' });
+
+  await fixture.signInDevice(deviceA);
+  await syncInOrder(deviceB);
+
+  expect(await listRows(deviceB, 'plans')).toMatchObject([{ title: 'Edited on A' }]);
+});
+
 test('the device whose completion lost is told, and keeps its entries', async () => {
   const burn = await createTestBurn(deviceA, unit.id);
   await syncInOrder(deviceA, deviceB);
