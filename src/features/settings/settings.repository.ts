@@ -21,7 +21,7 @@ export interface DeletedRecord extends RecordLabel {
   deletedAt: string;
 }
 
-export interface RejectedRecord extends RecordLabel {
+interface RejectedRecord extends RecordLabel {
   /** The server's message. Null for a photo whose file failed to upload. */
   reason: string | null;
 }

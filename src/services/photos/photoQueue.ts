@@ -20,7 +20,7 @@ function affectsEveryPhoto(error: unknown): boolean {
   );
 }
 
-async function transferEach<Photo extends { id: string }>(
+async function transferEachPhoto<Photo extends { id: string }>(
   { signal }: SyncContext,
   photos: Photo[],
   failedIds: Set<string>,
@@ -60,7 +60,7 @@ async function uploadPendingPhotos(sync: SyncContext, failedIds: Set<string>): P
     // A photo that always times out must not always precede the others.
     .orderBy(sql`upload_state = 'failed', random()`)
     .execute();
-  await transferEach(sync, photos, failedIds, photo =>
+  await transferEachPhoto(sync, photos, failedIds, photo =>
     uploadPhoto(sync, photo).catch(async error => {
       await markUploadFailed(sync, photo);
       throw error;
@@ -90,7 +90,7 @@ export async function transferPhotos(sync: SyncContext, failedIds: Set<string>):
   do {
     await uploadPendingPhotos(sync, failedIds);
     const photos = missingPhotos.splice(0, DOWNLOADS_PER_ROUND);
-    await transferEach(sync, photos, failedIds, photo => downloadPhoto(sync, photo));
+    await transferEachPhoto(sync, photos, failedIds, photo => downloadPhoto(sync, photo));
   } while (missingPhotos.length > 0);
 }
 

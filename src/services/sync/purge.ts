@@ -84,7 +84,7 @@ async function removeOrphanedPhotos(
   return orphanIds.filter(id => !remainingIds.has(id));
 }
 
-function hasJustSynced({ lastSyncedAt }: AccountRow, now: string): boolean {
+function hasRecentSync({ lastSyncedAt }: AccountRow, now: string): boolean {
   return (
     lastSyncedAt !== null &&
     Math.abs(Date.parse(now) - Date.parse(lastSyncedAt)) < millisecondsInMinute
@@ -103,7 +103,7 @@ export async function purgeExpiredData(
     const account = await getCurrentAccount(context.transaction);
     if (account) {
       // A device that is behind may lack the record that shows a photo.
-      return hasJustSynced(account, context.now)
+      return hasRecentSync(account, context.now)
         ? removeOrphanedPhotos(context, account, fileIds)
         : [];
     }

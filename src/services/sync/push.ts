@@ -6,7 +6,7 @@ import { applyPushResults } from './pushResults';
 import { writeInSession, type SyncContext } from './syncContext';
 
 /** Halves a request that the server or a proxy finds too large, down to a single change. */
-async function sendWithinSizeLimit(
+async function sendChangesWithinLimit(
   sync: SyncContext,
   changes: PushChange[],
 ): Promise<PushResult[]> {
@@ -23,8 +23,8 @@ async function sendWithinSizeLimit(
   }
   const middleIndex = Math.ceil(changes.length / 2);
   return [
-    ...(await sendWithinSizeLimit(sync, changes.slice(0, middleIndex))),
-    ...(await sendWithinSizeLimit(sync, changes.slice(middleIndex))),
+    ...(await sendChangesWithinLimit(sync, changes.slice(0, middleIndex))),
+    ...(await sendChangesWithinLimit(sync, changes.slice(middleIndex))),
   ];
 }
 
@@ -56,7 +56,7 @@ export async function pushChanges(sync: SyncContext, includesRejected: boolean):
   while (batch.length > 0) {
     const changes = batch.map(item => item.change);
     const [results, nextBatch] = await Promise.all([
-      sendWithinSizeLimit(sync, changes),
+      sendChangesWithinLimit(sync, changes),
       readNextBatch(batch),
     ]);
     pendingSave = saveResults(batch, results);

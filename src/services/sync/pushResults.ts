@@ -21,7 +21,7 @@ function matchResults(batch: BatchItem[], results: PushResult[]): Outcome[] {
   });
 }
 
-async function reportLoss(
+async function saveConflictNotice(
   context: WriteContext,
   { change, unitId }: BatchItem,
   winner: PulledChange,
@@ -35,7 +35,7 @@ async function reportLoss(
 }
 
 /** Removes the items that were applied or superseded, and stores the winners. */
-async function settleItems(
+async function dequeueItems(
   context: WriteContext,
   accountId: string,
   outcomes: Outcome[],
@@ -50,7 +50,7 @@ async function settleItems(
   for (const { item, result } of outcomes) {
     if (result.winningChange && removedNumbers.has(item.sequenceNumber)) {
       winners.push(result.winningChange);
-      await reportLoss(context, item, result.winningChange);
+      await saveConflictNotice(context, item, result.winningChange);
     }
   }
   await storeServerVersions(context, accountId, winners);
@@ -89,7 +89,7 @@ export async function applyPushResults(
   results: PushResult[],
 ): Promise<void> {
   const outcomes = matchResults(batch, results);
-  await settleItems(
+  await dequeueItems(
     context,
     accountId,
     outcomes.filter(({ result }) => result.status !== 'rejected'),

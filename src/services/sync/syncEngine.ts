@@ -96,7 +96,7 @@ export class SyncEngine {
         () => true,
         () => false,
       );
-      await this.leaveAccount((context, accountId) =>
+      await this.clearCurrentAccount((context, accountId) =>
         deactivateAccount(context, accountId, isConfirmed),
       );
     });
@@ -115,7 +115,7 @@ export class SyncEngine {
           await downloadAllPhotos(context);
         }
         await deleteRemoteAccount(this.dependencies.apiClient);
-        await this.leaveAccount(keepsLocalData ? detachAccount : removeAccount);
+        await this.clearCurrentAccount(keepsLocalData ? detachAccount : removeAccount);
       });
     });
   }
@@ -160,7 +160,7 @@ export class SyncEngine {
   }
 
   /** `updateRows` returns the ids of the photos that it removed. */
-  private async leaveAccount(
+  private async clearCurrentAccount(
     updateRows: (context: WriteContext, accountId: string) => Promise<string[] | void>,
   ): Promise<void> {
     const { store, apiClient, services } = this.dependencies;

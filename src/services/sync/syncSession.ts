@@ -40,7 +40,7 @@ export class SyncSession {
     this.recordTask = new RetryingTask(clock, signal, isRetry => this.syncRecords(isRetry));
     this.photoTask = new RetryingTask(clock, signal, isRetry => this.syncPhotos(isRetry));
     this.changeSocket = new ChangeSocket(this.context, token, {
-      onCursor: cursor => this.attemptOperation(() => this.pullUpTo(cursor)),
+      onCursor: cursor => this.attemptOperation(() => this.pullToCursor(cursor)),
       onUnauthorized: () => this.expire(),
     });
     watchLocalWrites(this.context, () => this.flushChanges());
@@ -112,7 +112,7 @@ export class SyncSession {
   }
 
   /** The server also announces this device's own pushes, which the running sync pulls anyway. */
-  private async pullUpTo(cursor: string): Promise<void> {
+  private async pullToCursor(cursor: string): Promise<void> {
     await this.recordTask.waitUntilIdle();
     const account = await getCurrentAccount(this.context.store.database);
     if (cursor > (account?.cursor ?? '')) {

@@ -19,12 +19,12 @@ export function useAccountActions(): AccountActions {
   const { confirmAction, showToast } = useFeedback();
   const pendingCount = useSyncSummaryQuery().data?.pendingCount ?? 0;
 
-  function returnHome(message: string): void {
+  function navigateToHome(message: string): void {
     navigation.reset({ routes: [{ name: 'Home' }] });
     showToast({ message });
   }
 
-  function explainDeletionFailure(error: unknown): never {
+  function throwDeletionError(error: unknown): never {
     if (getHttpStatus(error) === HttpStatusCode.Unauthorized) {
       throw new UserFacingError(t('auth:errors.signInRequired'));
     }
@@ -42,7 +42,7 @@ export function useAccountActions(): AccountActions {
       });
       if (isConfirmed) {
         await engine.signOut();
-        returnHome(t('signOut.done'));
+        navigateToHome(t('signOut.done'));
       }
     },
     async deleteAccount(keepsLocalData) {
@@ -54,8 +54,8 @@ export function useAccountActions(): AccountActions {
         isDestructive: true,
       });
       if (isConfirmed) {
-        await engine.deleteAccount({ keepsLocalData }).catch(explainDeletionFailure);
-        returnHome(t('deleteAccount.done'));
+        await engine.deleteAccount({ keepsLocalData }).catch(throwDeletionError);
+        navigateToHome(t('deleteAccount.done'));
       }
     },
   };
