@@ -89,10 +89,10 @@ test('a client export excludes an Active burn that started under the earlier cli
 });
 
 test('a client export excludes a Draft whose landowner was prefilled with the earlier client', async () => {
-  await createTestDraft(device, await assignClient('Gum Creek'), { templateId: 'GA' });
+  await createTestDraft(device, await assignClient('Oak Ridge'), { templateId: 'GA' });
   await assignClient(CLIENT_SCOPE.clientName);
 
-  expect((await exportPdf(device, CLIENT_SCOPE)).text).not.toContain('Gum Creek');
+  expect((await exportPdf(device, CLIENT_SCOPE)).text).not.toContain('Oak Ridge');
 });
 
 test('a client export keeps a Draft whose landowner is not a client', async () => {

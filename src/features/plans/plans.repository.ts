@@ -119,6 +119,7 @@ export async function createDraft(
     status: 'draft',
     fields: createInitialFields(template, unit),
     rxWindDirs: [],
+    unitSnapshot: createUnitSnapshot(unit),
   });
 }
 
@@ -145,6 +146,7 @@ export function createConflictCopy(
     status: 'draft',
     sourcePlanId: plan.id,
     isConflictCopy: true,
+    unitSnapshot: plan.unitSnapshot,
   });
 }
 
@@ -160,6 +162,7 @@ export async function duplicatePlan(
     ...createDuplicateContent(plan, sourceUnit, targetUnit),
     status: 'draft',
     sourcePlanId: planId,
+    unitSnapshot: targetUnitId === plan.unitId ? plan.unitSnapshot : createUnitSnapshot(targetUnit),
   });
 }
 

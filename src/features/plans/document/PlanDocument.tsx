@@ -73,7 +73,9 @@ export const PlanDocument = memo(({ plan, summaryFooter }: PlanDocumentProps): R
       {showsDetails && (
         <>
           {sections.filter(({ key }) => !SUMMARY_SECTION_KEYS.includes(key)).map(renderSection)}
-          {plan.unitSnapshot && <UnitSnapshotCard unit={plan.unitSnapshot} />}
+          {plan.status !== 'draft' && plan.unitSnapshot && (
+            <UnitSnapshotCard unit={plan.unitSnapshot} />
+          )}
           {plan.status !== 'draft' && <SignatureList plan={plan} />}
           <Footnote>{t('locked.disclaimer', { basis: getPlanTemplate(plan).basis })}</Footnote>
         </>

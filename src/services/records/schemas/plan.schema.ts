@@ -86,6 +86,7 @@ export const planSchema = z
     /** An empty field has no key. */
     fields: z.record(nameSchema, fieldValueSchema),
     finalizedAt: timestampSchema.nullable(),
+    /** In a Draft, the unit that prefilled it. Finalizing replaces it with the current unit. */
     unitSnapshot: unitSnapshotSchema.nullable(),
     signatures: z.array(signatureSchema).max(MAX_LIST_LENGTH).nullable(),
     digest: sha256Schema.nullable(),

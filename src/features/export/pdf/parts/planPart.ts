@@ -115,7 +115,8 @@ function listPlanFacts({ timeZone }: PartContext, plan: Plan, burn?: Burn): Labe
 
 /** With `burn`, also prints the permit, which is issued after the plan has locked. */
 export function createPlanPart(context: PartContext, plan: PlanRow, burn?: Burn): PdfPart {
-  const unit = plan.unitSnapshot ?? context.records.unit;
+  const lockedUnit = plan.status === 'draft' ? null : plan.unitSnapshot;
+  const unit = lockedUnit ?? context.records.unit;
   const { name, basis } = getPlanTemplate(plan);
   return {
     recordLabel: i18n.t('exporting:documents.plan'),
