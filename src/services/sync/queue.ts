@@ -3,6 +3,21 @@ import { v4 as createUuid } from 'uuid';
 import type { Database, Tables } from '../database/tables';
 import type { RecordTable, SyncedRecord } from '../records/schemas';
 
+async function applyOldestBaseCursor(transaction: Database, unitId: string): Promise<void> {
+  // Null, which precedes the first pull, sorts first.
+  const baseCursor = transaction
+    .selectFrom('syncQueue')
+    .select('baseCursor')
+    .where('unitId', '=', unitId)
+    .orderBy('baseCursor')
+    .limit(1);
+  await transaction
+    .updateTable('syncQueue')
+    .set({ baseCursor })
+    .where('recordId', '=', unitId)
+    .execute();
+}
+
 /**
  * Moves `record` to the end of the sync queue under a new id. It keeps the `baseCursor` of the item
  * that it replaces. A unit's deletion takes the oldest one among that unit's pending records.
@@ -14,34 +29,30 @@ export async function enqueueChange(
 ): Promise<void> {
   const unitId = 'unitId' in record ? record.unitId : record.id;
   // The unit's owner, not the current account: an autosave can finish after a sign-out.
-  const owner = await transaction
+  const ownerQuery = transaction
     .selectFrom('units')
     .innerJoin('accounts', 'accounts.id', 'units.ownerId')
-    .select(['accounts.id', 'accounts.cursor'])
-    .where('units.id', '=', unitId)
+    .where('units.id', '=', unitId);
+  const replacedItem = await transaction
+    .deleteFrom('syncQueue')
+    .where('recordId', '=', record.id)
+    .returning('baseCursor')
     .executeTakeFirst();
-  const isUnitDeletion = recordTable === 'units' && record.deleted;
-  const oldestItem = await transaction
-    .selectFrom('syncQueue')
-    .select('baseCursor')
-    .where(isUnitDeletion ? 'unitId' : 'recordId', '=', record.id)
-    .orderBy('baseCursor')
-    .limit(1)
-    .executeTakeFirst();
-
-  await transaction.deleteFrom('syncQueue').where('recordId', '=', record.id).execute();
   await transaction
     .insertInto('syncQueue')
     .values({
       id: createUuid(),
-      ownerId: owner?.id,
+      ownerId: ownerQuery.select('accounts.id'),
       recordTable,
       recordId: record.id,
       unitId,
       op: record.deleted ? 'delete' : 'upsert',
-      baseCursor: oldestItem ? oldestItem.baseCursor : owner?.cursor,
+      baseCursor: replacedItem ? replacedItem.baseCursor : ownerQuery.select('accounts.cursor'),
     })
     .execute();
+  if (recordTable === 'units' && record.deleted) {
+    await applyOldestBaseCursor(transaction, unitId);
+  }
 }
 
 /**
