@@ -11,7 +11,7 @@ import { unitScreens } from '../../features/units';
 import { weatherScreens } from '../../features/weather';
 import type { ScreenRegistry } from '../../shared/navigation/routes';
 
-export const SCREENS: Partial<ScreenRegistry> = {
+export const SCREENS: ScreenRegistry = {
   ...auditScreens,
   ...authScreens,
   ...burnScreens,

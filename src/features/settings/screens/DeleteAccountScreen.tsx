@@ -34,6 +34,7 @@ export function DeleteAccountScreen(): ReactElement {
           <RadioCard
             key={choice}
             accessibilityLabel={t(`${choice}.title`)}
+            accessibilityHint={t(`${choice}.description`)}
             isSelected={choice === selectedChoice}
             onPress={() => setSelectedChoice(choice)}
             heading={<AppText variant="bodyStrong">{t(`${choice}.title`)}</AppText>}
