@@ -14,7 +14,7 @@ import { createTestDevice, createTestUnit } from './testDevice';
 export const US_UNITS = { temperature: TEMPERATURE_UNITS.fahrenheit, speed: SPEED_UNITS.mph };
 export const METRIC_UNITS = { temperature: TEMPERATURE_UNITS.celsius, speed: SPEED_UNITS.kmh };
 
-export const TEST_LIVE_READING = {
+const TEST_LIVE_READING = {
   tempF: 58.4,
   rh: 33.6,
   windMph: 9.2,

@@ -4,3 +4,6 @@ export const radius = { tile: 10, control: 12, card: 14, sheet: 20, round: 999 }
 
 /** Minimum sizes of a control. `large` suits a gloved hand. */
 export const touchTarget = { standard: 48, large: 54 } as const;
+
+/** Extends a standard control's touch area to the large size. */
+export const largeTargetHitSlop = (touchTarget.large - touchTarget.standard) / 2;

@@ -8,7 +8,7 @@ import { LogEntryCorrectionScreen } from './screens/LogEntryCorrectionScreen';
 import { LogEntryEditorScreen } from './screens/LogEntryEditorScreen';
 import { LogEntryScreen } from './screens/LogEntryScreen';
 
-export { getBurnDigestContent, type BurnDigestResult } from './burns.digest';
+export { getBurnDigestContent } from './burns.digest';
 export { createChecklist, formatBurnStatus } from './burns.format';
 export { changeBurnStatus, completeBurn, listBurns, startBurn } from './burns.repository';
 export type { LogEntryInput } from './burns.types';
@@ -24,7 +24,7 @@ export { addLogEntry, correctLogEntry, recordLiveReading } from './logEntries.re
 export { formatReadingCheck } from './readings.format';
 export { getReadingStatus } from './readings.rules';
 export { getPhotoSha256ById, listLogEntries } from './timeline.repository';
-export { buildTimeline, getCurrentEntries, type TimelineItem } from './timeline.rules';
+export { buildTimeline, type TimelineItem } from './timeline.rules';
 export { buildWeatherChart, type ChartPanel } from './weatherChart';
 
 export const burnScreens = {

@@ -52,9 +52,9 @@ export {
   listSignatureBlocks,
   type SignatureBlock,
 } from './plans.rules';
-export { buildPlanSections, type PlanItem, type PlanSection } from './planSections';
+export { buildPlanSections, type PlanItem } from './planSections';
 export { SIGNATURE_BOX } from './signing/signaturePath';
-export { getPlanTemplate, listTemplateFields } from './templates';
+export { getPlanTemplate } from './templates';
 
 export const planScreens = {
   Plan: PlanScreen,

@@ -27,7 +27,7 @@ export function suggestStateNames(text: string): string[] {
 }
 
 /** Names with equal keys are one client. Accents count: "Peña" and "Pena" may be two clients. */
-export function getClientKey(clientName: string): string {
+function getClientKey(clientName: string): string {
   return collapseWhitespace(clientName).normalize('NFC').replace(/[‘’]/g, "'").toLowerCase();
 }
 

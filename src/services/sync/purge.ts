@@ -55,7 +55,7 @@ async function removeExpiredLocalRecords(context: WriteContext): Promise<string[
 
 /**
  * An account's orphaned photo is only soft-deleted: the server keeps it for its own retention
- * period, and for as long as any record shows it. Returns the ids of the photos without a record.
+ * period, and for as long as a record shows it. Returns the ids of the photos without a record.
  */
 async function removeOrphanedPhotos(
   context: WriteContext,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill, Touchable } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
-import { touchTarget } from '../../../theme';
+import { largeTargetHitSlop, touchTarget } from '../../../theme';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 
 /** The sync state for a hero header. It opens Settings, or sign-in if there is no account. */
@@ -13,6 +13,7 @@ export function SyncBadge(): ReactElement {
     <Touchable
       aria-label={label}
       onPress={() => navigation.navigate(state === 'localOnly' ? 'SignIn' : 'Settings')}
+      hitSlop={largeTargetHitSlop}
       style={styles.badge}
     >
       <Pill tone="onHero" icon={icon} label={label} />

@@ -54,7 +54,7 @@ export const RX_LIMIT_KEYS: Record<NumericRxParameter, { min?: RxLimitKey; max?:
   mixing_height: { min: 'rxMixingHeightMinFt' },
 };
 
-export const NUMERIC_RX_PARAMETERS = Object.keys(RX_LIMIT_KEYS) as NumericRxParameter[];
+const NUMERIC_RX_PARAMETERS = Object.keys(RX_LIMIT_KEYS) as NumericRxParameter[];
 
 const TEN_METER_TO_TWENTY_FOOT = 1 / 1.15;
 const WIND_HEIGHT_FACTORS: Record<WindHeight, number | null> = {

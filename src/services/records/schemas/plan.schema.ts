@@ -42,21 +42,12 @@ export const prescriptionSchema = z.object({
   rxWindHeight: z.enum(WIND_HEIGHTS).nullable(),
 });
 
-/** The prescription parameters that have both a minimum and a maximum. */
-export const PRESCRIPTION_RANGES = [
-  { parameter: 'temperature', minKey: 'rxTempMinF', maxKey: 'rxTempMaxF' },
-  { parameter: 'rh', minKey: 'rxRhMin', maxKey: 'rxRhMax' },
-  { parameter: 'wind', minKey: 'rxWindMinMph', maxKey: 'rxWindMaxMph' },
-  { parameter: 'fuel_moisture', minKey: 'rxFuelMoistureMin', maxKey: 'rxFuelMoistureMax' },
+const RANGE_KEYS = [
+  ['rxTempMinF', 'rxTempMaxF'],
+  ['rxRhMin', 'rxRhMax'],
+  ['rxWindMinMph', 'rxWindMaxMph'],
+  ['rxFuelMoistureMin', 'rxFuelMoistureMax'],
 ] as const;
-
-export function findInvertedRanges(prescription: Prescription): PrescriptionRange[] {
-  return PRESCRIPTION_RANGES.filter(({ minKey, maxKey }) => {
-    const min = prescription[minKey];
-    const max = prescription[maxKey];
-    return min !== null && max !== null && min > max;
-  });
-}
 
 /** Text, select and date fields hold a string. A list holds rows keyed by column. */
 const fieldValueSchema = z.union([
@@ -97,14 +88,15 @@ export const planSchema = z
     if (plan.status === 'draft') {
       return;
     }
-    for (const { minKey, maxKey } of findInvertedRanges(plan)) {
-      context.addIssue({ code: 'custom', path: [minKey], message: `is greater than ${maxKey}` });
+    for (const [minKey, maxKey] of RANGE_KEYS) {
+      if ((plan[minKey] ?? -Infinity) > (plan[maxKey] ?? Infinity)) {
+        context.addIssue({ code: 'custom', path: [minKey], message: `is greater than ${maxKey}` });
+      }
     }
   });
 
 export type TemplateId = (typeof TEMPLATE_IDS)[number];
 export type WindHeight = (typeof WIND_HEIGHTS)[number];
-export type PrescriptionRange = (typeof PRESCRIPTION_RANGES)[number];
 export type Prescription = z.infer<typeof prescriptionSchema>;
 export type PlanFieldValue = z.infer<typeof fieldValueSchema>;
 export type Signature = z.infer<typeof signatureSchema>;

@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createThemedStyles, maxFontScale, radius, spacing, touchTarget } from '../../../theme';
+import {
+  createThemedStyles,
+  largeTargetHitSlop,
+  maxFontScale,
+  radius,
+  spacing,
+  touchTarget,
+} from '../../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import type { ChoiceOption } from './ChoiceField';
-
-const TRACK_PADDING = (touchTarget.large - touchTarget.standard) / 2;
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
@@ -34,7 +39,7 @@ export function SegmentedControl<Value>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
+            hitSlop={{ top: largeTargetHitSlop, bottom: largeTargetHitSlop }}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
@@ -57,7 +62,7 @@ const useStyles = createThemedStyles(({ colors, tones }) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
-      padding: TRACK_PADDING,
+      padding: largeTargetHitSlop,
       borderRadius: radius.card,
       backgroundColor: tones.neutral.fill,
     },

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { touchTarget, type ColorName } from '../../../theme';
+import { largeTargetHitSlop, touchTarget, type ColorName } from '../../../theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-
-const HIT_SLOP = (touchTarget.large - touchTarget.standard) / 2;
 
 interface IconButtonProps extends Required<ButtonAction> {
   color?: ColorName;
@@ -15,7 +13,12 @@ interface IconButtonProps extends Required<ButtonAction> {
 export function IconButton({ icon, label, onPress, color }: IconButtonProps): ReactElement {
   const { runAction } = useAsyncAction(onPress);
   return (
-    <Touchable aria-label={label} hitSlop={HIT_SLOP} onPress={runAction} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      hitSlop={largeTargetHitSlop}
+      onPress={runAction}
+      style={styles.button}
+    >
       <Icon name={icon} size={24} color={color} />
     </Touchable>
   );
