@@ -14,6 +14,5 @@ export interface OpenBurn extends Pick<Burn, 'id' | 'unitId' | 'startedAt'> {
 export interface HomeOverview {
   units: UnitSummary[];
   openBurns: OpenBurn[];
-  year: number;
   acresBurnedThisYear: number;
 }

@@ -69,7 +69,7 @@ const useStyles = createThemedStyles(({ colors }) =>
       backgroundColor: colors.onHero,
     },
     name: { fontSize: 42, lineHeight: 50, letterSpacing: -1.2 },
-    tagline: { fontSize: 20, lineHeight: 27 },
+    tagline: { fontSize: 17, lineHeight: 25 },
     panel: { gap: spacing.md, padding: spacing.xl, backgroundColor: colors.surface },
     buttons: { gap: spacing.md, marginTop: spacing.lg },
   }),

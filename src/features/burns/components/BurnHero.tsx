@@ -109,10 +109,10 @@ const useStyles = createThemedStyles(({ colors, tones }) =>
     hero: { paddingBottom: spacing.md },
     toolbar: { flexDirection: 'row', alignItems: 'center', marginLeft: -spacing.lg },
     titles: { flex: 1 },
-    subtitleRow: { flexDirection: 'row', alignItems: 'center' },
+    subtitleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
     // Offsets the empty part of the badge's touch target.
     badgeRow: { marginVertical: -spacing.xs },
-    subtitle: { flex: 1, paddingRight: spacing.xs },
+    subtitle: { flexGrow: 1, flexBasis: 88, paddingRight: spacing.xs },
     segments: { flexDirection: 'row', gap: 6 },
     segment: {
       flex: 1,

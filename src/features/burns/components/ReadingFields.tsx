@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Prescription } from '../../../services/records';
 import {
   AppText,
@@ -35,17 +35,32 @@ interface ReadingFieldsProps {
   prescription: Prescription | null;
 }
 
+const MIN_COLUMN_WIDTH = 130;
+
+/** Shares a row with another column, unless large text needs the whole width. */
+function Column({
+  isFullWidth,
+  children,
+}: {
+  isFullWidth?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const flexBasis = isFullWidth ? '100%' : MIN_COLUMN_WIDTH * fontScale;
+  return <View style={[styles.column, { flexBasis }]}>{children}</View>;
+}
+
 function CalculatedHumidity({ control }: { control: EntryFormControl }): ReactElement {
   const { t } = useTranslation('logEntries');
   const rh = previewHumidity(useWatch({ control, name: 'weather' }), useUnitPreferences());
   return (
-    <View style={styles.column}>
+    <Column>
       <Field label={formatParameterLabel('rh', null)} hint={t('reading.calculatedRh')}>
         <AppText variant="title" aria-live="polite" style={styles.calculatedValue}>
           {rh === null ? '–' : formatMeasurement(rh, PERCENT)}
         </AppText>
       </Field>
-    </View>
+    </Column>
   );
 }
 
@@ -80,7 +95,8 @@ export function ReadingFields({ control, prescription }: ReadingFieldsProps): Re
       parameter && prescription && formatShortRange(getRxLimits(prescription, parameter), unit);
     const fullLabel = parameter ? formatParameterLabel(parameter, windHeight) : label;
     return (
-      <View key={name} style={[styles.column, fullLabel !== label && styles.wideColumn]}>
+      // A label that names the wind height does not fit half of the width.
+      <Column key={name} isFullWidth={fullLabel !== label}>
         <FormTextField
           control={control}
           name={`weather.${name}`}
@@ -89,7 +105,7 @@ export function ReadingFields({ control, prescription }: ReadingFieldsProps): Re
           suffix={unit.symbol}
           keyboardType={min < 0 ? SIGNED_NUMBER_KEYBOARD : 'decimal-pad'}
         />
-      </View>
+      </Column>
     );
   }
 
@@ -127,8 +143,6 @@ export function ReadingFields({ control, prescription }: ReadingFieldsProps): Re
 
 const styles = StyleSheet.create({
   columns: { alignItems: 'flex-start', gap: spacing.md },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
-  // A label that names the wind height does not fit half of the width.
-  wideColumn: { flexBasis: '100%' },
+  column: { flexGrow: 1, maxWidth: '100%' },
   calculatedValue: { lineHeight: touchTarget.standard + 2 },
 });

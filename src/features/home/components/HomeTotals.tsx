@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Row } from '../../../shared/components';
+import { useClock } from '../../../shared/utils/clock';
 import { formatNumber, sumNumbers } from '../../../shared/utils/number.utils';
 import { createThemedStyles, maxFontScale, radius, spacing } from '../../../theme';
 import type { HomeOverview } from '../home.types';
@@ -26,6 +27,7 @@ function Total({ label, value }: { label: string; value: number | undefined }): 
 
 export function HomeTotals({ overview }: { overview: HomeOverview | undefined }): ReactElement {
   const { t } = useTranslation('home');
+  const clock = useClock();
   const unitCount = overview?.units.length;
   const totalAcres = overview && sumNumbers(overview.units.map(unit => unit.acres));
   return (
@@ -33,7 +35,7 @@ export function HomeTotals({ overview }: { overview: HomeOverview | undefined })
       <Total label={t('totals.units', { count: unitCount ?? 0 })} value={unitCount} />
       <Total label={t('totals.acres')} value={totalAcres} />
       <Total
-        label={t('totals.burned', { year: overview?.year ?? '…' })}
+        label={t('totals.burned', { year: clock.now().getFullYear() })}
         value={overview?.acresBurnedThisYear}
       />
     </Row>

@@ -12,7 +12,6 @@ export function useHomeOverview(): UseQueryResult<HomeOverview> {
     read: async database => ({
       units: await listUnitSummaries(database),
       openBurns: await listOpenBurns(database),
-      year,
       acresBurnedThisYear: await sumAcresBurned(database, new Date(year, 0, 1)),
     }),
   });

@@ -26,8 +26,7 @@ export const home = {
   },
   empty: {
     title: 'No burn units yet',
-    message:
-      'A unit is a piece of land you burn. Add one to start its plans, audits and burn logs.',
+    message: 'Add a piece of land you burn to start its plans, audits and burn logs.',
   },
   noMatch: {
     title: 'No units match',

@@ -71,7 +71,8 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderRadius: radius.control,
       backgroundColor: colors.surface,
     },
-    focused: { borderColor: colors.primary },
+    // Ember would be too close to the error color.
+    focused: { borderColor: colors.text },
     invalid: { borderColor: colors.danger },
     icon: { paddingLeft: spacing.md },
     input: {
