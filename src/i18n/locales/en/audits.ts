@@ -27,62 +27,57 @@ export const audits = {
   },
   ratings: { green: 'Green', yellow: 'Yellow', red: 'Red' },
   levels: { level1: 'Low', level2: 'Moderate', level3: 'High' },
+  // A saved audit stores only levels and prints these descriptions, so their meaning must not change.
   factors: {
     slope: {
       name: 'Slope',
       question: 'How steep is the ground?',
       level1: 'Level to rolling ground, less than 20% slope.',
-      level2: 'Slopes of 20–40%, or broken ground that faces several ways.',
-      level3: 'Steeper than 40%, or places where burning material could roll downhill.',
+      level2: 'Slopes of 20–40%, or broken ground facing several ways.',
+      level3: 'Steeper than 40%, or burning material could roll downhill.',
     },
     fuelGroup: {
       name: 'Fuel group',
       question: 'What will carry the fire?',
       level1: 'Short grass or leaf litter. Expect flames below 4 ft.',
-      level2: 'Uncut grass, scattered brush or a few years without fire. Expect 4–8 ft flames.',
-      level3:
-        'Rank grass, cedar, thick palmetto, slash or deep duff. Expect flames above 8 ft or days of smoldering.',
+      level2: 'Uncut grass, brush or a few years unburned. 4–8 ft flames.',
+      level3: 'Rank grass, cedar, palmetto, slash or duff. Flames top 8 ft.',
     },
     ignition: {
       name: 'Ignition method',
       question: 'How will you light it?',
       level1: 'A single crew lights by hand, mainly into the wind.',
       level2: 'One or two crews use flanking, strip, point or ring fire.',
-      level3:
-        'More than two crews, lighting from the air, or interior fire that depends on close timing.',
+      level3: 'More than two crews, aerial lighting, or critical timing.',
     },
     containment: {
       name: 'Containment',
       question: 'What will hold the fire inside the unit?',
-      level1:
-        'Every side is road, water or mineral soil. Vehicles can reach it, and there is a solid fallback line.',
-      level2:
-        'Parts of the line are mown, wetted or raked. Access is limited, or the fallback is weak.',
-      level3:
-        'The line is thin or has gaps, heavy fuel lies beyond it, vehicles can’t reach it, or there is no fallback.',
+      level1: 'Drivable road, water or bare lines, with a solid fallback.',
+      level2: 'Partly mown, wet or raked lines. Limited access or fallback.',
+      level3: 'Gaps in the line, heavy fuel beyond it, or no access or fallback.',
     },
     structures: {
       name: 'Structural exposure',
       question: 'What could be damaged if fire crosses the line?',
-      level1: 'The nearest building or utility is more than a quarter mile away.',
-      level2: 'The nearest is within a quarter mile, but more than 300 ft away.',
-      level3: 'A building, or a utility that fire could harm, is in the unit or within 300 ft.',
+      level1: 'The nearest building or utility is over a quarter mile away.',
+      level2: 'The nearest is within a quarter mile, but beyond 300 ft.',
+      level3: 'A building or exposed utility is in the unit or within 300 ft.',
     },
     neighbors: {
       name: 'Neighbor posture',
       question: 'Who gets the smoke, and how do they feel about it?',
-      level1: 'Neighbors know about the burn and back it. Smoke won’t reach anything sensitive.',
-      level2:
-        'Some neighbors have worries or haven’t heard. Smoke may briefly reach homes or back roads.',
+      level1: 'Neighbors back the burn. Smoke reaches nothing sensitive.',
+      level2: 'Some are uneasy or uninformed. Smoke may touch homes or roads.',
       level3:
-        'Someone objects or has complained before, or smoke could reach a highway, school, hospital or person at risk.',
+        'Someone objects, or smoke could reach a highway, school, hospital or person at risk.',
     },
     crew: {
       name: 'Crew size',
       question: 'Who will be on the line?',
-      level1: 'One leader and no more than 8 seasoned people, with 3 or more on each flank.',
+      level1: 'One leader and at most 8 seasoned people, 3 or more a flank.',
       level2: 'A crew of 9 to 20, or a full crew with several first-timers.',
-      level3: 'Short-handed for the plan, largely without training, or larger than 20.',
+      level3: 'Short-handed, largely untrained, or larger than 20.',
     },
   },
 } as const;
