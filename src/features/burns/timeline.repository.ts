@@ -60,8 +60,12 @@ export async function listNewestEntries(
   limit: number,
   knownEntries: LogEntry[],
 ): Promise<LogEntry[]> {
+  const pageQuery = selectEntries(database, burnId, 'desc').limit(limit);
+  if (knownEntries.length === 0) {
+    return pageQuery.selectAll().execute();
+  }
   const entryCache = new Map(knownEntries.map(entry => [entry.id, entry]));
-  const rows = await selectEntries(database, burnId, 'desc').select('id').limit(limit).execute();
+  const rows = await pageQuery.select('id').execute();
   const ids = rows.map(row => row.id);
   const uncachedIds = ids.filter(id => !entryCache.has(id));
   if (uncachedIds.length > 0) {
