@@ -87,6 +87,11 @@ test('active burn', async ({ phone }) => {
 
 test('entry forms', async ({ phone }) => {
   await openActiveBurn(phone);
+  await phone.tap('Burn details');
+  await phone.tap('Edit details');
+  await captureScreen(phone, 'burn-details-editor');
+  await phone.tap('Close');
+  await phone.tap('Back');
   await phone.tap('Behavior');
   await phone.expectText('Fire type');
   await captureScreen(phone, 'burn-entry-behavior');

@@ -92,3 +92,16 @@ test('export with altered photos', async ({ phone }) => {
   await phone.expectText(/photos have changed/);
   await captureScreen(phone, 'export-problems');
 });
+
+test('client export of a reassigned unit', async ({ phone }) => {
+  await phone.launch({ sample: 'standard' });
+  await phone.openUnitTab('Audits', 'Longleaf Block 4');
+  await phone.tap('More actions');
+  await phone.tap('Edit unit');
+  await phone.fillField('Owner or client', 'Cedar Hill Farm');
+  await phone.tap('Save unit');
+  await phone.tap('Export unit');
+  await phone.tap(/^All of this client’s units/, 'radio');
+  await phone.expectText(/records are left out/);
+  await captureScreen(phone, 'export-client-excluded');
+});

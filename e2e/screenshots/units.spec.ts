@@ -78,6 +78,7 @@ test('unit detail', async ({ phone }) => {
   await phone.tap('Delete unit');
   await phone.expectText('Undo');
   await captureScreen(phone, 'unit-deleted');
+  await phone.tap('Undo');
   await phone.tap(/^Upper Blackwater/);
   await phone.expectText('12,480.5 acres');
   await captureScreen(phone, 'unit-long-name');

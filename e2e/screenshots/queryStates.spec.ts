@@ -1,0 +1,32 @@
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+const SCREENS = [
+  { name: 'plans', table: 'plans', open: phone => phone.openUnitTab('Plans', 'Creek Bottom') },
+  { name: 'audits', table: 'audits', open: phone => phone.openUnitTab('Audits', 'Creek Bottom') },
+  { name: 'burns', table: 'burns', open: phone => phone.openUnitTab('Burns', 'Creek Bottom') },
+  {
+    name: 'stewardship',
+    table: 'trees',
+    open: phone => phone.openUnitTab('Stewardship', 'Creek Bottom'),
+  },
+  { name: 'burn-log', table: 'log_entries', open: phone => phone.tap(/North Pasture is burning/) },
+];
+
+for (const { name, table, open } of SCREENS) {
+  test(`${name}, loading and failed`, async ({ phone }) => {
+    await phone.launch({ sample: 'standard' });
+    await phone.expectText('Creek Bottom');
+    await phone.simulate({ stalledTable: table });
+    await open(phone);
+    await expect(phone.getControl('Loading', 'progressbar')).toBeVisible();
+    await captureScreen(phone, `${name}-loading`);
+
+    await phone.launch({ stalledTable: null });
+    await phone.expectText('Creek Bottom');
+    await phone.simulate({ failingTable: table });
+    await open(phone);
+    await expect(phone.getControl('Try again')).toBeVisible();
+    await captureScreen(phone, `${name}-error`);
+  });
+}
