@@ -31,10 +31,10 @@ async function refreshQueries(
     return tables.some(table => changedTables.has(table));
   }
 
-  // A form reads its initial values once, so it must never mount with an outdated cached result.
-  queryClient.removeQueries({ predicate: readsChangedTable, type: 'inactive' });
   // Invalidation alone does not restart a first load, which may have read before this write.
   await queryClient.cancelQueries({ predicate: readsChangedTable });
+  // A form reads its initial values once, so it must never mount with an outdated cached result.
+  queryClient.removeQueries({ predicate: readsChangedTable, type: 'inactive' });
   await queryClient.invalidateQueries({ predicate: readsChangedTable });
 }
 
