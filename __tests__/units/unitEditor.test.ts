@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { sql } from 'kysely';
 import { TEST_COORDINATES } from '../../test/fakeServices';
 import { TAPPED_MAP_COORDINATES } from '../../test/fakeViews';
@@ -60,6 +60,21 @@ test('the current location becomes the center point', async () => {
   await tap('My location');
 
   expect(await saveAndGetUnit()).toMatchObject(TEST_COORDINATES);
+});
+
+test('a late location does not replace typed coordinates', async () => {
+  let resolveLocation;
+  device.services.location.getCurrentLocation = () =>
+    new Promise(resolve => (resolveLocation = resolve));
+  await fillNewUnit();
+  await tap('My location');
+  await fillField('Coordinates', '30.5, -84.25');
+
+  await act(async () =>
+    resolveLocation({ status: 'found', coordinates: TEST_COORDINATES, accuracyMeters: 5 }),
+  );
+
+  expect(await saveAndGetUnit()).toMatchObject({ lat: 30.5, lon: -84.25 });
 });
 
 test('with location denied, the pin is placed by hand', async () => {

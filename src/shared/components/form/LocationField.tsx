@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Linking, Platform, StyleSheet, View } from 'react-native';
@@ -40,6 +40,7 @@ export function LocationField<Values extends FieldValues, Output>(
   const { field, fieldState } = useController(props);
   const [lastResult, setLastResult] = useState<LocationResult | null>(null);
   const [isMapOpen, setIsMapOpen] = useState(false);
+  const isAwaitingLocationRef = useRef(false);
   const parsed = parseCoordinates(field.value);
   const pin = parsed.status === 'valid' ? parsed.coordinates : null;
   const hint =
@@ -47,11 +48,18 @@ export function LocationField<Values extends FieldValues, Output>(
       ? formatLocationAccuracy(lastResult.accuracyMeters)
       : t('location.hint');
 
+  function setText(text: string): void {
+    // A slow GPS fix must not replace a point that the user has entered meanwhile.
+    isAwaitingLocationRef.current = false;
+    field.onChange(text);
+  }
+
   async function fillCurrentLocation(): Promise<void> {
+    isAwaitingLocationRef.current = true;
     const result = await location.getCurrentLocation();
     setLastResult(result);
-    if (result.status === 'found') {
-      field.onChange(formatCoordinates(result.coordinates));
+    if (result.status === 'found' && isAwaitingLocationRef.current) {
+      setText(formatCoordinates(result.coordinates));
     }
   }
 
@@ -93,14 +101,14 @@ export function LocationField<Values extends FieldValues, Output>(
         autoCorrect={false}
         keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'default'}
         value={field.value}
-        onChangeText={field.onChange}
+        onChangeText={setText}
       />
       {isMapOpen && (
         <PinSheet
           initialPin={pin}
           onClose={() => setIsMapOpen(false)}
           onConfirm={coordinates => {
-            field.onChange(formatCoordinates(coordinates));
+            setText(formatCoordinates(coordinates));
             setIsMapOpen(false);
           }}
         />
