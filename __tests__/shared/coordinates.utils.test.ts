@@ -17,6 +17,7 @@ test.each([
   '38°57\'00"N 92°20\'06"W',
   '38°57′00″N, 92°20′06″W',
   'Lat: 38.95, Long: -92.335',
+  'Lon -92.335, Lat 38.95',
 ])('"%s" is read as 38.95, -92.335', text => {
   expect(parseCoordinates(text)).toEqual({
     status: 'valid',
@@ -34,22 +35,26 @@ test.each([
   ['1 '.repeat(10_000), 'invalid'],
   ['-92.335, 38.95', 'out_of_range'],
   ['38.95, 92.335', 'unsigned_longitude'],
-  ['-84.28, 30.43', 'unsigned_longitude'],
+  ['-84.28, 30.43', 'out_of_range'],
+  ["W084°15.200'", 'invalid'],
 ])('unclear pair %# is refused', (text, expectedStatus) => {
   expect(parseCoordinates(text)).toEqual({ status: expectedStatus });
 });
 
 test('formatted coordinates are read back unchanged', () => {
-  const createDegrees = limit =>
-    fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map(count => count / 1e6);
+  const createDegrees = (min, max) =>
+    fc.integer({ min: min * 1e6, max: max * 1e6 }).map(count => count / 1e6);
 
   fc.assert(
-    fc.property(fc.record({ lat: createDegrees(90), lon: createDegrees(180) }), coordinates => {
-      expect(parseCoordinates(formatCoordinates(coordinates))).toEqual({
-        status: 'valid',
-        coordinates,
-      });
-    }),
+    fc.property(
+      fc.record({ lat: createDegrees(-60, 90), lon: createDegrees(-180, 180) }),
+      coordinates => {
+        expect(parseCoordinates(formatCoordinates(coordinates))).toEqual({
+          status: 'valid',
+          coordinates,
+        });
+      },
+    ),
     { seed: 1 },
   );
 });

@@ -15,6 +15,8 @@ export type ParsedCoordinates =
 /** About 11 cm. */
 const COORDINATE_DECIMALS = 6;
 const MAX_INPUT_LENGTH = 100;
+/** A point in Antarctica is a US longitude that was entered first. */
+const MIN_PLAUSIBLE_LATITUDE = -60;
 
 interface Angle {
   degrees: number;
@@ -39,7 +41,7 @@ const PAIR_PATTERNS = [
   /^([^,;/]+)[,;/]([^,;/]+)$/,
   /^([NSEW][^NSEW]+)([NSEW][^NSEW]+)$/,
   /^([^NSEW]+[NSEW])([^NSEW]+[NSEW])$/,
-  /^(\S+) (\S+)$/,
+  /^([-+\d.]+) ([-+\d.]+)$/,
 ];
 /** Degrees, then optional minutes and seconds. Only the last number may have decimals. */
 const ANGLE_PATTERN = /^([-+NSEW]?) ?((?:\d+ ){0,2}\d*\.?\d+) ?([NSEW]?)$/;
@@ -74,13 +76,18 @@ export function parseCoordinates(input: string): ParsedCoordinates {
   if (!first || !second) {
     return { status: 'invalid' };
   }
-  const [latitude, longitude] = /[EW]/.test(first.marker) ? [second, first] : [first, second];
+  const isLongitudeFirst = /[EW]/.test(first.marker) || /^\W*(lon|lng)/i.test(input);
+  const [latitude, longitude] = isLongitudeFirst ? [second, first] : [first, second];
   if (/[EW]/.test(latitude.marker) || /[NS]/.test(longitude.marker)) {
     return { status: 'invalid' };
   }
   const { degrees: lat } = latitude;
   const { degrees: lon } = longitude;
-  if (Math.abs(lat) > LATITUDE_RANGE.max || Math.abs(lon) > LONGITUDE_RANGE.max) {
+  if (
+    lat < MIN_PLAUSIBLE_LATITUDE ||
+    lat > LATITUDE_RANGE.max ||
+    Math.abs(lon) > LONGITUDE_RANGE.max
+  ) {
     return { status: 'out_of_range' };
   }
   // Users in the United States often omit the minus sign, which would put the point in Asia.

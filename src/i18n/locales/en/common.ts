@@ -73,7 +73,7 @@ export const common = {
     typeInstead: 'Type the coordinates instead.',
     errors: {
       invalid: 'Enter the latitude, then the longitude, such as 38.9517, -92.3341',
-      out_of_range: 'Put the latitude (up to 90) first, then the longitude (up to 180)',
+      out_of_range: 'That point is out of range. Put the latitude first, as in 38.9517, -92.3341',
       unsigned_longitude:
         'Is that longitude west or east? Add a minus sign or W for the Americas, or E for east.',
     },
