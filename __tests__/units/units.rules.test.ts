@@ -14,6 +14,7 @@ test.each([
 test.each([
   ['Boone', 'MO', 'Boone County, MO'],
   ['Boone County', 'MO', 'Boone County, MO'],
+  ['James City', 'VA', 'James City County, VA'],
   ['Vernon', 'LA', 'Vernon Parish, LA'],
   ['Boone', null, 'Boone County'],
   [null, 'MO', 'Missouri'],

@@ -2,7 +2,7 @@ import { i18n } from '../../i18n';
 import type { UnitSnapshot } from '../../services/records';
 import { getStateName } from './units.rules';
 
-const COUNTY_DESIGNATOR = /\b(county|counties|co|parish|borough|city|municipio|census area)\b/i;
+const COUNTY_DESIGNATOR = /\b(county|counties|co|parish|borough|city of|municipio|census area)\b/i;
 
 function formatCounty(county: string, state: string | null): string {
   if (COUNTY_DESIGNATOR.test(county) || state === 'AK') {
