@@ -35,7 +35,8 @@ export function usePhotoPicker(onPick: (photo: ImportedPhoto) => unknown): Photo
       const uri = await getUri();
       const capturedAt = clock.now().toISOString();
       return uri === null ? null : await importPhoto(services, { uri, capturedAt, captureSource });
-    } catch {
+    } catch (error) {
+      console.warn('Photo import failed', error);
       throw new UserFacingError(t('unreadable'));
     } finally {
       setCameraState('closed');
