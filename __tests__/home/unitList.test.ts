@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { insertRecord } from '../../src/services/records';
+import { addTestEntry, createTestBurn } from '../../test/burnHelpers';
 import { fillField, renderApp, tap } from '../../test/renderApp';
 import { createTestDevice, createTestUnit } from '../../test/testDevice';
 
@@ -83,4 +84,22 @@ test('acres burned counts only burns of the local calendar year', async () => {
   await renderApp(device);
 
   expect(await screen.findByText('35')).toBeVisible();
+});
+
+test('a burn without a fire entry is not called burning', async () => {
+  await createTestBurn(device, block2.id);
+
+  await renderApp(device);
+
+  expect(await screen.findByText('Burn day at Block 2')).toBeVisible();
+});
+
+test('the banner of a lit burn opens its log', async () => {
+  const burn = await createTestBurn(device, block2.id);
+  await addTestEntry(device, burn.id, { kind: 'ignition_start' });
+  await renderApp(device);
+
+  await tap('Block 2 is burning');
+
+  expect(await screen.findByText('Timeline')).toBeVisible();
 });

@@ -11,6 +11,7 @@ import { LogEntryScreen } from './screens/LogEntryScreen';
 export { getBurnDigestContent } from './burns.digest';
 export { createChecklist, formatBurnStatus } from './burns.format';
 export { changeBurnStatus, completeBurn, listBurns, startBurn } from './burns.repository';
+export { FIRE_KINDS } from './burns.rules';
 export type { LogEntryInput } from './burns.types';
 export { BurnsTab } from './components/BurnsTab';
 export { useBurnLink } from './hooks/useBurnLink';
@@ -23,7 +24,7 @@ export {
 export { addLogEntry, correctLogEntry, recordLiveReading } from './logEntries.repository';
 export { formatReadingCheck } from './readings.format';
 export { getReadingStatus } from './readings.rules';
-export { getPhotoSha256ById, listLogEntries } from './timeline.repository';
+export { getPhotoSha256ById, hasCurrentEntry, listLogEntries } from './timeline.repository';
 export { buildTimeline, type TimelineItem } from './timeline.rules';
 export { buildWeatherChart, type ChartPanel } from './weatherChart';
 

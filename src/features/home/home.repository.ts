@@ -1,5 +1,6 @@
 import { selectVisibleUnits, type Database } from '../../services/records';
 import { compareNames } from '../../shared/utils/text.utils';
+import { FIRE_KINDS, hasCurrentEntry } from '../burns';
 import type { OpenBurn, UnitSummary } from './home.types';
 
 const OPEN_STATUSES = ['active', 'mopup'] as const;
@@ -28,14 +29,21 @@ export async function listUnitSummaries(database: Database): Promise<UnitSummary
 }
 
 /** Returns the burns that are Active or in Mop-up, newest first. */
-export function listOpenBurns(database: Database): Promise<OpenBurn[]> {
-  return selectVisibleUnits(database)
+export async function listOpenBurns(database: Database): Promise<OpenBurn[]> {
+  const burns = await selectVisibleUnits(database)
     .innerJoin('burns', 'burns.unitId', 'units.id')
     .select(['burns.id', 'burns.unitId', 'units.name as unitName', 'status', 'startedAt'])
     .where('status', 'in', OPEN_STATUSES)
     .orderBy('startedAt', 'desc')
-    .$narrowType<{ status: OpenBurn['status'] }>()
+    .$narrowType<{ status: (typeof OPEN_STATUSES)[number] }>()
     .execute();
+  return Promise.all(
+    burns.map(async (burn): Promise<OpenBurn> => {
+      const isLit =
+        burn.status === 'mopup' || (await hasCurrentEntry(database, burn.id, FIRE_KINDS));
+      return isLit ? burn : { ...burn, status: 'unlit' };
+    }),
+  );
 }
 
 /** Sums the acres of the Complete burns that started at or after `since`. */

@@ -8,11 +8,11 @@ export interface UnitSummary
 
 export interface OpenBurn extends Pick<Burn, 'id' | 'unitId' | 'startedAt'> {
   unitName: string;
-  status: 'active' | 'mopup';
+  /** `unlit` is an Active burn whose log shows no fire yet. */
+  status: 'unlit' | 'active' | 'mopup';
 }
 
 export interface HomeOverview {
   units: UnitSummary[];
-  openBurns: OpenBurn[];
   acresBurnedThisYear: number;
 }

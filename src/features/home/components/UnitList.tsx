@@ -3,17 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { CardList, SearchField, type EmptyStateProps } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { SyncBanners, useIsRestoring } from '../../auth';
-import type { HomeOverview } from '../home.types';
+import type { OpenBurn, UnitSummary } from '../home.types';
 import { useUnitFilter } from '../hooks/useUnitFilter';
 import { ClientChips } from './ClientChips';
 import { ClientExportRow } from './ClientExportRow';
 import { OpenBurnBanner } from './OpenBurnBanner';
 import { UnitCard } from './UnitCard';
 
-export function UnitList({ overview }: { overview: HomeOverview }): ReactElement {
+interface UnitListProps {
+  units: UnitSummary[];
+  openBurns: OpenBurn[];
+}
+
+export function UnitList({ units, openBurns }: UnitListProps): ReactElement {
   const { t } = useTranslation(['home', 'auth']);
   const navigation = useAppNavigation();
-  const { units, openBurns } = overview;
   const isRestoring = useIsRestoring();
   const filter = useUnitFilter(units);
 

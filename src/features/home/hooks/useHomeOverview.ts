@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useRecordQuery } from '../../../services/records';
 import { useClock } from '../../../shared/utils/clock';
 import { listOpenBurns, listUnitSummaries, sumAcresBurned } from '../home.repository';
-import type { HomeOverview } from '../home.types';
+import type { HomeOverview, OpenBurn } from '../home.types';
 
 export function useHomeOverview(): UseQueryResult<HomeOverview> {
   const year = useClock().now().getFullYear();
@@ -11,8 +11,17 @@ export function useHomeOverview(): UseQueryResult<HomeOverview> {
     tables: ['units', 'audits', 'burns'],
     read: async database => ({
       units: await listUnitSummaries(database),
-      openBurns: await listOpenBurns(database),
       acresBurnedThisYear: await sumAcresBurned(database, new Date(year, 0, 1)),
     }),
   });
+}
+
+/** Separate from the overview, so that a new log entry does not read every unit again. */
+export function useOpenBurns(): OpenBurn[] {
+  const { data } = useRecordQuery({
+    queryKey: ['openBurns'],
+    tables: ['units', 'burns', 'logEntries'],
+    read: listOpenBurns,
+  });
+  return data ?? [];
 }

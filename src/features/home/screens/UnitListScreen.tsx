@@ -14,7 +14,7 @@ import { maxFontScale, spacing, touchTarget } from '../../../theme';
 import { SyncBadge } from '../../auth';
 import { HomeTotals } from '../components/HomeTotals';
 import { UnitList } from '../components/UnitList';
-import { useHomeOverview } from '../hooks/useHomeOverview';
+import { useHomeOverview, useOpenBurns } from '../hooks/useHomeOverview';
 
 /** Below this width the badge would wrap and unwrap as its label changes, which moves the list. */
 const MIN_WIDTH_FOR_LARGE_TITLE = 375;
@@ -22,6 +22,7 @@ const MIN_WIDTH_FOR_LARGE_TITLE = 375;
 export function UnitListScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation(['home', 'settings']);
   const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LARGE_TITLE;
+  const openBurns = useOpenBurns();
   const overviewQuery = useHomeOverview();
   return (
     <Screen>
@@ -48,7 +49,9 @@ export function UnitListScreen({ navigation }: ScreenProps<'Home'>): ReactElemen
         </View>
         <HomeTotals overview={overviewQuery.data} />
       </HeroHeader>
-      <QueryView query={overviewQuery}>{overview => <UnitList overview={overview} />}</QueryView>
+      <QueryView query={overviewQuery}>
+        {({ units }) => <UnitList units={units} openBurns={openBurns} />}
+      </QueryView>
     </Screen>
   );
 }

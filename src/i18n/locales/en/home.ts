@@ -13,14 +13,17 @@ export const home = {
   },
   card: {
     notAudited: 'Not audited',
+    unlit: 'Not lit yet',
     active: 'Burning now',
     mopup: 'In mop-up',
     lastBurned: 'Last burned {{date}}',
     neverBurned: 'No burns logged',
   },
   banner: {
+    unlit: 'Burn day at {{unitName}}',
     active: '{{unitName}} is burning',
     mopup: '{{unitName}} is in mop-up',
+    unlitDuration: 'Not lit yet · log open for {{duration}}',
     activeDuration: 'Active for {{duration}}',
     mopupDuration: 'Started {{duration}} ago',
   },
