@@ -25,7 +25,10 @@ export async function createSignedInDevice({
   endpoints = [],
   ...options
 } = {}) {
-  const device = await createTestDevice({ ...options, endpoints: [...endpoints, server.endpoint] });
+  const device = await createTestDevice({
+    ...options,
+    endpoints: [...endpoints, server.handleRequest],
+  });
   await syncDevice(device, server.createSession(email));
   return { ...device, server };
 }

@@ -15,7 +15,7 @@ export function createFakeClock(startTime = TEST_START_TIME) {
       };
     },
     /** Moves the time forward and runs the timers that become due. */
-    advance(durationMs) {
+    advanceTime(durationMs) {
       nowMs += durationMs;
       for (const timer of [...timers].filter(({ dueMs }) => dueMs <= nowMs)) {
         timers.delete(timer);

@@ -27,7 +27,7 @@ export function getFakeIdentification(requestJson: string): { suggestions: Speci
   return { suggestions: FAKE_SUGGESTIONS[category] };
 }
 
-export const fakeIdentificationEndpoint: FakeEndpoint = ({ method, url, data }) =>
+export const handleIdentifyRequest: FakeEndpoint = ({ method, url, data }) =>
   method === 'post' && url === '/identify'
     ? { status: 200, data: getFakeIdentification(data) }
     : null;

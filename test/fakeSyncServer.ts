@@ -87,7 +87,7 @@ export function createFakeSyncServer(clock = createFakeClock()) {
     },
   };
 
-  const endpoint: FakeEndpoint = request => {
+  const handleRequest: FakeEndpoint = request => {
     const route = `${request.method} ${request.url.replace(/[0-9a-f-]{36}/, '{id}')}`;
     if (!(route in protectedRoutes)) {
       return publicRoutes[route]?.(JSON.parse(request.data)) ?? null;
@@ -100,7 +100,7 @@ export function createFakeSyncServer(clock = createFakeClock()) {
   };
 
   const server = {
-    endpoint,
+    handleRequest,
     createSession,
     getAccount,
     pageSize: 1000,

@@ -64,7 +64,7 @@ export function createFakeWeather(overrides = {}) {
     isOutsideCoverage: false,
     ...overrides,
     /** The `FakeEndpoint` for `createTestDevice`. */
-    endpoint({ url }) {
+    handleRequest({ url }) {
       const data = {
         '/weather': weather.observation,
         '/weather/forecast': weather.forecast,

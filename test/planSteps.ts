@@ -1,20 +1,20 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { getRecord } from '../src/services/records';
 import { createSignedInDevice, syncDevice } from './accountHelpers';
-import { openUnitTab, renderApp, tap } from './renderApp';
+import { openUnitTab, renderApp, tapControl } from './renderApp';
 import { listRows } from './testDevice';
 
 /** Launches the app and opens the plan whose card matches `cardName`. */
 export async function openPlan(device, cardName = /Spring burn/) {
   await renderApp(device);
   await openUnitTab('Plans');
-  await tap(cardName);
+  await tapControl(cardName);
 }
 
 /** Launches the app and opens a section of the unit's only Draft. */
 export async function openSection(device, sectionTitle) {
   await openPlan(device);
-  await tap(new RegExp(`^(\\d+\\. )?${sectionTitle},`));
+  await tapControl(new RegExp(`^(\\d+\\. )?${sectionTitle},`));
 }
 
 /** Returns the stored plan once the pending autosave has finished. */
@@ -32,7 +32,7 @@ function reconnectDevice({ services }) {
 }
 
 /** Runs `changePlan(otherDevice, plan)` on a second device, and pulls the result into the running app. */
-export async function changeOnOtherDevice(device, planId, changePlan) {
+export async function updatePlanOnOtherDevice(device, planId, changePlan) {
   await reconnectDevice(device);
   await waitFor(async () => expect(await listRows(device, 'syncQueue')).toEqual([]));
   const otherDevice = await createSignedInDevice({ server: device.server });

@@ -9,7 +9,7 @@ export async function renderApp({ services, apiClient, clock }) {
 }
 
 /** Waits for the control, presses it, and lets the resulting database work finish. */
-export async function tap(name, role = 'button') {
+export async function tapControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => {
     fireEvent.press(control);
@@ -32,6 +32,6 @@ export async function pickDateTime(instant) {
 
 /** From the home screen, opens a tab of the unit. */
 export async function openUnitTab(tabName, unitName = 'North Pasture') {
-  await tap(unitName);
-  await tap(tabName, 'tab');
+  await tapControl(unitName);
+  await tapControl(tabName, 'tab');
 }

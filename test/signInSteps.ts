@@ -1,10 +1,10 @@
 import { TEST_EMAIL } from './accountHelpers';
-import { fillField, tap } from './renderApp';
+import { fillField, tapControl } from './renderApp';
 
 /** From the email screen, continues to the code screen. */
 export async function submitEmail(email = TEST_EMAIL) {
   await fillField('Email', email);
-  await tap('Send code');
+  await tapControl('Send code');
 }
 
 /** From the email screen, signs in with the code that `server` sends. */

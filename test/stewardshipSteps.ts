@@ -1,11 +1,11 @@
 import { createSignedInDevice } from './accountHelpers';
-import { fakeIdentificationEndpoint } from './fakeIdentification';
-import { openUnitTab, renderApp, tap } from './renderApp';
+import { handleIdentifyRequest } from './fakeIdentification';
+import { openUnitTab, renderApp, tapControl } from './renderApp';
 import { createTestUnit } from './testDevice';
 
 /** A signed-in device with `unit`. The mock `handleIdentify` answers `POST /identify`. */
 export async function createIdentificationDevice(options = {}) {
-  const handleIdentify = jest.fn(fakeIdentificationEndpoint);
+  const handleIdentify = jest.fn(handleIdentifyRequest);
   const endpoints = [request => (request.url === '/identify' ? handleIdentify(request) : null)];
   const device = await createSignedInDevice({ ...options, endpoints });
   return { ...device, handleIdentify, unit: await createTestUnit(device) };
@@ -15,12 +15,12 @@ export async function createIdentificationDevice(options = {}) {
 export async function openStewardshipList(device, listName) {
   await renderApp(device);
   await openUnitTab('Stewardship');
-  await tap(listName, 'radio');
+  await tapControl(listName, 'radio');
 }
 
 /** Launches the app, opens a new species entry and adds a photo from the library. */
 export async function startSpeciesEntry(device) {
   await openStewardshipList(device, 'Species');
-  await tap('Add species');
-  await tap('Library');
+  await tapControl('Add species');
+  await tapControl('Library');
 }

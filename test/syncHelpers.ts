@@ -29,7 +29,7 @@ export async function createSyncingDevice(options = {}) {
 }
 
 /** Passes the next request whose URL starts with `path` to `endpoint`. */
-export function interceptOnce(device, path, endpoint) {
+export function interceptNextRequest(device, path, endpoint) {
   device.interceptRequest = request => {
     if (!request.url.startsWith(path)) {
       return null;
@@ -41,8 +41,8 @@ export function interceptOnce(device, path, endpoint) {
 
 /** Runs `action` after the server has handled the next request to `path`, and before the response. */
 export function runBeforeResponse(device, path, action) {
-  interceptOnce(device, path, async request => {
-    const response = await device.server.endpoint(request);
+  interceptNextRequest(device, path, async request => {
+    const response = await device.server.handleRequest(request);
     await action();
     return response;
   });
@@ -53,7 +53,7 @@ export function countRequests({ requests }, path) {
 }
 
 /** Syncs the records and photos of each device in turn. */
-export async function syncInOrder(...devices) {
+export async function syncDevicesInOrder(...devices) {
   for (const { engine } of devices) {
     await engine.syncNow();
     await engine.waitUntilIdle();
@@ -67,7 +67,7 @@ export async function waitForSync({ engine }) {
 }
 
 export async function advanceClock(device, durationMs) {
-  device.clock.advance(durationMs);
+  device.clock.advanceTime(durationMs);
   await waitForSync(device);
 }
 

@@ -8,7 +8,7 @@ import { createTestDevice } from './testDevice';
 /** A test device whose `weather` member is the fake that answers its weather requests. */
 export async function createWeatherDevice(overrides = {}) {
   const weather = createFakeWeather(overrides);
-  return { ...(await createTestDevice({ endpoints: [weather.endpoint] })), weather };
+  return { ...(await createTestDevice({ endpoints: [weather.handleRequest] })), weather };
 }
 
 /** Renders `element` inside the app's providers. Rendering again simulates a restart. */
@@ -22,7 +22,7 @@ export async function renderWithProviders({ services, apiClient, clock }, elemen
 }
 
 export async function advanceMinutes({ clock }, minutes) {
-  await act(async () => clock.advance(minutes * millisecondsInMinute));
+  await act(async () => clock.advanceTime(minutes * millisecondsInMinute));
 }
 
 export async function setOnline({ services }, isOnline) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFactors } from '../../test/auditHelpers';
 import { answerAudit } from '../../test/auditSteps';
-import { renderApp, tap } from '../../test/renderApp';
+import { renderApp, tapControl } from '../../test/renderApp';
 import { createTestDevice, createTestUnit } from '../../test/testDevice';
 
 beforeEach(async () => {
@@ -15,7 +15,7 @@ test('check 3: all factors at 1 score 9 and Green, and the audit is listed', asy
 
   expect(screen.getByLabelText('Score 9')).toBeVisible();
   expect(screen.getByText('Green')).toBeVisible();
-  await tap('Save audit');
+  await tapControl('Save audit');
   expect(await screen.findByRole('button', { name: 'Green · 9' })).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { createTestBurn, setTestBurnStatus } from '../../test/burnHelpers';
 import { openBurnLog } from '../../test/burnSteps';
 import { createTestFinalPlan } from '../../test/planHelpers';
-import { fillField, tap } from '../../test/renderApp';
+import { fillField, tapControl } from '../../test/renderApp';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 
 let device;
@@ -18,9 +18,9 @@ test('check 7: a manual reading of 18 mph under a 15 mph maximum is marked Out o
   await createTestBurn(device, unit.id, { planId: plan.id });
   await openBurnLog(device);
 
-  await tap('Record weather');
+  await tapControl('Record weather');
   await fillField('Wind speed', '18');
-  await tap('Save entry');
+  await tapControl('Save entry');
 
   const entry = within(await screen.findByRole('button', { name: 'Weather' }));
   expect(entry.getByText('Out of Rx')).toBeVisible();
@@ -32,7 +32,7 @@ test('check 9: completing a burn without a smoke entry asks for a smoke report',
   await setTestBurnStatus(device, burn.id, 'mopup');
   await openBurnLog(device);
 
-  await tap('Complete', 'radio');
+  await tapControl('Complete', 'radio');
 
   expect(
     await screen.findByText('Add a smoke report before you complete this burn.'),

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFilledTestDraft } from '../../test/planHelpers';
 import { openPlan } from '../../test/planSteps';
-import { tap } from '../../test/renderApp';
+import { tapControl } from '../../test/renderApp';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 
 test('check 6: finalizing an NWCG plan without objectives lists the field and keeps the Draft', async () => {
@@ -10,7 +10,7 @@ test('check 6: finalizing an NWCG plan without objectives lists the field and ke
   await createFilledTestDraft(device, unit, { templateId: 'NWCG', fields: { objectives: null } });
   await openPlan(device);
 
-  await tap('Finalize');
+  await tapControl('Finalize');
 
   expect(screen.getByText('Fix 1 thing to finalize')).toBeVisible();
   expect(screen.getByText('Objectives is empty')).toBeVisible();

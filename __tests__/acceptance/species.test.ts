@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { FAKE_SUGGESTIONS } from '../../test/fakeIdentification';
-import { tap } from '../../test/renderApp';
+import { tapControl } from '../../test/renderApp';
 import { createIdentificationDevice, startSpeciesEntry } from '../../test/stewardshipSteps';
 import { listRows } from '../../test/testDevice';
 
@@ -8,9 +8,9 @@ test('check 11: confirming a suggestion names the entry and marks it confirmed',
   const device = await createIdentificationDevice();
   await startSpeciesEntry(device);
 
-  await tap('Identify');
+  await tapControl('Identify');
   expect(await screen.findAllByRole('radio', { name: /% match/ })).toHaveLength(1);
-  await tap('Confirm Purple coneflower');
+  await tapControl('Confirm Purple coneflower');
 
   expect(await screen.findByText('Confirmed')).toBeVisible();
   expect(await listRows(device, 'speciesEntries')).toMatchObject([

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createSignedInDevice, syncDevice, TEST_EMAIL } from '../../test/accountHelpers';
 import { createTestBurn } from '../../test/burnHelpers';
 import { openBurnLog } from '../../test/burnSteps';
-import { renderApp, tap } from '../../test/renderApp';
+import { renderApp, tapControl } from '../../test/renderApp';
 import { completeSignIn } from '../../test/signInSteps';
 import { createTestDevice, createTestUnit } from '../../test/testDevice';
 
@@ -13,8 +13,8 @@ test('check 8: an entry logged offline shows Pending 1, and syncs after reconnec
   device.services.network.setOnline(false);
   await openBurnLog(device);
 
-  await tap('Log ignition start');
-  await tap('Save entry');
+  await tapControl('Log ignition start');
+  await tapControl('Save entry');
   expect(await screen.findByText('Pending 1')).toBeVisible();
   await act(async () => device.services.network.setOnline(true));
 
@@ -31,9 +31,9 @@ test('check 12: signing in on a second device restores both units', async () => 
   await syncDevice(deviceA);
 
   await renderApp(
-    await createTestDevice({ isFreshInstall: true, endpoints: [deviceA.server.endpoint] }),
+    await createTestDevice({ isFreshInstall: true, endpoints: [deviceA.server.handleRequest] }),
   );
-  await tap('Sign in');
+  await tapControl('Sign in');
   await completeSignIn(deviceA.server);
 
   expect(await screen.findByText('North Pasture')).toBeVisible();

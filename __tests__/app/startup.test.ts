@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { sql } from 'kysely';
 import { openDatabase } from '../../src/services/database/openDatabase';
 import { TEST_COORDINATES } from '../../test/fakeServices';
-import { renderApp, tap } from '../../test/renderApp';
+import { renderApp, tapControl } from '../../test/renderApp';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 import { createTestSqlite } from '../../test/testSqlite';
 
@@ -11,7 +11,7 @@ afterEach(() => jest.restoreAllMocks());
 test('the welcome screen appears only once', async () => {
   const device = await createTestDevice({ isFreshInstall: true });
   await renderApp(device);
-  await tap('Continue without account');
+  await tapControl('Continue without account');
   screen.unmount();
 
   await renderApp(device);
@@ -28,7 +28,7 @@ test('a database that fails to open is reported, and opens whole on a retry', as
   await renderApp(device);
   expect(screen.getByText('Couldn’t open your records')).toBeVisible();
 
-  await tap('Try again');
+  await tapControl('Try again');
 
   expect(await screen.findByText('North Pasture')).toBeVisible();
 });
@@ -70,10 +70,10 @@ test('after a screen crashes, the user can return to the units', async () => {
     throw new Error('map failed to render');
   };
   await renderApp(device);
-  await tap('North Pasture');
-  await tap('Map');
+  await tapControl('North Pasture');
+  await tapControl('Map');
 
-  await tap('Try again');
+  await tapControl('Try again');
 
   expect(await screen.findByRole('button', { name: 'North Pasture' })).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { getAuditDigestContent } from '../../src/features/audits';
 import { calculateDigest, updateRecord } from '../../src/services/records';
 import { createFactors, createTestAudit } from '../../test/auditHelpers';
 import { answerAudit } from '../../test/auditSteps';
-import { fillField, openUnitTab, renderApp, tap } from '../../test/renderApp';
+import { fillField, openUnitTab, renderApp, tapControl } from '../../test/renderApp';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 
 let device;
@@ -17,7 +17,7 @@ beforeEach(async () => {
 async function openWizard() {
   await renderApp(device);
   await openUnitTab('Audits');
-  await tap('New audit');
+  await tapControl('New audit');
 }
 
 test('a step cannot be skipped', async () => {
@@ -28,19 +28,19 @@ test('a step cannot be skipped', async () => {
 
 test('going back shows the earlier answer', async () => {
   await openWizard();
-  await tap(/^High:/, 'radio');
-  await tap('Next');
+  await tapControl(/^High:/, 'radio');
+  await tapControl('Next');
 
-  await tap('Back');
+  await tapControl('Back');
 
   expect(screen.getByRole('radio', { name: /^High:/ })).toBeChecked();
 });
 
 test('closing a started audit asks first', async () => {
   await openWizard();
-  await tap(/^Low:/, 'radio');
+  await tapControl(/^Low:/, 'radio');
 
-  await tap('Close');
+  await tapControl('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -59,7 +59,7 @@ test('the assessor and notes are saved with the audit', async () => {
 
   await fillField('Assessed by', ' Burn boss ');
   await fillField('Notes', 'Disk the east line twice.');
-  await tap('Save audit');
+  await tapControl('Save audit');
 
   expect(await listRows(device, 'audits')).toMatchObject([
     { assessorName: 'Burn boss', notes: 'Disk the east line twice.' },
@@ -81,7 +81,7 @@ test('a double tap saves one audit', async () => {
 
 test('the home card shows the color of the latest audit', async () => {
   await createTestAudit(device, unit.id, { factors: createFactors(3) });
-  device.clock.advance(1000);
+  device.clock.advanceTime(1000);
   await createTestAudit(device, unit.id, { factors: createFactors(2) });
 
   await renderApp(device);
@@ -95,7 +95,7 @@ test('an audit keeps the name that its unit had', async () => {
   await renderApp(device);
 
   await openUnitTab('Audits', 'Renamed');
-  await tap('Green · 9');
+  await tapControl('Green · 9');
 
   expect(await screen.findByText('North Pasture')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createSignedInDevice, TEST_EMAIL } from '../../test/accountHelpers';
 import { createErrorResponse } from '../../test/fakeApi';
 import { createFakeSyncServer } from '../../test/fakeSyncServer';
-import { fillField, renderApp, tap } from '../../test/renderApp';
+import { fillField, renderApp, tapControl } from '../../test/renderApp';
 import { completeSignIn, submitEmail } from '../../test/signInSteps';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 
@@ -12,10 +12,10 @@ async function openSignIn(...endpoints) {
   const server = createFakeSyncServer();
   const device = await createTestDevice({
     isFreshInstall: true,
-    endpoints: [...endpoints, server.endpoint],
+    endpoints: [...endpoints, server.handleRequest],
   });
   await renderApp(device);
-  await tap('Sign in');
+  await tapControl('Sign in');
   return { ...device, server };
 }
 
@@ -38,11 +38,11 @@ test('signing in stores the token in the keychain and opens the home screen', as
 
 test('signing in uploads the local-only records', async () => {
   const server = createFakeSyncServer();
-  const device = await createTestDevice({ endpoints: [server.endpoint] });
+  const device = await createTestDevice({ endpoints: [server.handleRequest] });
   const unit = await createTestUnit(device);
   await renderApp(device);
 
-  await tap('On this phone only');
+  await tapControl('On this phone only');
   await completeSignIn(server);
 
   await screen.findByText('Synced');
@@ -89,7 +89,7 @@ test('an incomplete code asks for all six digits', async () => {
   await submitEmail();
 
   await fillField('Code', '123');
-  await tap('Sign in');
+  await tapControl('Sign in');
 
   expect(await screen.findByText('Enter all 6 digits of the code')).toBeVisible();
 });
@@ -109,11 +109,11 @@ test('an expired code can be replaced with a new one', async () => {
   const { server, clock } = await openSignIn();
   await submitEmail();
   server.expireCodes();
-  await act(async () => clock.advance(600_000));
+  await act(async () => clock.advanceTime(600_000));
 
   await fillField('Code', '123456');
   expect(await screen.findByText(/That code has expired/)).toBeVisible();
-  await tap('Send a new code');
+  await tapControl('Send a new code');
   await fillField('Code', server.getLastCode(TEST_EMAIL));
 
   expect(await screen.findByText('Synced')).toBeVisible();
@@ -123,7 +123,7 @@ test('a countdown replaces the resend button for 30 seconds', async () => {
   const { clock } = await openSignIn();
   await submitEmail();
 
-  await act(async () => clock.advance(29_000));
+  await act(async () => clock.advanceTime(29_000));
 
   expect(screen.getByText('You can ask for a new code in 1 s')).toBeVisible();
   expect(screen.queryByText('Send a new code')).toBeNull();
@@ -165,7 +165,7 @@ describe('after a 401', () => {
   test('signing in again uploads the pending records', async () => {
     const { server } = await launchWithRevokedToken();
 
-    await tap('Sign in again');
+    await tapControl('Sign in again');
     await completeSignIn(server);
 
     await screen.findByText('Synced');
@@ -175,8 +175,8 @@ describe('after a 401', () => {
   test('another account neither sees nor uploads the first account’s records', async () => {
     const { server } = await launchWithRevokedToken();
 
-    await tap('Settings');
-    await tap('Sign in again');
+    await tapControl('Settings');
+    await tapControl('Sign in again');
     await completeSignIn(server, OTHER_EMAIL);
 
     await screen.findByText('Synced');

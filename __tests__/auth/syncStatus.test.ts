@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
 import { getSyncState } from '../../src/features/auth/auth.rules';
 import { createSignedInDevice, syncDevice, TEST_EMAIL } from '../../test/accountHelpers';
-import { fillField, renderApp, tap } from '../../test/renderApp';
+import { fillField, renderApp, tapControl } from '../../test/renderApp';
 import { createTestTree } from '../../test/stewardshipHelpers';
 import { deleteTestRecord, listNoticeKinds, updateTestRecord } from '../../test/syncHelpers';
 import { createTestUnit } from '../../test/testDevice';
@@ -75,7 +75,7 @@ test('a notice is shown after a restart until it is dismissed', async () => {
 
   await renderApp(device);
   expect(await screen.findByText('North Pasture was restored')).toBeVisible();
-  await tap('Got it');
+  await tapControl('Got it');
 
   expect(await listNoticeKinds(device)).toEqual([]);
 });
@@ -98,10 +98,10 @@ test.each([
 
 test('leaving the app sends the latest edit at once', async () => {
   await renderApp(await createSignedInDevice({ server }));
-  await tap('New unit');
+  await tapControl('New unit');
   await fillField('Name', 'Creek Bottom');
   await fillField('Acres', '12');
-  await tap('Save unit');
+  await tapControl('Save unit');
   await screen.findByText('Pending 1');
 
   await changeAppState('background');
@@ -113,14 +113,14 @@ test('a pull while a form is open loses neither the typed text nor the pulled fi
   const device = await createSignedInDevice({ server });
   device.services.createWebSocket = server.createWebSocket;
   await renderApp(device);
-  await tap('North Pasture');
-  await tap('More actions');
-  await tap('Edit unit');
+  await tapControl('North Pasture');
+  await tapControl('More actions');
+  await tapControl('Edit unit');
   await fillField('Name', 'Typed name');
 
   await editOnOtherDevice({ name: 'Pulled name', acres: 55 });
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Typed name');
-  await tap('Save unit');
+  await tapControl('Save unit');
   await changeAppState('background');
 
   await waitFor(() =>

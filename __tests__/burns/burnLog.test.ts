@@ -7,11 +7,11 @@ import {
   createBurnFixture,
   setTestBurnStatus,
 } from '../../test/burnHelpers';
-import { chooseFromMore, openBurnLog } from '../../test/burnSteps';
+import { selectMenuItem, openBurnLog } from '../../test/burnSteps';
 import { TEST_COORDINATES } from '../../test/fakeServices';
 import { createFakeWeather, TEST_OBSERVATION } from '../../test/fakeWeather';
 import { createTestFinalPlan } from '../../test/planHelpers';
-import { fillField, tap } from '../../test/renderApp';
+import { fillField, tapControl } from '../../test/renderApp';
 import { listRows } from '../../test/testDevice';
 
 let device;
@@ -21,15 +21,15 @@ let burn;
 beforeEach(async () => {
   ({ device, unit, burn } = await createBurnFixture({
     unitOverrides: TEST_COORDINATES,
-    endpoints: [createFakeWeather().endpoint],
+    endpoints: [createFakeWeather().handleRequest],
   }));
 });
 
 test('logging ignition replaces the prompt with the time since ignition', async () => {
   await openBurnLog(device);
 
-  await tap('Log ignition start');
-  await tap('Save entry');
+  await tapControl('Log ignition start');
+  await tapControl('Save entry');
 
   expect(await screen.findByText('0 min since ignition')).toBeVisible();
   expect(screen.queryByText('Log ignition start')).toBeNull();
@@ -39,7 +39,7 @@ describe('"Record weather" with a fresh observation', () => {
   beforeEach(async () => {
     await openBurnLog(device);
     await screen.findByText(/Test Airport/);
-    await tap('Record weather');
+    await tapControl('Record weather');
     await screen.findByRole('button', { name: 'Weather' });
   });
 
@@ -50,9 +50,9 @@ describe('"Record weather" with a fresh observation', () => {
   });
 
   test('ignores a second tap that follows the finished write', async () => {
-    await act(async () => device.clock.advance(250));
+    await act(async () => device.clock.advanceTime(250));
 
-    await tap('Record weather');
+    await tapControl('Record weather');
 
     expect(await listRows(device, 'logEntries')).toHaveLength(1);
   });
@@ -60,9 +60,9 @@ describe('"Record weather" with a fresh observation', () => {
   test.each(['Add note', 'Note the action taken'])(
     'offers "%s" until a note follows',
     async label => {
-      await tap(label);
+      await tapControl(label);
       await fillField('Notes', 'Held ignition');
-      await tap('Save entry');
+      await tapControl('Save entry');
 
       expect(await screen.findByText('Held ignition')).toBeVisible();
       expect(screen.queryByText(label)).toBeNull();
@@ -97,7 +97,7 @@ describe('the timeline', () => {
     await addTestReading(device, burn.id, { windMph: 18 });
     await openBurnLog(device);
 
-    await tap('Show weather chart');
+    await tapControl('Show weather chart');
 
     expect(
       await screen.findByLabelText('Wind speed, mph: 1 reading, 1 out of range'),
@@ -110,7 +110,7 @@ describe('the status', () => {
     await addTestEntry(device, burn.id, { kind: 'smoke' });
     await setTestBurnStatus(device, burn.id, 'mopup');
     await openBurnLog(device);
-    await tap('Complete', 'radio');
+    await tapControl('Complete', 'radio');
   }
 
   test.each(['Mop-up', 'Complete'])(
@@ -118,8 +118,8 @@ describe('the status', () => {
     async label => {
       await openBurnLog(device);
 
-      await tap(label, 'radio');
-      await tap('Start mop-up');
+      await tapControl(label, 'radio');
+      await tapControl('Start mop-up');
 
       expect(await screen.findByRole('radio', { name: 'Mop-up', checked: true })).toBeVisible();
     },
@@ -127,10 +127,10 @@ describe('the status', () => {
 
   test('returns to Active when a Cancelled burn is reopened', async () => {
     await openBurnLog(device);
-    await chooseFromMore('Cancel burn');
-    await tap('Cancel burn');
+    await selectMenuItem('Cancel burn');
+    await tapControl('Cancel burn');
 
-    await tap('Reopen burn');
+    await tapControl('Reopen burn');
 
     expect(await screen.findByRole('radio', { name: 'Active' })).toBeChecked();
   });
@@ -139,7 +139,7 @@ describe('the status', () => {
     await openCompletion();
 
     await fillField('Acres burned', '41');
-    await tap('Complete and lock');
+    await tapControl('Complete and lock');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/more than the unit’s 40 acres/);
     expect(await listRows(device, 'burns')).toMatchObject([{ status: 'mopup' }]);
@@ -148,9 +148,9 @@ describe('the status', () => {
   test('becomes Complete with the acres, a late permit and the fingerprint', async () => {
     await openCompletion();
 
-    await tap('Whole unit, 40 acres');
+    await tapControl('Whole unit, 40 acres');
     await fillField('Permit number', 'MO-17');
-    await tap('Complete and lock');
+    await tapControl('Complete and lock');
 
     const [storedBurn] = await listRows(device, 'burns');
     expect(storedBurn).toMatchObject({
@@ -166,12 +166,12 @@ describe('the status', () => {
 
 test('an entry can follow completion, and is labeled', async () => {
   await completeTestBurn(device, burn.id);
-  device.clock.advance(60_000);
+  device.clock.advanceTime(60_000);
   await openBurnLog(device);
 
-  await tap('Add entry');
-  await tap('Mop-up');
-  await tap('Save entry');
+  await tapControl('Add entry');
+  await tapControl('Mop-up');
+  await tapControl('Save entry');
 
   expect(await screen.findByText('Added after completion')).toBeVisible();
 });
@@ -179,11 +179,11 @@ test('an entry can follow completion, and is labeled', async () => {
 describe('the details', () => {
   test('accept a permit after the start', async () => {
     await openBurnLog(device);
-    await tap('Burn details');
+    await tapControl('Burn details');
 
-    await tap('Edit details');
+    await tapControl('Edit details');
     await fillField('Permit number', 'MO-17');
-    await tap('Save details');
+    await tapControl('Save details');
 
     expect(await screen.findByText('MO-17')).toBeVisible();
   });
@@ -192,7 +192,7 @@ describe('the details', () => {
     await completeTestBurn(device, burn.id);
     await openBurnLog(device);
 
-    await tap('Burn details');
+    await tapControl('Burn details');
 
     await screen.findByText('Checked against');
     expect(screen.queryByText('Edit details')).toBeNull();
@@ -206,7 +206,7 @@ describe('the details', () => {
     });
     await openBurnLog(device);
 
-    await tap('Burn details');
+    await tapControl('Burn details');
 
     expect(await screen.findByText('Spring burn')).toBeVisible();
   });

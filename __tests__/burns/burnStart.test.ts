@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { completeTestBurn, createTestBurn } from '../../test/burnHelpers';
-import { chooseFromMore } from '../../test/burnSteps';
+import { selectMenuItem } from '../../test/burnSteps';
 import { TEST_COORDINATES } from '../../test/fakeServices';
 import { createFakeWeather, createTestAlert } from '../../test/fakeWeather';
 import { createTestFinalPlan } from '../../test/planHelpers';
-import { fillField, openUnitTab, renderApp, tap } from '../../test/renderApp';
+import { fillField, openUnitTab, renderApp, tapControl } from '../../test/renderApp';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 
 const FIRST_QUESTION = 'Are the permits and clearances in hand?';
@@ -15,14 +15,14 @@ let unit;
 
 beforeEach(async () => {
   weather = createFakeWeather({ isFailing: true });
-  device = await createTestDevice({ endpoints: [weather.endpoint] });
+  device = await createTestDevice({ endpoints: [weather.handleRequest] });
   unit = await createTestUnit(device, TEST_COORDINATES);
 });
 
 async function openStartScreen() {
   await renderApp(device);
   await openUnitTab('Burns');
-  await tap('Start burn');
+  await tapControl('Start burn');
   await screen.findByLabelText('Permit number');
 }
 
@@ -32,7 +32,7 @@ async function answerQuestion(question, answer) {
 }
 
 async function finishStart(buttonLabel = 'Start burn') {
-  await tap(buttonLabel);
+  await tapControl(buttonLabel);
   await screen.findByText('Timeline');
 }
 
@@ -63,7 +63,7 @@ test('"No plan" can be chosen although a Final plan exists', async () => {
   await createTestFinalPlan(device, unit);
   await openStartScreen();
 
-  await tap('No plan', 'radio');
+  await tapControl('No plan', 'radio');
   await finishStart();
 
   expect(await listRows(device, 'burns')).toMatchObject([{ prescriptionSnapshot: null }]);
@@ -97,7 +97,7 @@ test.each([
 ])('after a No answer, "%s" stores the burn as %s', async (choice, expectedStatus) => {
   await openStartScreen();
   await answerQuestion(FIRST_QUESTION, 'No');
-  await tap('Start burn');
+  await tapControl('Start burn');
 
   await finishStart(choice);
 
@@ -170,7 +170,7 @@ describe('the checklist of a plan', () => {
     await openStartScreen();
     await answerQuestion(FIRST_QUESTION, 'Yes');
 
-    await tap('No plan', 'radio');
+    await tapControl('No plan', 'radio');
 
     expect(screen.getByText('1 of 9 answered')).toBeVisible();
   });
@@ -180,7 +180,7 @@ describe('the checklist of a plan', () => {
     await openStartScreen();
     await finishStart();
 
-    await chooseFromMore('Go/no-go checklist');
+    await selectMenuItem('Go/no-go checklist');
 
     expect(await screen.findByLabelText(PLAN_QUESTION)).toBeVisible();
   });

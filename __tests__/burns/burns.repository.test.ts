@@ -22,7 +22,7 @@ beforeEach(async () => {
   ({ device, unit, plan, burn } = await createBurnFixture());
 });
 
-async function completeFromActive(acresBurned = null) {
+async function completeActiveBurn(acresBurned = null) {
   await setTestBurnStatus(device, burn.id, 'mopup');
   return device.store.write(context => completeBurn(context, burn.id, acresBurned));
 }
@@ -127,14 +127,14 @@ describe('cancelling', () => {
 
 describe('completing', () => {
   test('is refused without a smoke entry', async () => {
-    await expect(completeFromActive()).rejects.toThrow('Add a smoke report');
+    await expect(completeActiveBurn()).rejects.toThrow('Add a smoke report');
   });
 
   test('is refused after the only smoke entry is corrected to a note', async () => {
     const smoke = await addTestEntry(device, burn.id, { kind: 'smoke' });
     await correctTestEntry(device, smoke.id, { kind: 'note' });
 
-    await expect(completeFromActive()).rejects.toThrow('Add a smoke report');
+    await expect(completeActiveBurn()).rejects.toThrow('Add a smoke report');
   });
 
   test('accepts a smoke entry at the end of a chain of corrections', async () => {
@@ -142,14 +142,14 @@ describe('completing', () => {
     const note = await correctTestEntry(device, smoke.id, { kind: 'note' });
     await correctTestEntry(device, note.id, { kind: 'smoke' });
 
-    expect(await completeFromActive()).toMatchObject({ status: 'complete' });
+    expect(await completeActiveBurn()).toMatchObject({ status: 'complete' });
   });
 
   test('ignores the smoke entry of another burn', async () => {
     const otherBurn = await createTestBurn(device, unit.id);
     await addTestEntry(device, otherBurn.id, { kind: 'smoke' });
 
-    await expect(completeFromActive()).rejects.toThrow('Add a smoke report');
+    await expect(completeActiveBurn()).rejects.toThrow('Add a smoke report');
   });
 
   test('accepts the acres of the whole unit', async () => {

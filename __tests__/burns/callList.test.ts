@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { createDialUrl } from '../../src/features/burns/callList.rules';
 import { createBurnFixture } from '../../test/burnHelpers';
 import { openBurnLog } from '../../test/burnSteps';
-import { fillField, tap } from '../../test/renderApp';
+import { fillField, tapControl } from '../../test/renderApp';
 import { listRows } from '../../test/testDevice';
 
 test.each([
@@ -28,14 +28,14 @@ describe('the call list', () => {
       planOverrides: { fields: { notification_contacts: [contact] } },
     }));
     await openBurnLog(device);
-    await tap('Call list');
+    await tapControl('Call list');
   });
 
   test('dials a contact, then logs who was reached', async () => {
-    await tap('Call County dispatch');
-    await tap('Reached', 'radio');
+    await tapControl('Call County dispatch');
+    await tapControl('Reached', 'radio');
     await fillField('Person reached', 'Duty dispatcher');
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     expect(Linking.openURL).toHaveBeenCalledWith('tel:5735550101');
     expect(await screen.findByText(/^1 of \d reached$/)).toBeVisible();
@@ -51,8 +51,8 @@ describe('the call list', () => {
   });
 
   test('assumes no outcome', async () => {
-    await tap('Log outcome for County dispatch');
-    await tap('Save entry');
+    await tapControl('Log outcome for County dispatch');
+    await tapControl('Save entry');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Choose how the call went/);
     expect(await listRows(device, 'logEntries')).toEqual([]);
@@ -61,16 +61,16 @@ describe('the call list', () => {
   test('says so if the device cannot dial', async () => {
     Linking.openURL.mockRejectedValueOnce(new Error('no handler for tel:'));
 
-    await tap('Call County dispatch');
+    await tapControl('Call County dispatch');
 
     expect(await screen.findByText(/The call wasn’t placed/)).toBeVisible();
   });
 
   test('lists a call to a party outside the plan', async () => {
-    await tap('Log a call');
+    await tapControl('Log a call');
     await fillField('Contact', 'Airport tower');
-    await tap('No answer', 'radio');
-    await tap('Save entry');
+    await tapControl('No answer', 'radio');
+    await tapControl('Save entry');
 
     expect(await screen.findByText('Airport tower · No answer')).toBeVisible();
   });

@@ -7,9 +7,9 @@ import {
   createBurnFixture,
   importTestPhoto,
 } from '../../test/burnHelpers';
-import { chooseFromMore, openBurnLog } from '../../test/burnSteps';
+import { selectMenuItem, openBurnLog } from '../../test/burnSteps';
 import { TEST_START_TIME } from '../../test/fakeClock';
-import { fillField, pickDateTime, tap } from '../../test/renderApp';
+import { fillField, pickDateTime, tapControl } from '../../test/renderApp';
 import { listRows } from '../../test/testDevice';
 
 let device;
@@ -34,17 +34,17 @@ describe('a new entry', () => {
   beforeEach(() => openBurnLog(device));
 
   test('takes two taps', async () => {
-    await tap('Spot fire');
-    await tap('Save entry');
+    await tapControl('Spot fire');
+    await tapControl('Save entry');
 
     expect(await listRows(device, 'logEntries')).toMatchObject([{ kind: 'spot' }]);
   });
 
   test('has the time at which its form opened', async () => {
-    await tap('Spot fire');
+    await tapControl('Spot fire');
     await fillField('Notes', 'East line');
-    await act(async () => device.clock.advance(180_000));
-    await tap('Save entry');
+    await act(async () => device.clock.advanceTime(180_000));
+    await tapControl('Save entry');
 
     expect(await listRows(device, 'logEntries')).toMatchObject([
       { at: TEST_START_TIME, recordedAt: '2027-01-09T16:03:00.000Z' },
@@ -52,10 +52,10 @@ describe('a new entry', () => {
   });
 
   test('shows both times if its event was much earlier', async () => {
-    await chooseFromMore('Ignition end');
-    await tap(/^Time, time/);
+    await selectMenuItem('Ignition end');
+    await tapControl(/^Time, time/);
     await pickDateTime('2027-01-09T15:10:00Z');
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     expect(await screen.findByRole('button', { name: 'Ignition end' })).toHaveTextContent(
       /9:10 AM.*Written 10:00 AM/,
@@ -63,25 +63,25 @@ describe('a new entry', () => {
   });
 
   test('is refused with a future time', async () => {
-    await tap('Spot fire');
-    await tap(/^Time, time/);
+    await tapControl('Spot fire');
+    await tapControl(/^Time, time/);
     await pickDateTime('2027-01-10T04:00:00Z');
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     await expectRefusal('That time is in the future');
   });
 
   test('is refused as an empty note', async () => {
-    await chooseFromMore('Note');
-    await tap('Save entry');
+    await selectMenuItem('Note');
+    await tapControl('Save entry');
 
     await expectRefusal('Write a note or add a photo');
   });
 
   test('stores its photo', async () => {
-    await chooseFromMore('Note');
-    await tap('Library');
-    await tap('Save entry');
+    await selectMenuItem('Note');
+    await tapControl('Library');
+    await tapControl('Save entry');
 
     const [{ photoId }] = await listRows(device, 'logEntries');
     expect(await listRows(device, 'photos')).toContainEqual(
@@ -93,19 +93,19 @@ describe('a new entry', () => {
     ['Behavior', ['Backing fire', '1–2 ft'], 'Backing fire · 1–2 ft flames'],
     ['Smoke', ['NE', 'Clear', 'No complaints'], 'Moving toward NE · Roads clear · No complaints'],
   ])('shows the quick choices of %s', async (button, choices, expectedSummary) => {
-    await tap(button);
+    await tapControl(button);
     for (const choice of choices) {
-      await tap(choice, 'radio');
+      await tapControl(choice, 'radio');
     }
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     expect(await screen.findByText(expectedSummary)).toBeVisible();
   });
 
   test('asks before a choice is discarded', async () => {
-    await tap('Behavior');
-    await tap('Head fire', 'radio');
-    await tap('Close');
+    await tapControl('Behavior');
+    await tapControl('Head fire', 'radio');
+    await tapControl('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -114,13 +114,13 @@ describe('a new entry', () => {
 describe('a manual reading', () => {
   beforeEach(async () => {
     await openBurnLog(device);
-    await tap('Record weather');
+    await tapControl('Record weather');
   });
 
   test('stores an empty field as null', async () => {
     await fillField('Wind speed', ' 7,5 ');
-    await tap('Southwest', 'radio');
-    await tap('Save entry');
+    await tapControl('Southwest', 'radio');
+    await tapControl('Save entry');
 
     expect(await screen.findByText('Partly checked')).toBeVisible();
     expect(await listRows(device, 'logEntries')).toMatchObject([
@@ -134,15 +134,15 @@ describe('a manual reading', () => {
     [{ 'Wind speed': '12', Gusts: '8' }, 'Gusts can’t be below the wind speed'],
   ])('of %j is refused', async (texts, expectedMessage) => {
     await fillFields(texts);
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     await expectRefusal(expectedMessage);
   });
 
   test('gets its RH from the wet bulb', async () => {
-    await tap('Get RH from wet bulb', 'checkbox');
+    await tapControl('Get RH from wet bulb', 'checkbox');
     await fillFields({ Temperature: '80', 'Wet bulb': '60', Elevation: '5,000' });
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     expect(await listRows(device, 'logEntries')).toMatchObject([
       { rh: 33, kindDetails: { wetBulbF: 60, elevationFt: 5000 } },
@@ -154,9 +154,9 @@ describe('a manual reading', () => {
     [{ Temperature: '100', 'Wet bulb': '20', Elevation: '0' }, 'Wet bulb is too far below'],
     [{ Temperature: '60', 'Wet bulb': '50' }, 'Enter the elevation'],
   ])('with the bulb values %j is refused', async (texts, expectedMessage) => {
-    await tap('Get RH from wet bulb', 'checkbox');
+    await tapControl('Get RH from wet bulb', 'checkbox');
     await fillFields(texts);
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     await expectRefusal(expectedMessage);
   });
@@ -165,13 +165,13 @@ describe('a manual reading', () => {
 describe('a correction', () => {
   async function openCorrection(entryTitle) {
     await openBurnLog(device);
-    await tap(entryTitle);
-    await tap('Correct entry');
+    await tapControl(entryTitle);
+    await tapControl('Correct entry');
   }
 
   async function saveCorrection() {
     await fillField('Reason for the correction', 'Misread');
-    await tap('Save correction');
+    await tapControl('Save correction');
     await screen.findByText('Correction: Misread');
     return (await listRows(device, 'logEntries')).find(entry => entry.correctsEntryId);
   }
@@ -193,7 +193,7 @@ describe('a correction', () => {
     await addTestReading(device, burn.id, { windMph: 8 });
     await openCorrection('Weather');
 
-    await tap('Save correction');
+    await tapControl('Save correction');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/Say why/);
   });
@@ -228,8 +228,8 @@ describe('a correction', () => {
     await openCorrection('Weather');
     await fillField('Wind speed', 'invalid');
 
-    await tap('Weather');
-    await tap('Note');
+    await tapControl('Weather');
+    await tapControl('Note');
     await fillField('Notes', 'Meant for another burn');
 
     expect(await saveCorrection()).toMatchObject({

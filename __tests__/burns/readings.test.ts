@@ -109,7 +109,7 @@ describe('a live reading', () => {
     [60_000, 2],
   ])('that is recorded again after %i ms gives %i entries', async (delayMs, expectedCount) => {
     await addTestLiveReading(device, burn.id);
-    device.clock.advance(delayMs);
+    device.clock.advanceTime(delayMs);
     await addTestLiveReading(device, burn.id);
 
     expect(await listRows(device, 'logEntries')).toHaveLength(expectedCount);

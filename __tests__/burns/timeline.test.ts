@@ -53,7 +53,7 @@ test('a time six minutes ahead is refused', async () => {
 
 test('a correction marks the original and carries its reason', async () => {
   const original = await addNote('West line');
-  device.clock.advance(120_000);
+  device.clock.advanceTime(120_000);
 
   const correction = await correctTestEntry(device, original.id, { kind: 'note' }, 'Wrong line');
 
@@ -81,14 +81,14 @@ test('the latest version of each independent correction is marked as competing',
 
 test('an entry written after completion is labeled as added', async () => {
   burn = await completeTestBurn(device, burn.id);
-  device.clock.advance(1000);
+  device.clock.advanceTime(1000);
 
   expect(await getLabels(await addNote('Patrol'))).toEqual(['Added after completion']);
 });
 
 test('an earlier entry that the digest does not cover is labeled as received', async () => {
   const entry = await addNote('From another device');
-  device.clock.advance(1000);
+  device.clock.advanceTime(1000);
   const completeBurn = await completeTestBurn(device, burn.id);
 
   burn = { ...completeBurn, entryIds: completeBurn.entryIds.filter(id => id !== entry.id) };

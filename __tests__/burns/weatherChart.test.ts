@@ -84,7 +84,7 @@ test.each([
   [['Jan 9, 10:00 AM', 'Jan 10, 10:00 AM'], millisecondsInDay],
 ])('the time axis is labeled %j', async (expectedLabels, spanMs) => {
   await addTestReading(device, burn.id, { rh: 40 });
-  device.clock.advance(spanMs);
+  device.clock.advanceTime(spanMs);
   await addTestReading(device, burn.id, { rh: 45 });
 
   const [panel] = await buildPanels();

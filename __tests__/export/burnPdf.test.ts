@@ -91,9 +91,9 @@ describe('the summary page', () => {
     beforeEach(async () => {
       burn = await createPlannedBurn();
       const entry = await addTestReading(device, burn.id, { windMph: 18 });
-      device.clock.advance(MINUTE_MS);
+      device.clock.advanceTime(MINUTE_MS);
       await completeTestBurn(device, burn.id);
-      device.clock.advance(MINUTE_MS);
+      device.clock.advanceTime(MINUTE_MS);
       const input = { kind: 'weather', reading: { windMph: 8 }, at: entry.at };
       await correctTestEntry(device, entry.id, input, 'Typed 18 for 8');
     });
@@ -135,10 +135,10 @@ describe('the attachments', () => {
 
   test('hold only the last audit before the burn', async () => {
     await createTestAudit(device, unit.id, { notes: 'First walk' });
-    device.clock.advance(MINUTE_MS);
+    device.clock.advanceTime(MINUTE_MS);
     await createTestAudit(device, unit.id, { notes: 'Second walk' });
     const burn = await createTestBurn(device, unit.id);
-    device.clock.advance(MINUTE_MS);
+    device.clock.advanceTime(MINUTE_MS);
     await createTestAudit(device, unit.id, { notes: 'Third walk' });
 
     expect((await exportBurn(burn)).text.match(/\w+ walk/g)).toEqual(['Second walk']);
@@ -186,7 +186,7 @@ describe('the timeline', () => {
   test('links a corrected entry and its replacement', async () => {
     const burn = await createTestBurn(device, unit.id);
     const entry = await addTestEntry(device, burn.id, { kind: 'spot', text: 'East line' });
-    device.clock.advance(MINUTE_MS);
+    device.clock.advanceTime(MINUTE_MS);
     await correctTestEntry(device, entry.id, { kind: 'spot', text: 'West line' }, 'Wrong side');
 
     const { text } = await exportBurn(burn);
@@ -198,7 +198,7 @@ describe('the timeline', () => {
   test('labels an entry that was added after completion', async () => {
     const burn = await createTestBurn(device, unit.id);
     await completeTestBurn(device, burn.id);
-    device.clock.advance(MINUTE_MS);
+    device.clock.advanceTime(MINUTE_MS);
     await addTestEntry(device, burn.id, { kind: 'note', text: 'Stump rekindled' });
 
     expect((await exportBurn(burn)).text).toContain('Stump rekindled Added after completion');

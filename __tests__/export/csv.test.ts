@@ -148,7 +148,7 @@ describe('log entries', () => {
   test('link a correction and its original', async () => {
     const burn = await createTestBurn(device, unit.id);
     const original = await addTestEntry(device, burn.id, { kind: 'spot' });
-    device.clock.advance(1000);
+    device.clock.advanceTime(1000);
     const correction = await correctTestEntry(device, original.id, { kind: 'mopup' }, 'Wrong kind');
 
     expect(await exportRows('Log entries')).toMatchObject([

@@ -5,7 +5,7 @@ import { createTestBurn, addTestReading } from '../../test/burnHelpers';
 import { overwriteRow } from '../../test/exportHelpers';
 import { TEST_API_URL } from '../../test/fakeApi';
 import { readPdf } from '../../test/pdfReader';
-import { openUnitTab, renderApp, tap } from '../../test/renderApp';
+import { openUnitTab, renderApp, tapControl } from '../../test/renderApp';
 import { createTestTree } from '../../test/stewardshipHelpers';
 import { createTestDevice, createTestUnit } from '../../test/testDevice';
 
@@ -23,14 +23,14 @@ afterEach(() => jest.restoreAllMocks());
 
 async function openUnitExport() {
   await renderApp(device);
-  await tap('North Pasture');
-  await tap('Export unit');
+  await tapControl('North Pasture');
+  await tapControl('Export unit');
   await screen.findByText('What to export');
 }
 
 async function shareFormat(formatName) {
-  await tap(formatName, 'radio');
-  await tap(`Share ${formatName}`);
+  await tapControl(formatName, 'radio');
+  await tapControl(`Share ${formatName}`);
   await screen.findByText('Export ready');
 }
 
@@ -48,7 +48,7 @@ async function startPausedExport() {
       }),
   );
   await openUnitExport();
-  await tap('Share PDF');
+  await tapControl('Share PDF');
   await waitFor(() => expect(shareSheet.stageFile).toHaveBeenCalled());
   return () => act(async () => resolveStaging());
 }
@@ -58,8 +58,8 @@ test('shares an audit as a PDF while offline', async () => {
   device.services.network.setOnline(false);
   await renderApp(device);
   await openUnitTab('Audits');
-  await tap(/Green · 9/);
-  await tap('Export');
+  await tapControl(/Green · 9/);
+  await tapControl('Export');
 
   await shareFormat('PDF');
 
@@ -85,7 +85,7 @@ test('widens the scope to all units of the client', async () => {
   await createTestUnit(device, { name: 'Creek Bottom', clientName: 'Cedar Hill Farm' });
   await openUnitExport();
 
-  await tap(/^All of this client’s units/, 'radio');
+  await tapControl(/^All of this client’s units/, 'radio');
   await shareFormat('CSV');
 
   expect(shareSheet.sharedFiles).toMatchObject([
@@ -101,7 +101,7 @@ test('says how many records of an earlier client the client scope excludes', asy
   await overwriteRow(device, 'units', unit.id, { clientName: 'Gum Creek' });
   await openUnitExport();
 
-  await tap(/^All of this client’s units/, 'radio');
+  await tapControl(/^All of this client’s units/, 'radio');
 
   expect(screen.getByText('1 record is left out')).toBeOnTheScreen();
   expect(screen.getByText(/“Whole unit” export has it/)).toBeOnTheScreen();
@@ -120,9 +120,9 @@ test('applies the saved unit preference', async () => {
 test('offers JSON only while the scope has a locked record', async () => {
   await createTestAudit(device, unit.id);
   await openUnitExport();
-  await tap('JSON', 'radio');
+  await tapControl('JSON', 'radio');
 
-  await tap(/^Stewardship/, 'radio');
+  await tapControl(/^Stewardship/, 'radio');
 
   expect(screen.queryByRole('radio', { name: 'JSON' })).toBeNull();
   expect(screen.getByRole('radio', { name: 'PDF' })).toBeChecked();
@@ -131,7 +131,7 @@ test('offers JSON only while the scope has a locked record', async () => {
 test('explains an empty scope and disables sharing', async () => {
   await openUnitExport();
 
-  await tap(/^Stewardship/, 'radio');
+  await tapControl(/^Stewardship/, 'radio');
 
   expect(screen.getByText('Nothing to export yet')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
@@ -142,7 +142,7 @@ test('shares the same files again after the share sheet was cancelled', async ()
   await openUnitExport();
   await shareFormat('CSV');
 
-  await tap('Share again');
+  await tapControl('Share again');
 
   expect(listSharedNames()).toEqual(['North Pasture - Units 2027-01-09.csv']);
 });
@@ -156,7 +156,7 @@ test('shows progress while it writes the files', async () => {
 test('does not share a cancelled export', async () => {
   const resumeExport = await startPausedExport();
 
-  await tap('Cancel');
+  await tapControl('Cancel');
   await resumeExport();
   await shareFormat('CSV');
 
@@ -166,9 +166,9 @@ test('does not share a cancelled export', async () => {
 test('does not share an export after the user has left the screen', async () => {
   const resumeExport = await startPausedExport();
 
-  await tap('Back');
+  await tapControl('Back');
   await resumeExport();
-  await tap('Export unit');
+  await tapControl('Export unit');
   await shareFormat('CSV');
 
   expect(listSharedNames()).toEqual(['North Pasture - Units 2027-01-09.csv']);
@@ -178,10 +178,10 @@ test('offers another attempt after a file could not be written', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   jest.spyOn(shareSheet, 'stageFile').mockRejectedValueOnce(new Error('ENOSPC'));
   await openUnitExport();
-  await tap('Share PDF');
+  await tapControl('Share PDF');
   await screen.findByText('Couldn’t export');
 
-  await tap('Try again');
+  await tapControl('Try again');
 
   expect(await screen.findByText('Export ready')).toBeOnTheScreen();
 });
@@ -191,10 +191,10 @@ test('shows a fingerprint mismatch before it shares anything', async () => {
   await overwriteRow(device, 'audits', audit.id, { notes: 'Altered' });
   await openUnitExport();
 
-  await tap('Share PDF');
+  await tapControl('Share PDF');
   await screen.findByText('1 record doesn’t match its fingerprint');
   expect(listSharedNames()).toEqual([]);
 
-  await tap('Share anyway');
+  await tapControl('Share anyway');
   expect(listSharedNames()).toEqual(['North Pasture - Unit records 2027-01-09.pdf']);
 });

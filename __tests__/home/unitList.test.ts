@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { insertRecord } from '../../src/services/records';
 import { addTestEntry, createTestBurn } from '../../test/burnHelpers';
-import { fillField, renderApp, tap } from '../../test/renderApp';
+import { fillField, renderApp, tapControl } from '../../test/renderApp';
 import { createTestDevice, createTestUnit } from '../../test/testDevice';
 
 const SEARCH_LABEL = 'Search name, county or client';
@@ -66,7 +66,7 @@ test.each([
 test('a client chip lists that client’s units in any spelling', async () => {
   await renderApp(device);
 
-  await tap(/^gum creek$/i, 'radio');
+  await tapControl(/^gum creek$/i, 'radio');
 
   expect(getListedNames()).toEqual(['Block 2', 'Block 10']);
 });
@@ -99,7 +99,7 @@ test('the banner of a lit burn opens its log', async () => {
   await addTestEntry(device, burn.id, { kind: 'ignition_start' });
   await renderApp(device);
 
-  await tap('Block 2 is burning');
+  await tapControl('Block 2 is burning');
 
   expect(await screen.findByText('Timeline')).toBeVisible();
 });

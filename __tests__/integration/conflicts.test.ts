@@ -13,7 +13,7 @@ import {
   getPendingCount,
   listNoticeKinds,
   listUnitNames,
-  syncInOrder,
+  syncDevicesInOrder,
   updateTestRecord,
 } from '../../test/syncHelpers';
 import { createTestUnit, listRows } from '../../test/testDevice';
@@ -28,7 +28,7 @@ beforeEach(async () => {
   deviceA = await fixture.addDevice();
   unit = await createTestUnit(deviceA);
   draft = await createFilledTestDraft(deviceA, unit);
-  await syncInOrder(deviceA);
+  await syncDevicesInOrder(deviceA);
   deviceB = await fixture.addDevice({ clock: createFakeClock('2027-01-09T18:00:00.000Z') });
 });
 
@@ -47,11 +47,11 @@ test('an entry logged offline at 10:00 and pushed at 18:00 reaches a device that
   const burn = await createTestBurn(deviceA, unit.id);
   const entry = await addTestEntry(deviceA, burn.id, { kind: 'ignition_start' });
   await createTestTree(deviceB, unit.id);
-  await syncInOrder(deviceB);
+  await syncDevicesInOrder(deviceB);
 
-  deviceA.clock.advance(8 * millisecondsInHour);
+  deviceA.clock.advanceTime(8 * millisecondsInHour);
   deviceA.services.network.setOnline(true);
-  await syncInOrder(deviceA, deviceB);
+  await syncDevicesInOrder(deviceA, deviceB);
 
   expect(await findRow(deviceB, 'logEntries', entry.id)).toEqual(entry);
 });
@@ -61,11 +61,11 @@ test('a clock that is a year ahead blocks neither later changes nor a rename', a
     clock: createFakeClock('2028-01-09T16:00:00.000Z'),
   });
   await updateTestRecord(fastDevice, 'units', unit.id, { name: 'From next year' });
-  await syncInOrder(fastDevice, deviceB);
+  await syncDevicesInOrder(fastDevice, deviceB);
 
   await createTestUnit(deviceA, { name: 'Later' });
   await updateTestRecord(deviceB, 'units', unit.id, { name: 'Renamed' });
-  await syncInOrder(deviceA, deviceB, fastDevice);
+  await syncDevicesInOrder(deviceA, deviceB, fastDevice);
 
   expect(await listUnitNames(deviceB)).toEqual(['Later', 'Renamed']);
   expect(await listUnitNames(fastDevice)).toEqual(['Later', 'Renamed']);
@@ -75,16 +75,16 @@ describe.each([
   { firstName: 'A', expectedNotices: [[], ['unit_restored']] },
   { firstName: 'B', expectedNotices: [['deletion_cancelled'], []] },
 ])('when $firstName pushes first', ({ firstName, expectedNotices }) => {
-  const syncBoth = () =>
+  const syncBothDevices = () =>
     firstName === 'A'
-      ? syncInOrder(deviceA, deviceB, deviceA)
-      : syncInOrder(deviceB, deviceA, deviceB);
+      ? syncDevicesInOrder(deviceA, deviceB, deviceA)
+      : syncDevicesInOrder(deviceB, deviceA, deviceB);
 
   test('A’s Final plan is intact, and B’s later edit is a conflict copy', async () => {
     const { digest, title } = await finalizeTestDraft(deviceA, draft);
     await updateTestDraft(deviceB, draft.id, { title: 'Edited on B' });
 
-    await syncBoth();
+    await syncBothDevices();
 
     expect(await findRow(deviceB, 'plans', draft.id)).toMatchObject({
       status: 'final',
@@ -105,7 +105,7 @@ describe.each([
     );
     const burn = await createTestBurn(deviceB, unit.id, { planId: draft.id });
 
-    await syncBoth();
+    await syncBothDevices();
 
     const plan = await findPlanByDigest(deviceB.store.database, unit.id, burn.planDigest);
     expect(plan).toMatchObject({
@@ -120,7 +120,7 @@ describe.each([
     await updateTestDraft(deviceA, draft.id, { title: 'Edited on A' });
     await deleteTestRecord(deviceB, 'plans', draft.id);
 
-    await syncBoth();
+    await syncBothDevices();
 
     expect(await listConflictCopies(deviceA)).toMatchObject([
       { title: 'Edited on A', deleted: false },
@@ -133,14 +133,14 @@ describe.each([
 
     beforeEach(async () => {
       burn = await createTestBurn(deviceA, unit.id, { permitNumber: null });
-      await syncInOrder(deviceA, deviceB);
+      await syncDevicesInOrder(deviceA, deviceB);
       await updateTestRecord(deviceA, 'burns', burn.id, { permitNumber: 'P-17' });
     });
 
     test('survives B’s move to Mop-up', async () => {
       await updateTestRecord(deviceB, 'burns', burn.id, { status: 'mopup' });
 
-      await syncBoth();
+      await syncBothDevices();
 
       expect(await listRows(deviceB, 'burns')).toMatchObject([
         { status: 'mopup', permitNumber: 'P-17' },
@@ -151,7 +151,7 @@ describe.each([
     test('becomes a note on the burn that B completed', async () => {
       await completeTestBurn(deviceB, burn.id, 30);
 
-      await syncBoth();
+      await syncBothDevices();
 
       expect(await listRows(deviceB, 'logEntries')).toContainEqual(
         expect.objectContaining({ burnId: burn.id, text: expect.stringContaining('P-17') }),
@@ -161,11 +161,11 @@ describe.each([
   });
 
   test('B’s burn survives A’s deletion of the unit', async () => {
-    deviceA.clock.advance(8 * millisecondsInHour);
+    deviceA.clock.advanceTime(8 * millisecondsInHour);
     await deleteTestRecord(deviceA, 'units', unit.id);
     await createTestBurn(deviceB, unit.id);
 
-    await syncBoth();
+    await syncBothDevices();
 
     expect(await listUnitNames(deviceA)).toEqual(['North Pasture']);
     expect(await listRows(deviceA, 'burns')).toHaveLength(1);
@@ -176,11 +176,11 @@ describe.each([
 
 test('a pulled edit that an open editor overwrites is kept as a conflict copy', async () => {
   await updateTestDraft(deviceA, draft.id, { title: 'Edited on A' });
-  await syncInOrder(deviceA, deviceB);
+  await syncDevicesInOrder(deviceA, deviceB);
 
   await updateTestDraft(deviceB, draft.id, { title: 'Typed on B' });
   await markChangeConcurrent(deviceB.store.database, draft.id);
-  await syncInOrder(deviceB);
+  await syncDevicesInOrder(deviceB);
 
   expect(await listConflictCopies(deviceB)).toMatchObject([{ title: 'Edited on A' }]);
 });
@@ -189,18 +189,18 @@ test('a pending edit creates no conflict copy when its device signs in again', a
   await updateTestDraft(deviceA, draft.id, { title: 'Edited on A' });
 
   await fixture.signInDevice(deviceA);
-  await syncInOrder(deviceB);
+  await syncDevicesInOrder(deviceB);
 
   expect(await listRows(deviceB, 'plans')).toMatchObject([{ title: 'Edited on A' }]);
 });
 
 test('the device whose completion lost is told, and keeps its entries', async () => {
   const burn = await createTestBurn(deviceA, unit.id);
-  await syncInOrder(deviceA, deviceB);
+  await syncDevicesInOrder(deviceA, deviceB);
   await completeTestBurn(deviceA, burn.id, 30);
   await completeTestBurn(deviceB, burn.id, 35);
 
-  await syncInOrder(deviceA, deviceB, deviceA);
+  await syncDevicesInOrder(deviceA, deviceB, deviceA);
 
   expect(await listNoticeKinds(deviceB)).toEqual(['completion_superseded']);
   expect(await listRows(deviceB, 'burns')).toMatchObject([{ acresBurned: 30 }]);
@@ -220,7 +220,7 @@ test('an invalid change stays visible and pending, and the changes around it syn
     .where('id', '=', id)
     .execute();
 
-  await syncInOrder(deviceA, deviceB);
+  await syncDevicesInOrder(deviceA, deviceB);
 
   expect(await listUnitNames(deviceB)).toEqual(['1', '3', 'North Pasture']);
   expect(await listUnitNames(deviceA)).toContain('2');
@@ -238,7 +238,7 @@ test('a batch that is sent five times at once leaves one version of each record'
   deviceB.apiClient.post = async (url, body) =>
     (await Promise.all(Array.from({ length: 5 }, () => post(url, body))))[4];
 
-  await syncInOrder(deviceA, deviceB, deviceA);
+  await syncDevicesInOrder(deviceA, deviceB, deviceA);
 
   expect(await listRows(deviceA, 'trees')).toHaveLength(1);
   expect(await listConflictCopies(deviceA)).toHaveLength(1);

@@ -11,7 +11,7 @@ import {
   deleteTestRecord,
   getPendingCount,
   startEngine,
-  syncInOrder,
+  syncDevicesInOrder,
   updateTestRecord,
 } from '../../test/syncHelpers';
 import { createTestUnit } from '../../test/testDevice';
@@ -100,7 +100,7 @@ const ACTIONS = {
     target: ['burns', 'active'],
     run: ({ device }, { id }) => completeTestBurn(device, id),
   },
-  sync: { weight: 6, run: ({ device }) => syncInOrder(device) },
+  sync: { weight: 6, run: ({ device }) => syncDevicesInOrder(device) },
   // The following steps run while its requests are in flight.
   startSync: {
     weight: 2,
@@ -113,7 +113,7 @@ const ACTIONS = {
     weight: 3,
     run({ device, choice }) {
       device.responsesUntilLoss = 1 + (choice % 2);
-      return syncInOrder(device);
+      return syncDevicesInOrder(device);
     },
   },
   restart: { weight: 2, run: ({ device }) => startEngine(device) },
@@ -151,7 +151,7 @@ async function runSteps(devices, seed) {
   for (const [index, { name, deviceIndex, choice }] of generateSteps(seed).entries()) {
     const { target, run } = ACTIONS[name];
     const step = { device: devices[deviceIndex], choice, marker: `[${index}]` };
-    step.device.clock.advance(20);
+    step.device.clock.advanceTime(20);
     const record = target && (await chooseRecord(step, ...target));
     if (record || !target) {
       results[name].push(await run(step, record));
@@ -168,7 +168,7 @@ test.each(SEEDS)('three devices converge and lose nothing, seed %d', async seed 
 
   const results = await runSteps(devices, seed);
   devices.forEach(device => (device.responsesUntilLoss = Infinity));
-  await syncInOrder(...devices, ...devices);
+  await syncDevicesInOrder(...devices, ...devices);
 
   const records = await readAllRecords(await fixture.addDevice());
   for (const device of devices) {

@@ -24,7 +24,7 @@ import {
   getPendingCount,
   listUnitNames,
   startEngine,
-  syncInOrder,
+  syncDevicesInOrder,
 } from '../../test/syncHelpers';
 import { createTestUnit, listRows } from '../../test/testDevice';
 
@@ -55,7 +55,7 @@ beforeEach(async () => {
   await createTestTree(device, unit.id);
   await createTestWaterObservation(device, unit.id);
   await createConfirmedSpeciesEntry(device, unit.id);
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
   expectedRecords = await readAllRecords(device);
   expectedFiles = new Map(device.services.files.contents);
 });
@@ -124,7 +124,7 @@ test('deleting and restoring a unit uploads what the server lost in a restore fr
 
   await deleteTestRecord(device, 'units', id);
   await device.store.write(context => restoreUnit(context, id));
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expectedRecords.units = (await readAllRecords(device)).units;
   await expectFullRestore(await fixture.addDevice());
@@ -151,7 +151,7 @@ test('after account deletion, another device is refused and erases nothing', asy
   const [{ id: accountId }] = await listRows(device, 'accounts');
 
   await device.engine.deleteAccount({ keepsLocalData: false });
-  await syncInOrder(otherDevice);
+  await syncDevicesInOrder(otherDevice);
 
   expect(otherDevice.engine.getActivity()).toBe('unauthorized');
   expect((await readdir(fixture.server.photoDirectory, { recursive: true })).join()).not.toContain(
@@ -176,7 +176,7 @@ test('a record that is saved while the server is down syncs after its restart', 
   expect(await device.engine.syncNow()).toBe(false);
 
   await fixture.server.restart();
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(await getPendingCount(device)).toBe(0);
 });

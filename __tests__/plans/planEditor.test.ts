@@ -9,8 +9,8 @@ import {
   finalizeTestDraft,
   updateTestDraft,
 } from '../../test/planHelpers';
-import { changeOnOtherDevice, openPlan, openSection, readPlan } from '../../test/planSteps';
-import { fillField, pickDateTime, tap } from '../../test/renderApp';
+import { updatePlanOnOtherDevice, openPlan, openSection, readPlan } from '../../test/planSteps';
+import { fillField, pickDateTime, tapControl } from '../../test/renderApp';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 
 let device;
@@ -55,7 +55,7 @@ describe('autosave', () => {
     await screen.findByText('Couldn’t save your last change');
 
     await sql`PRAGMA query_only = OFF`.execute(device.store.database);
-    await tap('Try again');
+    await tapControl('Try again');
 
     expect((await readPlan(device, draft.id)).fields.objectives).toBe('Kill cedars');
   });
@@ -63,11 +63,11 @@ describe('autosave', () => {
   test('a Draft can be renamed', async () => {
     await createTestDraft(device, unit);
     await openPlan(device);
-    await tap('More actions');
-    await tap('Rename');
+    await tapControl('More actions');
+    await tapControl('Rename');
 
     await fillField('Plan name', ' Fall  burn ');
-    await tap('Done');
+    await tapControl('Done');
 
     expect(await screen.findByRole('heading', { name: 'Fall burn' })).toBeVisible();
   });
@@ -93,7 +93,7 @@ describe('numbers', () => {
       await openSection(device, 'Prescription');
       await fillField('Minimum temperature', '-');
 
-      await tap(buttonName);
+      await tapControl(buttonName);
 
       expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
     },
@@ -115,7 +115,7 @@ test('the wind rose toggles directions and stores them in compass order', async 
   await openSection(device, 'Prescription');
 
   for (const direction of ['West', 'South', 'East']) {
-    await tap(direction, 'checkbox');
+    await tapControl(direction, 'checkbox');
   }
 
   expect((await readPlan(device, draft.id)).rxWindDirs).toEqual(['S', 'W']);
@@ -125,7 +125,7 @@ test('a date picked in the evening is stored as the local calendar day', async (
   const draft = await createTestDraft(device, unit, { templateId: 'FL_FFS' });
   await openSection(device, 'Preparer and authorization');
 
-  await tap(/^Planned burn date/);
+  await tapControl(/^Planned burn date/);
   await pickDateTime('2027-03-01T22:00:00-06:00');
 
   expect((await readPlan(device, draft.id)).fields.planned_burn_date).toBe('2027-03-01');
@@ -135,7 +135,7 @@ test('a map photo is stored with the plan', async () => {
   const draft = await createTestDraft(device, unit);
   await openSection(device, 'Map');
 
-  await tap('Library');
+  await tapControl('Library');
   await screen.findByRole('button', { name: 'Retake' });
 
   const [photo] = await listRows(device, 'photos');
@@ -156,8 +156,8 @@ describe('lists', () => {
     (await readPlan(device, draft.id)).fields.ignition_steps.map(step => step.action);
 
   test('a typed row is stored and a blank row is not', async () => {
-    await tap('Add step');
-    await tap('Add step');
+    await tapControl('Add step');
+    await tapControl('Add step');
 
     await fillField('Step 4, Action', 'Mop up');
 
@@ -167,15 +167,15 @@ describe('lists', () => {
   test('a moved row keeps its typed text', async () => {
     await fillField('Step 2, Action', 'Test fire at A');
 
-    await tap('Move Step 2 up');
+    await tapControl('Move Step 2 up');
 
     expect(screen.getByLabelText('Step 1, Action')).toHaveDisplayValue('Test fire at A');
     expect(await readActions()).toEqual(['Test fire at A', 'Head fire']);
   });
 
   test('a filled row is removed after confirmation', async () => {
-    await tap('Remove Step 1');
-    await tap('Remove');
+    await tapControl('Remove Step 1');
+    await tapControl('Remove');
 
     expect(await readActions()).toEqual(['Test fire']);
   });
@@ -194,7 +194,7 @@ describe('a change from another device while the user types', () => {
   });
 
   const receiveChanges = fields =>
-    changeOnOtherDevice(device, draft.id, otherDevice =>
+    updatePlanOnOtherDevice(device, draft.id, otherDevice =>
       updateTestDraft(otherDevice, draft.id, { fields }),
     );
 
@@ -216,7 +216,7 @@ describe('a change from another device while the user types', () => {
   ])('to the same field offers "%s"', async (buttonName, expectedText) => {
     await receiveChanges({ objectives: 'Typed there' });
 
-    await tap(buttonName);
+    await tapControl(buttonName);
 
     expect(screen.getByLabelText('Objectives')).toHaveDisplayValue(expectedText);
     expect((await readPlan(device, draft.id)).fields.objectives).toBe(expectedText);
@@ -231,7 +231,7 @@ describe('a change from another device while the user types', () => {
   });
 
   test('that deletes the Draft is undone by the next keystroke', async () => {
-    await changeOnOtherDevice(device, draft.id, ({ store }) =>
+    await updatePlanOnOtherDevice(device, draft.id, ({ store }) =>
       store.write(context => setDraftDeleted(context, draft.id, true)),
     );
     await screen.findByText('Deleted on another device');
@@ -245,11 +245,11 @@ describe('a change from another device while the user types', () => {
   });
 
   test('that finalizes the Draft moves further text to one conflict copy', async () => {
-    await changeOnOtherDevice(device, draft.id, finalizeTestDraft);
+    await updatePlanOnOtherDevice(device, draft.id, finalizeTestDraft);
 
     await fillField('Objectives', 'Still');
     await fillField('Objectives', 'Still typing');
-    await tap('Done');
+    await tapControl('Done');
 
     expect(await screen.findByText('Conflict copy')).toBeVisible();
     expect(await listRows(device, 'plans')).toMatchObject([

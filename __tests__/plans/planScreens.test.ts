@@ -7,7 +7,7 @@ import {
   createTestFinalPlan,
 } from '../../test/planHelpers';
 import { openPlan, readPlan } from '../../test/planSteps';
-import { fillField, openUnitTab, renderApp, tap } from '../../test/renderApp';
+import { fillField, openUnitTab, renderApp, tapControl } from '../../test/renderApp';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 
 let device;
@@ -21,7 +21,7 @@ beforeEach(async () => {
 test('a new plan uses the format of the unit’s state by default', async () => {
   await openPlan(device, /^New plan$/);
 
-  await tap('Create plan');
+  await tapControl('Create plan');
 
   expect(await screen.findByText('Georgia · Draft · Saved')).toBeVisible();
 });
@@ -34,7 +34,7 @@ test('Finalize lists every empty field and inverted range', async () => {
   });
   await openPlan(device);
 
-  await tap('Finalize');
+  await tapControl('Finalize');
 
   expect(screen.getByText('Fix 4 things to finalize')).toBeVisible();
   expect(screen.getByText('Minimum RH 60% is above maximum 55%')).toBeVisible();
@@ -44,11 +44,11 @@ test('Finalize lists every empty field and inverted range', async () => {
 test('a listed problem opens its field, and filling the field resolves it', async () => {
   await createFilledTestDraft(device, unit, { fields: { mopup_standards: null } });
   await openPlan(device);
-  await tap('Finalize');
+  await tapControl('Finalize');
 
-  await tap('Mop-up standard is empty');
+  await tapControl('Mop-up standard is empty');
   await fillField('Mop-up standard', 'Cold within 50 ft of the line');
-  await tap('Done');
+  await tapControl('Done');
 
   expect(await screen.findByText('Ready to finalize')).toBeVisible();
 });
@@ -92,24 +92,24 @@ test('an Archived plan can start a burn only after it is unarchived', async () =
   await createTestFinalPlan(device, unit);
   await openPlan(device);
 
-  await tap('More actions');
-  await tap('Archive');
+  await tapControl('More actions');
+  await tapControl('Archive');
   await screen.findByText('Archived and locked');
   expect(screen.queryByRole('button', { name: 'Start burn' })).toBeNull();
 
-  await tap('More actions');
-  await tap('Unarchive');
+  await tapControl('More actions');
+  await tapControl('Unarchive');
   expect(await screen.findByRole('button', { name: 'Start burn' })).toBeVisible();
 });
 
 test('Undo restores a deleted Draft', async () => {
   const draft = await createTestDraft(device, unit);
   await openPlan(device);
-  await tap('More actions');
-  await tap('Delete draft');
+  await tapControl('More actions');
+  await tapControl('Delete draft');
   await screen.findByText('No plans yet');
 
-  await tap('Undo');
+  await tapControl('Undo');
 
   expect(await screen.findByText('Spring burn')).toBeVisible();
   expect((await readPlan(device, draft.id)).deleted).toBe(false);
@@ -120,10 +120,10 @@ test('a plan is duplicated to the unit that the user picks', async () => {
   await createTestFinalPlan(device, unit);
   await openPlan(device);
 
-  await tap('Duplicate');
-  await tap('For another unit');
+  await tapControl('Duplicate');
+  await tapControl('For another unit');
   await fillField('Search name, county or client', 'creek');
-  await tap(/^Creek Bottom/);
+  await tapControl(/^Creek Bottom/);
 
   expect(await screen.findByText('Missouri MDC · Draft · Saved')).toBeVisible();
   expect(await listRows(device, 'plans')).toMatchObject([
@@ -138,8 +138,8 @@ test('a conflict copy is labeled in the list and links to the other version', as
   await renderApp(device);
   await openUnitTab('Plans');
 
-  await tap('Conflict copy');
-  await tap('Open the other version');
+  await tapControl('Conflict copy');
+  await tapControl('Open the other version');
 
   expect(await screen.findByText('Final and locked')).toBeVisible();
 });

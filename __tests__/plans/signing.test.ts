@@ -9,12 +9,12 @@ import {
   createTestFinalPlan,
   updateTestDraft,
 } from '../../test/planHelpers';
-import { changeOnOtherDevice, openPlan, readPlan } from '../../test/planSteps';
-import { fillField, tap } from '../../test/renderApp';
+import { updatePlanOnOtherDevice, openPlan, readPlan } from '../../test/planSteps';
+import { fillField, tapControl } from '../../test/renderApp';
 import { createTestUnit } from '../../test/testDevice';
 
 describe('createSignaturePath', () => {
-  const createScribble = pointCount =>
+  const createStroke = pointCount =>
     Array.from({ length: pointCount }, (_, index) => ({
       x: (index * 37) % 350,
       y: (index * 91) % 200,
@@ -37,7 +37,7 @@ describe('createSignaturePath', () => {
     [1, 6000],
     [3000, 3],
   ])('fits %d strokes of %d points in the length limit', (strokeCount, pointCount) => {
-    const path = createSignaturePath(Array(strokeCount).fill(createScribble(pointCount)));
+    const path = createSignaturePath(Array(strokeCount).fill(createStroke(pointCount)));
 
     expect(path.length).toBeLessThanOrEqual(MAX_TEXT_LENGTH);
   });
@@ -55,13 +55,13 @@ describe('the signing screen', () => {
   async function openSigning(overrides = {}) {
     const draft = await createFilledTestDraft(device, unit, overrides);
     await openPlan(device);
-    await tap('Finalize');
+    await tapControl('Finalize');
     await screen.findByText('What you are locking');
     return draft;
   }
 
   async function drawSignature(roleName) {
-    await tap(`Sign as ${roleName}`);
+    await tapControl(`Sign as ${roleName}`);
     const gesture = createGestureController('signature-pad');
     await act(async () => {
       gesture.begin({ x: 10, y: 10 });
@@ -69,7 +69,7 @@ describe('the signing screen', () => {
       gesture.update({ x: 110, y: 60 });
       gesture.end();
     });
-    await tap('Use signature');
+    await tapControl('Use signature');
   }
 
   test('stores the name, certification number, drawing and time', async () => {
@@ -78,7 +78,7 @@ describe('the signing screen', () => {
     await fillField('Burn manager, Name', ' Burn boss ');
     await fillField('Burn manager, Certification number', 'MO-17');
     await drawSignature('burn manager');
-    await tap('Finalize and lock');
+    await tapControl('Finalize and lock');
 
     expect(await screen.findByText('Signed Jan 9, 2027, 10:00 AM CST')).toBeVisible();
     expect((await readPlan(device, draft.id)).signatures).toEqual([
@@ -96,7 +96,7 @@ describe('the signing screen', () => {
     await openSigning();
 
     await fillField('Burn manager, Name', 'Burn boss');
-    await tap('Finalize and lock');
+    await tapControl('Finalize and lock');
 
     expect(await screen.findByText('Finalized Jan 9, 2027, 10:00 AM CST')).toBeVisible();
     expect(await screen.findByText('Not signed')).toBeVisible();
@@ -135,7 +135,7 @@ describe('the signing screen', () => {
     const draft = await openSigning();
     await drawSignature('burn manager');
 
-    await tap('Finalize and lock');
+    await tapControl('Finalize and lock');
 
     expect(await screen.findByText('Add the name of the person who signs')).toBeVisible();
     expect((await readPlan(device, draft.id)).status).toBe('draft');
@@ -145,15 +145,15 @@ describe('the signing screen', () => {
     const draft = await openSigning();
     await fillField('Burn manager, Name', 'Burn boss');
     await drawSignature('burn manager');
-    await changeOnOtherDevice(device, draft.id, otherDevice =>
+    await updatePlanOnOtherDevice(device, draft.id, otherDevice =>
       updateTestDraft(otherDevice, draft.id, { rxWindMaxMph: 25 }),
     );
 
-    await tap('Finalize and lock');
+    await tapControl('Finalize and lock');
     expect((await readPlan(device, draft.id)).status).toBe('draft');
 
-    await tap('Review latest version');
-    await tap('Finalize and lock');
+    await tapControl('Review latest version');
+    await tapControl('Finalize and lock');
     expect(await readPlan(device, draft.id)).toMatchObject({
       status: 'final',
       rxWindMaxMph: 25,

@@ -11,12 +11,12 @@ jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const CSV_FILE = { name: 'log.csv', mimeType: 'text/csv', content: '65 °F', encoding: 'utf8' };
 
-async function stageAndShare(files) {
+async function stageAndShareFiles(files) {
   return shareSheet.shareFiles(await Promise.all(files.map(shareSheet.stageFile)));
 }
 
 async function shareSingleFile(overrides = {}) {
-  await stageAndShare([{ ...CSV_FILE, ...overrides }]);
+  await stageAndShareFiles([{ ...CSV_FILE, ...overrides }]);
   return fileURLToPath(Share.open.mock.lastCall[0].url);
 }
 
@@ -32,7 +32,7 @@ beforeEach(() => {
 afterEach(deleteAllFiles);
 
 test('shares one file from the cache directory with its MIME type', async () => {
-  await expect(stageAndShare([CSV_FILE])).resolves.toBe('shared');
+  await expect(stageAndShareFiles([CSV_FILE])).resolves.toBe('shared');
 
   expect(Share.open).toHaveBeenCalledWith({
     url: expect.stringContaining(`file://${CachesDirectoryPath}/`),
@@ -59,7 +59,7 @@ test.each([
 });
 
 test('keeps the content of two files with the same name', async () => {
-  await stageAndShare([CSV_FILE, { ...CSV_FILE, content: '70 °F' }]);
+  await stageAndShareFiles([CSV_FILE, { ...CSV_FILE, content: '70 °F' }]);
 
   const { urls } = Share.open.mock.lastCall[0];
   expect(urls.map(url => fs.readFileSync(fileURLToPath(url), 'utf8'))).toEqual(['65 °F', '70 °F']);
@@ -68,7 +68,7 @@ test('keeps the content of two files with the same name', async () => {
 test('reports a dismissed sheet as cancelled', async () => {
   Share.open.mockResolvedValue({ success: false, dismissedAction: true, message: 'CANCELED' });
 
-  await expect(stageAndShare([CSV_FILE])).resolves.toBe('cancelled');
+  await expect(stageAndShareFiles([CSV_FILE])).resolves.toBe('cancelled');
 });
 
 test('keeps a recent export for the receiving app', async () => {
@@ -90,5 +90,5 @@ test('deletes an export that is older than seven days', async () => {
 });
 
 test('rejects an empty file list', async () => {
-  await expect(stageAndShare([])).rejects.toThrow('files is empty');
+  await expect(stageAndShareFiles([])).rejects.toThrow('files is empty');
 });

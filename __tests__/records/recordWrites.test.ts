@@ -65,7 +65,7 @@ test('an edit moves the record to the end of the queue', async () => {
 
 test('updatedAt increases even if the clock moves back', async () => {
   const unit = await createTestUnit(device);
-  device.clock.advance(-60_000);
+  device.clock.advanceTime(-60_000);
 
   const renamedUnit = await renameUnit(unit, 'Renamed');
 

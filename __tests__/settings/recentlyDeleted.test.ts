@@ -4,7 +4,7 @@ import { listDeletedRecords } from '../../src/features/settings/settings.reposit
 import { calculateDaysLeft } from '../../src/features/settings/settings.rules';
 import { createFakeClock, TEST_START_TIME } from '../../test/fakeClock';
 import { createTestDraft } from '../../test/planHelpers';
-import { renderApp, tap } from '../../test/renderApp';
+import { renderApp, tapControl } from '../../test/renderApp';
 import {
   createConfirmedSpeciesEntry,
   createTestTree,
@@ -14,7 +14,7 @@ import {
   createSyncingDevice,
   deleteTestRecord,
   findRow,
-  syncInOrder,
+  syncDevicesInOrder,
 } from '../../test/syncHelpers';
 import { createTestDevice, createTestUnit } from '../../test/testDevice';
 
@@ -52,13 +52,13 @@ test.each([
     const device = await createTestDevice();
     const { id } = await createRecord(device, await createTestUnit(device));
     await deleteTestRecord(device, table, id);
-    device.clock.advance(12.5 * millisecondsInDay);
+    device.clock.advanceTime(12.5 * millisecondsInDay);
     await renderApp(device);
-    await tap('Settings');
-    await tap(/^Recently deleted/);
+    await tapControl('Settings');
+    await tapControl(/^Recently deleted/);
     expect(await screen.findByText('18 days left')).toBeVisible();
 
-    await tap(`Restore ${name}`);
+    await tapControl(`Restore ${name}`);
 
     expect(await screen.findByText('Nothing deleted')).toBeVisible();
     expect(await findRow(device, table, id)).toMatchObject({ deleted: false });
@@ -77,7 +77,7 @@ test('a synced deletion is dated by the server’s clock', async () => {
   const device = await createSyncingDevice({ clock: createFakeClock('2028-01-09T16:00:00Z') });
   await createDeletedUnit(device);
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(await listDeletedRecords(device.store.database)).toMatchObject([
     { deletedAt: expect.stringMatching(/^2027/) },

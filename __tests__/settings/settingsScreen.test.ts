@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getSettings } from '../../src/services/settings/settings.repository';
 import { createSignedInDevice, syncDevice, TEST_EMAIL } from '../../test/accountHelpers';
 import { createFakeSyncServer } from '../../test/fakeSyncServer';
-import { renderApp, tap } from '../../test/renderApp';
+import { renderApp, tapControl } from '../../test/renderApp';
 import { completeSignIn } from '../../test/signInSteps';
 import { createTestSpeciesEntry, createTestTree } from '../../test/stewardshipHelpers';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
@@ -22,22 +22,22 @@ beforeEach(async () => {
 
 async function openSettings(targetDevice = device) {
   await renderApp(targetDevice);
-  await tap('Settings');
+  await tapControl('Settings');
 }
 
 async function deleteAccount(choice) {
   await openSettings();
-  await tap('Delete account');
-  await tap(choice, 'radio');
-  await tap('Delete account');
-  await tap('Delete for good');
+  await tapControl('Delete account');
+  await tapControl(choice, 'radio');
+  await tapControl('Delete account');
+  await tapControl('Delete for good');
 }
 
 test('"Sync now" updates the last sync time', async () => {
   await openSettings();
-  await act(async () => device.clock.advance(600_000));
+  await act(async () => device.clock.advanceTime(600_000));
 
-  await tap('Sync now');
+  await tapControl('Sync now');
 
   expect(await screen.findByText('Last synced Jan 9, 2027, 10:10 AM CST')).toBeVisible();
 });
@@ -46,7 +46,7 @@ test('a failed "Sync now" says why', async () => {
   await openSettings();
   failingPath = '/sync/pull';
 
-  await tap('Sync now');
+  await tapControl('Sync now');
 
   expect(await screen.findByText(/Your records are safe on this phone/)).toBeVisible();
 });
@@ -74,8 +74,8 @@ test('a photo that failed to upload is listed', async () => {
 test('the unit preferences are saved', async () => {
   await openSettings();
 
-  await tap('°C', 'radio');
-  await tap('km/h', 'radio');
+  await tapControl('°C', 'radio');
+  await tapControl('km/h', 'radio');
 
   expect(await screen.findByRole('radio', { name: 'km/h', checked: true })).toBeVisible();
   expect(await getSettings(device.store.database)).toMatchObject({
@@ -86,9 +86,9 @@ test('the unit preferences are saved', async () => {
 
 test('signing in from Settings returns to Settings', async () => {
   const server = createFakeSyncServer();
-  await openSettings(await createTestDevice({ endpoints: [server.endpoint] }));
+  await openSettings(await createTestDevice({ endpoints: [server.handleRequest] }));
 
-  await tap('Sign in');
+  await tapControl('Sign in');
   await completeSignIn(server);
 
   expect(await screen.findByText(TEST_EMAIL)).toBeVisible();
@@ -100,7 +100,7 @@ test('signing out warns about pending changes with their count', async () => {
   device.services.network.setOnline(false);
   await openSettings();
 
-  await tap('Sign out');
+  await tapControl('Sign out');
 
   expect(await screen.findByText('2 changes haven’t synced')).toBeVisible();
 });
@@ -108,8 +108,8 @@ test('signing out warns about pending changes with their count', async () => {
 test('after signing out, no screen shows the account’s records', async () => {
   await openSettings();
 
-  await tap('Sign out');
-  await tap('Sign out');
+  await tapControl('Sign out');
+  await tapControl('Sign out');
 
   expect(await screen.findByText('No burn units yet')).toBeVisible();
   expect(screen.getByText('On this phone only')).toBeVisible();

@@ -6,8 +6,8 @@ import { getRecord, updateRecord } from '../../src/services/records';
 import { createSignedInDevice, syncDevice } from '../../test/accountHelpers';
 import { exportCsvRows } from '../../test/exportHelpers';
 import { createErrorResponse } from '../../test/fakeApi';
-import { FAKE_SUGGESTIONS, fakeIdentificationEndpoint } from '../../test/fakeIdentification';
-import { openUnitTab, renderApp, tap } from '../../test/renderApp';
+import { FAKE_SUGGESTIONS, handleIdentifyRequest } from '../../test/fakeIdentification';
+import { openUnitTab, renderApp, tapControl } from '../../test/renderApp';
 import { completeSignIn } from '../../test/signInSteps';
 import { createTestSpeciesEntry, importTestPhoto } from '../../test/stewardshipHelpers';
 import { createIdentificationDevice } from '../../test/stewardshipSteps';
@@ -85,7 +85,7 @@ test.each(ENTRY_EDITS)(
       .mockReturnValue(MODEL_UNAVAILABLE)
       .mockImplementationOnce(async request => {
         editedEntry = await applyEdit(device);
-        return fakeIdentificationEndpoint(request);
+        return handleIdentifyRequest(request);
       });
 
     await runBackgroundTask();
@@ -99,7 +99,7 @@ describe('an earlier change that another device pushes after the identification'
     await syncDevice(device);
     const otherDevice = await createSignedInDevice({ server: device.server });
     const editedRecord = await applyEdit(otherDevice);
-    device.clock.advance(60_000);
+    device.clock.advanceTime(60_000);
     await runBackgroundTask();
     abortController.abort();
     for (const syncingDevice of [device, otherDevice, device]) {
@@ -155,7 +155,7 @@ describe('the export of a second device', () => {
     await runBackgroundTask();
     secondDevice = await createSignedInDevice({
       server: device.server,
-      endpoints: [fakeIdentificationEndpoint],
+      endpoints: [handleIdentifyRequest],
     });
   });
 
@@ -194,7 +194,7 @@ test('a failure is retried after 5 s and then after 30 s', async () => {
 
   const requestCounts = [];
   for (const elapsedMs of [4_999, 1, 29_999, 1]) {
-    device.clock.advance(elapsedMs);
+    device.clock.advanceTime(elapsedMs);
     await task.waitUntilIdle();
     requestCounts.push(device.handleIdentify.mock.calls.length);
   }
@@ -224,15 +224,15 @@ test('a photo that the server lacks does not block another entry', async () => {
 });
 
 test('signing in on the home screen identifies the entries saved without an account', async () => {
-  const endpoints = [fakeIdentificationEndpoint, device.server.endpoint];
+  const endpoints = [handleIdentifyRequest, device.server.handleRequest];
   const localDevice = await createTestDevice({ endpoints });
   await createTestSpeciesEntry(localDevice, (await createTestUnit(localDevice)).id);
   await renderApp(localDevice);
-  await tap('On this phone only');
+  await tapControl('On this phone only');
   await completeSignIn(device.server);
 
   await openUnitTab('Stewardship');
-  await tap('Species', 'radio');
+  await tapControl('Species', 'radio');
 
   expect(await screen.findByText('Ready to confirm')).toBeVisible();
 });

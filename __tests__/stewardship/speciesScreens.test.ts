@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { TEST_EMAIL } from '../../test/accountHelpers';
 import { createErrorResponse } from '../../test/fakeApi';
-import { FAKE_SUGGESTIONS, fakeIdentificationEndpoint } from '../../test/fakeIdentification';
+import { FAKE_SUGGESTIONS, handleIdentifyRequest } from '../../test/fakeIdentification';
 import { TEST_COORDINATES } from '../../test/fakeServices';
 import { createFakeSyncServer } from '../../test/fakeSyncServer';
 import { createFakeCameraView } from '../../test/fakeViews';
-import { fillField, tap } from '../../test/renderApp';
+import { fillField, tapControl } from '../../test/renderApp';
 import { completeSignIn } from '../../test/signInSteps';
 import { createConfirmedSpeciesEntry } from '../../test/stewardshipHelpers';
 import {
@@ -31,16 +31,16 @@ async function startDelayedIdentification() {
   let sendReply;
   device.handleIdentify.mockReturnValueOnce(new Promise(resolve => (sendReply = resolve)));
   await startSpeciesEntry(device);
-  await tap('Identify');
+  await tapControl('Identify');
   await screen.findByText('Looking for a match');
   return () =>
     act(async () => sendReply({ status: 200, data: { suggestions: FAKE_SUGGESTIONS.plant } }));
 }
 
 async function replacePhoto() {
-  await tap('Retake');
-  await tap('Take photo');
-  await tap('Capture');
+  await tapControl('Retake');
+  await tapControl('Take photo');
+  await tapControl('Capture');
 }
 
 describe('identification', () => {
@@ -48,11 +48,11 @@ describe('identification', () => {
     const { photoFiles } = device.server.getAccount(TEST_EMAIL);
     device.handleIdentify.mockImplementation(request =>
       photoFiles.has(JSON.parse(request.data).photoId)
-        ? fakeIdentificationEndpoint(request)
+        ? handleIdentifyRequest(request)
         : createErrorResponse(404, 'not_found'),
     );
     await startSpeciesEntry(device);
-    await tap('Identify');
+    await tapControl('Identify');
 
     expect(await screen.findByText('87% match')).toBeVisible();
   });
@@ -61,18 +61,18 @@ describe('identification', () => {
     const suggestions = [{ name: 'Sea oats', scientificName: null, confidence: 0.49 }];
     device.handleIdentify.mockReturnValue({ status: 200, data: { suggestions } });
     await startSpeciesEntry(device);
-    await tap('Identify');
+    await tapControl('Identify');
     await screen.findByText('No confident match');
 
     expect(screen.queryByText('Sea oats')).toBeNull();
-    await tap('Save entry');
+    await tapControl('Save entry');
     await expectSavedEntry({ commonName: null, aiSuggestions: suggestions });
   });
 
   test('a suggestion that is not confirmed is not saved as the name', async () => {
     await startSpeciesEntry(device);
-    await tap('Identify');
-    await tap('Save without confirming');
+    await tapControl('Identify');
+    await tapControl('Save without confirming');
 
     await expectSavedEntry({ commonName: null, confirmed: false });
   });
@@ -82,7 +82,7 @@ describe('identification', () => {
     await fillField('Common name', 'Wiregrass');
     await deliverReply();
     await screen.findByRole('radio', { name: /Purple coneflower/, checked: false });
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     await expectSavedEntry({ commonName: 'Wiregrass', nameSource: 'typed', confirmed: true });
   });
@@ -90,22 +90,22 @@ describe('identification', () => {
   test('tapping a suggestion selects it over a typed name', async () => {
     await startSpeciesEntry(device);
     await fillField('Common name', 'Daisy');
-    await tap('Identify');
-    await tap(/Purple coneflower/, 'radio');
-    await tap('Confirm Purple coneflower');
+    await tapControl('Identify');
+    await tapControl(/Purple coneflower/, 'radio');
+    await tapControl('Confirm Purple coneflower');
 
     await expectSavedEntry({ commonName: 'Purple coneflower', nameSource: 'suggested' });
   });
 
   test.each([
-    ['category', () => tap('Bird', 'radio')],
+    ['category', () => tapControl('Bird', 'radio')],
     ['photo', replacePhoto],
   ])('a reply for an earlier %s is dropped', async (_changedField, changeRequest) => {
     const deliverReply = await startDelayedIdentification();
     await changeRequest();
     await deliverReply();
     await fillField('Common name', 'Field sparrow');
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     await expectSavedEntry({ aiSuggestions: null });
   });
@@ -113,7 +113,7 @@ describe('identification', () => {
   test('an entry saved offline becomes "Ready to confirm" after reconnecting', async () => {
     device.services.network.setOnline(false);
     await startSpeciesEntry(device);
-    await tap('Save for later');
+    await tapControl('Save for later');
     await screen.findByRole('button', { name: 'Identify later' });
 
     await act(async () => device.services.network.setOnline(true));
@@ -123,13 +123,13 @@ describe('identification', () => {
 
   test('without an account the screen offers sign-in, and keeps the photo', async () => {
     const server = createFakeSyncServer();
-    device = await createTestDevice({ endpoints: [fakeIdentificationEndpoint, server.endpoint] });
+    device = await createTestDevice({ endpoints: [handleIdentifyRequest, server.handleRequest] });
     await createTestUnit(device);
     await startSpeciesEntry(device);
     await screen.findByText('Sign in to identify');
-    await tap('Sign in');
+    await tapControl('Sign in');
     await completeSignIn(server);
-    await tap('Identify');
+    await tapControl('Identify');
 
     expect(await screen.findByText('87% match')).toBeVisible();
   });
@@ -140,7 +140,7 @@ describe('identification', () => {
       return createErrorResponse(401, 'unauthorized');
     });
     await startSpeciesEntry(device);
-    await tap('Identify');
+    await tapControl('Identify');
 
     expect(await screen.findByText('Sign in to identify')).toBeVisible();
   });
@@ -148,9 +148,9 @@ describe('identification', () => {
   test('without a model the screen says so, and the entry saves as "Identify later"', async () => {
     device.handleIdentify.mockReturnValue(createErrorResponse(503, 'model_unavailable'));
     await startSpeciesEntry(device);
-    await tap('Identify');
+    await tapControl('Identify');
     await screen.findByText('Identification isn’t available right now');
-    await tap('Save for later');
+    await tapControl('Save for later');
 
     expect(await screen.findByText('Identify later')).toBeVisible();
   });
@@ -158,8 +158,8 @@ describe('identification', () => {
   test('a failed request can be repeated', async () => {
     device.handleIdentify.mockReturnValueOnce(createErrorResponse(500, 'internal_error'));
     await startSpeciesEntry(device);
-    await tap('Identify');
-    await tap('Try again');
+    await tapControl('Identify');
+    await tapControl('Try again');
 
     expect(await screen.findByText('87% match')).toBeVisible();
   });
@@ -168,12 +168,12 @@ describe('identification', () => {
 describe('a new entry', () => {
   async function openNewEntry() {
     await openStewardshipList(device, 'Species');
-    await tap('Add species');
+    await tapControl('Add species');
   }
 
   test('needs a photo or a name', async () => {
     await openNewEntry();
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     expect(await screen.findByText('Type a name or add a photo')).toBeVisible();
   });
@@ -181,18 +181,18 @@ describe('a new entry', () => {
   test('is named after the scientific name if only that is typed', async () => {
     await openNewEntry();
     await fillField('Scientific name', 'Aristida stricta');
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     await expectSavedEntry({ commonName: 'Aristida stricta', confirmed: true });
   });
 
   test('takes the current location with a camera photo', async () => {
     await openNewEntry();
-    await tap('Take photo');
-    await tap('Capture');
+    await tapControl('Take photo');
+    await tapControl('Capture');
     await screen.findByText('Current location, within 16 ft');
     await fillField('Common name', 'Wiregrass');
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     await expectSavedEntry(TEST_COORDINATES);
   });
@@ -200,10 +200,10 @@ describe('a new entry', () => {
   test('takes a library photo, and no location, if the camera is denied', async () => {
     device.services.CameraView = createFakeCameraView('denied');
     await openNewEntry();
-    await tap('Take photo');
-    await tap('Library');
+    await tapControl('Take photo');
+    await tapControl('Library');
     await fillField('Common name', 'Wiregrass');
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     await expectSavedEntry({ photoId: expect.any(String), lat: null, lon: null });
   });
@@ -213,26 +213,26 @@ describe('an entry with a confirmed suggestion', () => {
   beforeEach(async () => {
     await createConfirmedSpeciesEntry(device, device.unit.id);
     await openStewardshipList(device, 'Species');
-    await tap('Purple coneflower');
+    await tapControl('Purple coneflower');
   });
 
   test('stays suggested when it is saved again', async () => {
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     await expectSavedEntry({ commonName: 'Purple coneflower', nameSource: 'suggested' });
   });
 
   test('stays suggested when the category is changed and changed back', async () => {
-    await tap('Bird', 'radio');
-    await tap('Plant', 'radio');
-    await tap('Save entry');
+    await tapControl('Bird', 'radio');
+    await tapControl('Plant', 'radio');
+    await tapControl('Save entry');
 
     await expectSavedEntry({ nameSource: 'suggested', aiSuggestions: FAKE_SUGGESTIONS.plant });
   });
 
   test('keeps its name as typed, and gains no point, when the photo is replaced', async () => {
     await replacePhoto();
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     await expectSavedEntry({
       commonName: 'Purple coneflower',
@@ -244,7 +244,7 @@ describe('an entry with a confirmed suggestion', () => {
 
   test('loses the suggested scientific name when another name is typed', async () => {
     await fillField('Common name', 'Black-eyed Susan');
-    await tap('Save entry');
+    await tapControl('Save entry');
 
     await expectSavedEntry({
       commonName: 'Black-eyed Susan',
@@ -254,7 +254,7 @@ describe('an entry with a confirmed suggestion', () => {
   });
 
   test('becomes unconfirmed when its name is removed', async () => {
-    await tap('Remove the name and save');
+    await tapControl('Remove the name and save');
 
     await expectSavedEntry({ commonName: null, scientificName: null, confirmed: false });
   });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { updateRecord } from '../../src/services/records';
 import { TEST_COORDINATES } from '../../test/fakeServices';
 import { TAPPED_MAP_COORDINATES } from '../../test/fakeViews';
-import { fillField, pickDateTime, tap } from '../../test/renderApp';
+import { fillField, pickDateTime, tapControl } from '../../test/renderApp';
 import {
   createConfirmedSpeciesEntry,
   createTestTree,
@@ -20,7 +20,7 @@ beforeEach(async () => {
 
 async function startTree() {
   await openStewardshipList(device, 'Trees');
-  await tap('Add trees');
+  await tapControl('Add trees');
   await fillField('Species', ' Post  oak ');
   await fillField('DBH', '14,5');
 }
@@ -29,8 +29,8 @@ test('a new tree is listed and added to the total of its species', async () => {
   await createTestTree(device, unit.id, { species: 'post oak', dbhIn: 10, count: 2 });
   await startTree();
   await fillField('Count', '3');
-  await tap('Dead', 'radio');
-  await tap('Save');
+  await tapControl('Dead', 'radio');
+  await tapControl('Save');
 
   expect(await screen.findByText('14.5 in DBH · 3 stems')).toBeVisible();
   expect(screen.getByText('5 stems, including 3 dead')).toBeVisible();
@@ -45,7 +45,7 @@ test.each([
 ])('%s "%s" is refused with "%s"', async (label, text, expectedMessage) => {
   await startTree();
   await fillField(label, text);
-  await tap('Save');
+  await tapControl('Save');
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
   expect(await listRows(device, 'trees')).toEqual([]);
@@ -69,12 +69,12 @@ test('species are suggested from other units, but not from hidden ones', async (
 test('"Save and add another" keeps the species but not the measurements or the point', async () => {
   await startTree();
   await fillField('Count', '4');
-  await tap('Poor', 'radio');
-  await tap('My location');
-  await tap('Save and add another');
+  await tapControl('Poor', 'radio');
+  await tapControl('My location');
+  await tapControl('Save and add another');
   await screen.findByText('Post oak saved');
   await fillField('DBH', '8');
-  await tap('Save');
+  await tapControl('Save');
 
   expect(await listRows(device, 'trees')).toMatchObject([
     { species: 'Post oak', dbhIn: 14.5, count: 4, condition: 'poor', ...TEST_COORDINATES },
@@ -87,8 +87,8 @@ test('a location requested for one tree never reaches the next', async () => {
   device.services.location.getCurrentLocation = () =>
     new Promise(resolve => (deliverLocation = resolve));
   await startTree();
-  await tap('My location');
-  await tap('Save and add another');
+  await tapControl('My location');
+  await tapControl('Save and add another');
   await screen.findByText('Post oak saved');
 
   await act(async () =>
@@ -101,19 +101,19 @@ test('a location requested for one tree never reaches the next', async () => {
 test('"Save and add another" keeps a date that the user chose', async () => {
   const observedAt = '2027-01-02T15:00:00.000Z';
   await startTree();
-  await tap(/^Observed, date/);
+  await tapControl(/^Observed, date/);
   await pickDateTime(observedAt);
-  await tap('Save and add another');
+  await tapControl('Save and add another');
   await fillField('DBH', '8');
-  await tap('Save');
+  await tapControl('Save');
 
   expect(await listRows(device, 'trees')).toMatchObject([{ observedAt }, { observedAt }]);
 });
 
 test('closing after "Save and add another" needs no confirmation', async () => {
   await startTree();
-  await tap('Save and add another');
-  await tap('Close');
+  await tapControl('Save and add another');
+  await tapControl('Close');
 
   expect(await screen.findByText('14.5 in DBH · 1 stem')).toBeVisible();
 });
@@ -122,9 +122,9 @@ test('editing a tree changes neither its point nor its date', async () => {
   const untouchedFields = { lat: 30.123456789, lon: -84.987654321, observedAt: null };
   await createTestTree(device, unit.id, untouchedFields);
   await openStewardshipList(device, 'Trees');
-  await tap('Post oak');
+  await tapControl('Post oak');
   await fillField('DBH', '15');
-  await tap('Save');
+  await tapControl('Save');
 
   expect(await listRows(device, 'trees')).toMatchObject([{ dbhIn: 15, ...untouchedFields }]);
 });
@@ -132,12 +132,12 @@ test('editing a tree changes neither its point nor its date', async () => {
 test('a denied location offers the map', async () => {
   device.services.location.getCurrentLocation = async () => ({ status: 'denied' });
   await startTree();
-  await tap('My location');
+  await tapControl('My location');
   await screen.findByText('Place the pin on the map or type the coordinates.');
-  await tap('Place pin');
-  await tap(/map/i);
-  await tap('Use this point');
-  await tap('Save');
+  await tapControl('Place pin');
+  await tapControl(/map/i);
+  await tapControl('Use this point');
+  await tapControl('Save');
 
   expect(await listRows(device, 'trees')).toMatchObject([TAPPED_MAP_COORDINATES]);
 });
@@ -145,13 +145,13 @@ test('a denied location offers the map', async () => {
 test('a water observation saves its type, condition, notes and date', async () => {
   const observedAt = '2027-01-02T15:00:00.000Z';
   await openStewardshipList(device, 'Water');
-  await tap('Add observation');
-  await tap('Spring', 'radio');
-  await tap('Low');
+  await tapControl('Add observation');
+  await tapControl('Spring', 'radio');
+  await tapControl('Low');
   await fillField('Notes', 'Barely running');
-  await tap(/^Observed, date/);
+  await tapControl(/^Observed, date/);
   await pickDateTime(observedAt);
-  await tap('Save observation');
+  await tapControl('Save observation');
 
   expect(await listRows(device, 'waterObservations')).toMatchObject([
     { type: 'spring', condition: 'Low', notes: 'Barely running', observedAt },
@@ -161,14 +161,14 @@ test('a water observation saves its type, condition, notes and date', async () =
 test('saving an observation keeps a field that changed while its form was open', async () => {
   const { id } = await createTestWaterObservation(device, unit.id);
   await openStewardshipList(device, 'Water');
-  await tap('Pond');
+  await tapControl('Pond');
   await fillField('Notes', 'Wood ducks');
   await act(() =>
     device.store.write(context =>
       updateRecord(context, 'waterObservations', id, { condition: 'Muddy' }),
     ),
   );
-  await tap('Save observation');
+  await tapControl('Save observation');
 
   expect(await listRows(device, 'waterObservations')).toMatchObject([
     { condition: 'Muddy', notes: 'Wood ducks' },
@@ -182,11 +182,11 @@ test.each([
 ])('Undo restores a record deleted from %s', async (listName, createRecord, title, emptyTitle) => {
   await createRecord(device, unit.id);
   await openStewardshipList(device, listName);
-  await tap(title);
-  await tap(/^Delete/);
+  await tapControl(title);
+  await tapControl(/^Delete/);
   await screen.findByText(emptyTitle);
 
-  await tap('Undo');
+  await tapControl('Undo');
 
   expect(await screen.findByRole('button', { name: title })).toBeVisible();
 });

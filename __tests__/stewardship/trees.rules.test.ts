@@ -3,7 +3,7 @@ import {
   calculateSpeciesTotals,
 } from '../../src/features/stewardship/trees.rules';
 
-function createTally(species, overrides = {}) {
+function createTreeRecord(species, overrides = {}) {
   return { species, dbhIn: 10, count: 1, condition: 'good', ...overrides };
 }
 
@@ -23,19 +23,22 @@ test('spellings that differ in case, spacing or hyphens are one species', () => 
     'Eastern red-cedar',
   ];
 
-  expect(calculateSpeciesTotals(spellings.map(species => createTally(species)))).toMatchObject([
-    { species: 'Eastern redcedar', stemCount: 4 },
-  ]);
+  expect(calculateSpeciesTotals(spellings.map(species => createTreeRecord(species)))).toMatchObject(
+    [{ species: 'Eastern redcedar', stemCount: 4 }],
+  );
 });
 
 test('totals are ordered by basal area, not by stem count', () => {
-  const trees = [createTally('Sumac', { dbhIn: 1, count: 50 }), createTally('Post oak')];
+  const trees = [createTreeRecord('Sumac', { dbhIn: 1, count: 50 }), createTreeRecord('Post oak')];
 
   expect(calculateSpeciesTotals(trees).map(total => total.species)).toEqual(['Post oak', 'Sumac']);
 });
 
 test('a total includes dead stems and also counts them separately', () => {
-  const trees = [createTally('Post oak'), createTally('Post oak', { count: 2, condition: 'dead' })];
+  const trees = [
+    createTreeRecord('Post oak'),
+    createTreeRecord('Post oak', { count: 2, condition: 'dead' }),
+  ];
 
   expect(calculateSpeciesTotals(trees)).toMatchObject([
     { stemCount: 3, deadStemCount: 2, basalAreaSqFt: expect.closeTo(1.636, 3) },

@@ -5,11 +5,11 @@ import { createTestSpeciesEntry } from '../../test/stewardshipHelpers';
 import {
   countRequests,
   createSyncingDevice,
-  interceptOnce,
+  interceptNextRequest,
   listUnitNames,
   runBeforeResponse,
   startEngine,
-  syncInOrder,
+  syncDevicesInOrder,
   updateTestRecord,
 } from '../../test/syncHelpers';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
@@ -26,7 +26,7 @@ beforeEach(async () => {
   unit = await createTestUnit(device);
   await createTestAudit(device, unit.id);
   await createTestSpeciesEntry(device, unit.id);
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 });
 
 async function signIn(email) {
@@ -46,7 +46,7 @@ async function expectNoAccountData() {
 async function addRemotePhoto() {
   const otherDevice = await createSyncingDevice({ server });
   await createTestSpeciesEntry(otherDevice, unit.id);
-  await syncInOrder(otherDevice);
+  await syncDevicesInOrder(otherDevice);
 }
 
 test('a token that outlived the database is cleared', async () => {
@@ -84,8 +84,8 @@ describe('signing out', () => {
 
   test('keeps a photo file that has not uploaded', async () => {
     await createTestSpeciesEntry(device, unit.id);
-    interceptOnce(device, '/photos', () => ({ status: 503 }));
-    await syncInOrder(device);
+    interceptNextRequest(device, '/photos', () => ({ status: 503 }));
+    await syncDevicesInOrder(device);
 
     await device.engine.signOut();
     await signIn(TEST_EMAIL);
@@ -106,7 +106,7 @@ describe('signing out', () => {
     await addRemotePhoto();
     runBeforeResponse(device, '/sync/pull', () => device.engine.signOut());
 
-    await syncInOrder(device);
+    await syncDevicesInOrder(device);
 
     await expectNoAccountData();
   });
@@ -115,7 +115,7 @@ describe('signing out', () => {
     await addRemotePhoto();
     runBeforeResponse(device, '/photos/', () => device.engine.signOut());
 
-    await syncInOrder(device);
+    await syncDevicesInOrder(device);
 
     await expectNoAccountData();
   });
@@ -134,7 +134,7 @@ describe('signing out', () => {
 
     await createTestSpeciesEntry(device, unit.id);
     await signIn(TEST_EMAIL);
-    await syncInOrder(device);
+    await syncDevicesInOrder(device);
 
     expect(server.getAccount(TEST_EMAIL).listRecords('speciesEntries')).toHaveLength(2);
   });
@@ -154,7 +154,7 @@ test('a push result that arrives after an account switch is dropped', async () =
   await updateTestRecord(device, 'units', unit.id, { notes: 'Pending' });
   runBeforeResponse(device, '/sync/push', () => signIn(OTHER_EMAIL));
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(await listRows(device, 'syncQueue')).toMatchObject([{ ownerId: unit.ownerId }]);
   expect(server.getAccount(OTHER_EMAIL).listRecords('units')).toEqual([]);
@@ -198,7 +198,7 @@ describe('deleting the account', () => {
 
   test('does not happen if a photo to keep cannot be downloaded', async () => {
     await addRemotePhoto();
-    interceptOnce(device, '/photos/', () => ({ status: 503 }));
+    interceptNextRequest(device, '/photos/', () => ({ status: 503 }));
 
     await expect(device.engine.deleteAccount({ keepsLocalData: true })).rejects.toThrow('503');
 
@@ -206,7 +206,7 @@ describe('deleting the account', () => {
   });
 
   test('resumes sync if the request fails', async () => {
-    interceptOnce(device, '/account', () => ({ status: 503 }));
+    interceptNextRequest(device, '/account', () => ({ status: 503 }));
 
     await expect(device.engine.deleteAccount({ keepsLocalData: false })).rejects.toThrow('503');
 

@@ -10,8 +10,8 @@ import {
   createSyncingDevice,
   findRow,
   getPendingCount,
-  interceptOnce,
-  syncInOrder,
+  interceptNextRequest,
+  syncDevicesInOrder,
 } from '../../test/syncHelpers';
 import { createTestUnit } from '../../test/testDevice';
 
@@ -39,7 +39,7 @@ test('a photo counts as one pending item', async () => {
 test('a failed upload keeps the file, and stays pending', async () => {
   refuseFirstPhoto();
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(await findRow(device, 'photos', photoId)).toMatchObject({ uploadState: 'failed' });
   expect(await device.services.files.listFiles('photos')).toHaveLength(1);
@@ -47,8 +47,8 @@ test('a failed upload keeps the file, and stays pending', async () => {
 });
 
 test('a failed upload is retried after 5 seconds', async () => {
-  interceptOnce(device, '/photos', () => ({ status: 503 }));
-  await syncInOrder(device);
+  interceptNextRequest(device, '/photos', () => ({ status: 503 }));
+  await syncDevicesInOrder(device);
 
   await advanceClock(device, 5000);
 
@@ -57,7 +57,7 @@ test('a failed upload is retried after 5 seconds', async () => {
 
 test('a refused photo does not block the next one, and is not sent again with it', async () => {
   refuseFirstPhoto();
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   const nextEntry = await createTestSpeciesEntry(device, unit.id);
   await advanceClock(device, 2000);
@@ -67,7 +67,7 @@ test('a refused photo does not block the next one, and is not sent again with it
 });
 
 test('a stalled upload does not block the records', async () => {
-  interceptOnce(device, '/photos', () => new Promise(() => {}));
+  interceptNextRequest(device, '/photos', () => new Promise(() => {}));
   await device.engine.syncNow();
 
   await createTestUnit(device);
@@ -79,24 +79,24 @@ test('a stalled upload does not block the records', async () => {
 test('a photo whose file is gone stops being pending', async () => {
   await device.services.files.deleteFile(getPhotoPath(photoId));
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(await getPendingCount(device)).toBe(0);
 });
 
 test('a download is retried until the other device has uploaded the file', async () => {
-  interceptOnce(device, '/photos', () => ({ status: 503 }));
-  await syncInOrder(device);
+  interceptNextRequest(device, '/photos', () => ({ status: 503 }));
+  await syncDevicesInOrder(device);
   const otherDevice = await createSyncingDevice({ server: device.server });
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
   await advanceClock(otherDevice, 5000);
 
   expect(otherDevice.services.files.contents.get(getPhotoPath(photoId))).toEqual(TEST_JPEG);
 });
 
 test('a download with the wrong sha256 is discarded', async () => {
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
   account.photoFiles.set(photoId, Buffer.from('truncated'));
 
   const otherDevice = await createSyncingDevice({ server: device.server });
@@ -121,7 +121,7 @@ describe('uploadPhotoNow', () => {
   });
 
   test('does not upload a synced photo again', async () => {
-    await syncInOrder(device);
+    await syncDevicesInOrder(device);
 
     await device.engine.uploadPhotoNow(await findRow(device, 'photos', photoId));
 
@@ -132,7 +132,7 @@ describe('uploadPhotoNow', () => {
     await device.engine.uploadPhotoNow(await findRow(device, 'photos', photoId));
     account.photoFiles.clear();
 
-    await syncInOrder(device);
+    await syncDevicesInOrder(device);
 
     expect(account.photoFiles.get(photoId)).toEqual(TEST_JPEG);
   });

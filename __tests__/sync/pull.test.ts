@@ -7,7 +7,7 @@ import {
   createSyncingDevice,
   listUnitNames,
   runBeforeResponse,
-  syncInOrder,
+  syncDevicesInOrder,
   updateTestRecord,
 } from '../../test/syncHelpers';
 import { createTestUnit, listRows } from '../../test/testDevice';
@@ -28,23 +28,23 @@ function watchTable({ store }, table) {
 
 test('a pulled version does not replace an edit that was made during the request', async () => {
   const unit = await createTestUnit(writer);
-  await syncInOrder(writer, reader);
+  await syncDevicesInOrder(writer, reader);
   await updateTestRecord(writer, 'units', unit.id, { name: 'Remote' });
   runBeforeResponse(reader, '/sync/pull', () =>
     updateTestRecord(reader, 'units', unit.id, { name: 'Local' }),
   );
 
-  await syncInOrder(writer, reader);
+  await syncDevicesInOrder(writer, reader);
 
   expect(await listUnitNames(reader)).toEqual(['Local']);
 });
 
 test('a field that was cleared on another device is cleared', async () => {
   const unit = await createTestUnit(writer, { county: 'Boone' });
-  await syncInOrder(writer, reader);
+  await syncDevicesInOrder(writer, reader);
 
   await updateTestRecord(writer, 'units', unit.id, { county: null });
-  await syncInOrder(writer, reader);
+  await syncDevicesInOrder(writer, reader);
 
   expect(await listRows(reader, 'units')).toMatchObject([{ county: null }]);
 });
@@ -53,12 +53,12 @@ test('a page that cannot be stored changes neither records nor the cursor', asyn
   const logError = jest.spyOn(console, 'error').mockImplementation();
   const { cursor } = await getCurrentAccount(reader.store.database);
   await createTestUnit(writer);
-  await syncInOrder(writer);
+  await syncDevicesInOrder(writer);
   writer.server
     .getAccount(TEST_EMAIL)
     .storeVersion('trees', 'tree', { id: 'tree', deleted: false });
 
-  await syncInOrder(reader);
+  await syncDevicesInOrder(reader);
 
   expect(await listRows(reader, 'units')).toEqual([]);
   expect(await listRows(reader, 'accounts')).toMatchObject([{ cursor }]);
@@ -69,7 +69,7 @@ test('a page that cannot be stored changes neither records nor the cursor', asyn
 test('a pulled audit is locked', async () => {
   const audit = await createTestAudit(writer, (await createTestUnit(writer)).id);
 
-  await syncInOrder(writer, reader);
+  await syncDevicesInOrder(writer, reader);
 
   await expect(updateTestRecord(reader, 'audits', audit.id, { notes: 'x' })).rejects.toThrow(
     'locked record',
@@ -79,7 +79,7 @@ test('a pulled audit is locked', async () => {
 test('the device that locked a record receives its receipt', async () => {
   await createTestAudit(writer, (await createTestUnit(writer)).id);
 
-  await syncInOrder(writer);
+  await syncDevicesInOrder(writer);
 
   expect(await listRows(writer, 'audits')).toMatchObject([{ digestReceivedAt: TEST_START_TIME }]);
 });
@@ -91,7 +91,7 @@ test('a queued record still receives its receipt', async () => {
     writer.store.write(context => restoreUnit(context, unit.id)),
   );
 
-  await syncInOrder(writer, writer);
+  await syncDevicesInOrder(writer, writer);
 
   expect(await listRows(writer, 'audits')).toMatchObject([{ digestReceivedAt: TEST_START_TIME }]);
 });
@@ -100,7 +100,7 @@ test('pulling back the device’s own change refreshes no query', async () => {
   await createTestUnit(writer);
   const listener = watchTable(writer, 'units');
 
-  await syncInOrder(writer);
+  await syncDevicesInOrder(writer);
 
   expect(listener).not.toHaveBeenCalled();
 });
@@ -112,7 +112,7 @@ test('pages in quick succession share a refresh', async () => {
   writer.server.pageSize = 1;
   const listener = watchTable(reader, 'units');
 
-  await syncInOrder(writer, reader);
+  await syncDevicesInOrder(writer, reader);
 
   expect(listener).toHaveBeenCalledTimes(3);
   expect(await listUnitNames(reader)).toHaveLength(20);

@@ -13,7 +13,7 @@ import {
   createTestTree,
   importTestPhoto,
 } from '../../test/stewardshipHelpers';
-import { createSyncingDevice, deleteTestRecord, syncInOrder } from '../../test/syncHelpers';
+import { createSyncingDevice, deleteTestRecord, syncDevicesInOrder } from '../../test/syncHelpers';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 
 let device;
@@ -21,8 +21,8 @@ let unit;
 
 const listFileIds = () => listPhotoFileIds(device.services.files);
 
-async function purgeAfter(dayCount) {
-  device.clock.advance(dayCount * millisecondsInDay);
+async function runPurgeAfterDays(dayCount) {
+  device.clock.advanceTime(dayCount * millisecondsInDay);
   await purgeExpiredData(device, await listFileIds());
 }
 
@@ -43,7 +43,7 @@ describe('without an account', () => {
   ])('%d days after its deletion, %d tree remains', async (dayCount, expectedCount) => {
     await deleteTestRecord(device, 'trees', (await createTestTree(device, unit.id)).id);
 
-    await purgeAfter(dayCount);
+    await runPurgeAfterDays(dayCount);
 
     expect(await listRows(device, 'trees')).toHaveLength(expectedCount);
   });
@@ -53,7 +53,7 @@ describe('without an account', () => {
     await createTestSpeciesEntry(device, unit.id);
     await deleteTestRecord(device, 'units', unit.id);
 
-    await purgeAfter(31);
+    await runPurgeAfterDays(31);
 
     for (const table of ['units', 'audits', 'speciesEntries', 'photos', 'syncQueue']) {
       expect(await listRows(device, table)).toEqual([]);
@@ -72,8 +72,8 @@ describe('without an account', () => {
     await createTestSpeciesEntry(device, unit.id);
     const expectedIds = await listFileIds();
 
-    await purgeAfter(0);
-    await purgeAfter(365);
+    await runPurgeAfterDays(0);
+    await runPurgeAfterDays(365);
 
     expect(await listFileIds()).toEqual(expectedIds);
   });
@@ -84,10 +84,10 @@ describe('without an account', () => {
   ])('an orphaned photo %s is erased 30 days after it is found', async (_kind, createOrphan) => {
     await createOrphan();
 
-    await purgeAfter(100);
-    await purgeAfter(29);
+    await runPurgeAfterDays(100);
+    await runPurgeAfterDays(29);
     expect(await listFileIds()).toHaveLength(1);
-    await purgeAfter(1);
+    await runPurgeAfterDays(1);
 
     expect(await listFileIds()).toEqual([]);
     expect(await listRows(device, 'photos')).toEqual([]);
@@ -99,9 +99,9 @@ describe('without an account', () => {
     const formPhoto = await importTestPhoto(device);
 
     for (let runIndex = 0; runIndex < 2; runIndex += 1) {
-      device.clock.advance(365 * millisecondsInDay);
+      device.clock.advanceTime(365 * millisecondsInDay);
       schedulePurge();
-      device.clock.advance(20_000);
+      device.clock.advanceTime(20_000);
       await new Promise(setImmediate);
     }
 
@@ -118,38 +118,38 @@ describe('with an account', () => {
     unit = await createTestUnit(device);
     await createOrphanedPhoto();
     await deleteTestRecord(device, 'trees', (await createTestTree(device, unit.id)).id);
-    await syncInOrder(device);
-    await purgeAfter(0);
+    await syncDevicesInOrder(device);
+    await runPurgeAfterDays(0);
   });
 
-  async function syncAfter(dayCount, clocks) {
-    clocks.forEach(clock => clock.advance(dayCount * millisecondsInDay));
+  async function runSyncAfterDays(dayCount, clocks) {
+    clocks.forEach(clock => clock.advanceTime(dayCount * millisecondsInDay));
     await createTestUnit(device);
-    await syncInOrder(device);
+    await syncDevicesInOrder(device);
   }
 
   test('a device clock that is a year ahead erases nothing', async () => {
-    await syncAfter(365, [device.clock]);
+    await runSyncAfterDays(365, [device.clock]);
 
-    await purgeAfter(0);
+    await runPurgeAfterDays(0);
 
     expect(await listRows(device, 'trees')).toHaveLength(1);
     expect(await listRows(device, 'photos')).toMatchObject([{ deleted: false }]);
   });
 
   test('an expired orphan is only soft-deleted', async () => {
-    await syncAfter(31, [device.clock, serverClock]);
+    await runSyncAfterDays(31, [device.clock, serverClock]);
 
-    await purgeAfter(0);
+    await runPurgeAfterDays(0);
 
     expect(await listRows(device, 'photos')).toMatchObject([{ deleted: true }]);
     expect(await listFileIds()).toHaveLength(1);
   });
 
   test('a device that has not just synced leaves orphans alone', async () => {
-    await syncAfter(31, [device.clock, serverClock]);
+    await runSyncAfterDays(31, [device.clock, serverClock]);
 
-    await purgeAfter(1);
+    await runPurgeAfterDays(1);
 
     expect(await listRows(device, 'photos')).toMatchObject([{ deleted: false }]);
   });
@@ -158,7 +158,7 @@ describe('with an account', () => {
     await createTestUnit(device);
     await device.engine.signOut();
 
-    await purgeAfter(365);
+    await runPurgeAfterDays(365);
 
     expect(await listRows(device, 'trees')).toHaveLength(1);
     expect(await listFileIds()).toHaveLength(1);

@@ -9,10 +9,10 @@ import {
   createSyncingDevice,
   deleteTestRecord,
   getPendingCount,
-  interceptOnce,
+  interceptNextRequest,
   listUnitNames,
   runBeforeResponse,
-  syncInOrder,
+  syncDevicesInOrder,
   updateTestRecord,
 } from '../../test/syncHelpers';
 import { createTestUnit, listRows } from '../../test/testDevice';
@@ -48,14 +48,14 @@ async function createObservations(recordCount, notes) {
 async function createRejectedUnit() {
   const unit = await createTestUnit(device);
   device.server.rejectionsByRecordId.set(unit.id, 'acres: is too large');
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
   return unit;
 }
 
 test('a pushed record has no null members and no device columns', async () => {
   const { id, updatedAt } = await createTestUnit(device);
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(account.listRecords('units')).toEqual([
     { id, updatedAt, deleted: false, name: 'North Pasture', acres: 40, notes: '' },
@@ -65,7 +65,7 @@ test('a pushed record has no null members and no device columns', async () => {
 test('a batch holds at most 1,000 changes', async () => {
   await createObservations(1000, '');
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(listPushBodies().map(body => JSON.parse(body).changes.length)).toEqual([1000, 1]);
 });
@@ -73,7 +73,7 @@ test('a batch holds at most 1,000 changes', async () => {
 test('a batch of three-byte characters stays below 8 MB', async () => {
   await createObservations(150, '火'.repeat(20_000));
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(Math.max(...listPushBodies().map(body => Buffer.byteLength(body)))).toBeLessThan(8e6);
   expect(await getPendingCount(device)).toBe(0);
@@ -84,7 +84,7 @@ test('a 413 splits the batch until only the oversized record remains', async () 
   await createObservations(10, '');
   device.interceptRequest = ({ data }) => (data?.length > 1500 ? { status: 413 } : null);
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(await listRows(device, 'syncQueue')).toMatchObject([
     { lastError: 'record: exceeds the size limit' },
@@ -97,7 +97,7 @@ test('an edit during the push of its record syncs too', async () => {
     updateTestRecord(device, 'units', unit.id, { name: 'Second' }),
   );
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
   await advanceClock(device, 2000);
 
   expect(account.listRecords('units')).toMatchObject([{ name: 'Second' }]);
@@ -117,20 +117,20 @@ describe('a superseded change', () => {
   });
 
   test('is replaced with the winner', async () => {
-    interceptOnce(device, '/sync/pull', () => ({ status: 503 }));
+    interceptNextRequest(device, '/sync/pull', () => ({ status: 503 }));
 
-    await syncInOrder(device);
+    await syncDevicesInOrder(device);
 
     expect(await listUnitNames(device)).toEqual(['Winner']);
   });
 
   test('does not undo an edit that was made during the request', async () => {
-    device.clock.advance(1000);
+    device.clock.advanceTime(1000);
     runBeforeResponse(device, '/sync/push', () =>
       updateTestRecord(device, 'units', unit.id, { name: 'Latest' }),
     );
 
-    await syncInOrder(device);
+    await syncDevicesInOrder(device);
 
     expect(await listUnitNames(device)).toEqual(['Latest']);
   });
@@ -138,7 +138,9 @@ describe('a superseded change', () => {
 
 test('a failed request keeps the queue', async () => {
   await createTestUnit(device);
-  interceptOnce(device, '/sync/push', () => createErrorResponse(503, 'database_unavailable'));
+  interceptNextRequest(device, '/sync/push', () =>
+    createErrorResponse(503, 'database_unavailable'),
+  );
 
   expect(await device.engine.syncNow()).toBe(false);
   expect(await getPendingCount(device)).toBe(1);
@@ -147,9 +149,9 @@ test('a failed request keeps the queue', async () => {
 test('a response that does not answer the changes keeps the queue', async () => {
   const logError = jest.spyOn(console, 'error').mockImplementation();
   await createTestUnit(device);
-  interceptOnce(device, '/sync/push', () => ({ status: 200, data: { results: [] } }));
+  interceptNextRequest(device, '/sync/push', () => ({ status: 200, data: { results: [] } }));
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(await getPendingCount(device)).toBe(1);
   logError.mockRestore();
@@ -177,7 +179,7 @@ describe('a rejected record', () => {
     await createRejectedUnit();
     device.server.rejectionsByRecordId.clear();
 
-    await syncInOrder(device);
+    await syncDevicesInOrder(device);
 
     expect(await getPendingCount(device)).toBe(0);
   });
@@ -196,11 +198,11 @@ describe('a rejected record', () => {
 test('the push ends if the server rejects the restoration of a deleted unit', async () => {
   const unit = await createTestUnit(device);
   await deleteTestRecord(device, 'units', unit.id);
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
   device.server.rejectionsByRecordId.set(unit.id, 'acres: is too large');
 
   await createTestTree(device, unit.id);
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(countRequests(device, '/sync/push')).toBe(3);
   expect(await getPendingCount(device)).toBe(2);

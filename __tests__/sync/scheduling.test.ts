@@ -6,7 +6,7 @@ import {
   getPendingCount,
   listUnitNames,
   startEngine,
-  syncInOrder,
+  syncDevicesInOrder,
   updateTestRecord,
   waitForSync,
 } from '../../test/syncHelpers';
@@ -34,7 +34,7 @@ test('the retry delay is 5 s, 30 s and 5 min, then doubles up to 1 h', () => {
 
 test('a failing sync is retried on the schedule', async () => {
   device.interceptRequest = () => ({ status: 503 });
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   const requestCounts = [];
   for (const durationMs of [4999, 1, 29_999, 1, 299_999, 1]) {
@@ -47,7 +47,7 @@ test('a failing sync is retried on the schedule', async () => {
 
 test('edits do not shorten the wait for a retry', async () => {
   device.interceptRequest = () => ({ status: 503 });
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   await createTestUnit(device);
   await advanceClock(device, 4000);
@@ -85,11 +85,11 @@ test('simultaneous requests to sync share one run', async () => {
 
 test('a 401 stops all further requests', async () => {
   device.server.revokeTokens();
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   await createTestUnit(device);
   await advanceClock(device, 3_600_000);
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(device.requests).toHaveLength(1);
   expect(device.engine.getActivity()).toBe('unauthorized');
@@ -114,7 +114,7 @@ describe('the change socket', () => {
     const otherDevice = await createSyncingDevice({ server: device.server });
 
     await createTestUnit(otherDevice);
-    await syncInOrder(otherDevice);
+    await syncDevicesInOrder(otherDevice);
     await waitForSync(device);
 
     expect(await listUnitNames(device)).toEqual(['North Pasture']);

@@ -8,7 +8,7 @@ import {
   listNoticeKinds,
   listUnitNames,
   runBeforeResponse,
-  syncInOrder,
+  syncDevicesInOrder,
   updateTestRecord,
 } from '../../test/syncHelpers';
 import { createTestUnit, listRows } from '../../test/testDevice';
@@ -25,7 +25,7 @@ beforeEach(async () => {
   unit = await createTestUnit(device);
   burn = await createTestBurn(device, unit.id);
   speciesEntry = await createTestSpeciesEntry(device, unit.id);
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
   device.server.pageSize = 1;
 });
 
@@ -52,7 +52,7 @@ async function expectWholeUnitOnServer() {
 test('a device that returns after the purge erases the unit, its records and its files', async () => {
   purgeUnit();
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   for (const table of ['units', 'burns', 'speciesEntries', 'photos', 'serverDeletions']) {
     expect(await listRows(device, table)).toEqual([]);
@@ -72,7 +72,7 @@ test('a new device ignores tombstones', async () => {
 test('a purged record is erased with its photo, and its unit stays', async () => {
   purgeSpeciesEntry();
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   expect(await listRows(device, 'speciesEntries')).toEqual([]);
   expect(await device.services.files.listFiles('photos')).toEqual([]);
@@ -83,7 +83,7 @@ test('an entry that was logged offline brings a purged unit back', async () => {
   purgeUnit();
   await addTestEntry(device, burn.id, { kind: 'ignition_start' });
 
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
 
   await expectWholeUnitOnServer();
   expect(await listNoticeKinds(device)).toEqual(['unit_restored']);
@@ -95,7 +95,7 @@ test('an entry that is logged while the tombstones arrive brings the unit back',
     addTestEntry(device, burn.id, { kind: 'ignition_start' }),
   );
 
-  await syncInOrder(device, device);
+  await syncDevicesInOrder(device, device);
 
   await expectWholeUnitOnServer();
 });
@@ -105,18 +105,18 @@ test('an offline edit of a purged unit brings its records back too', async () =>
   await updateTestRecord(device, 'units', unit.id, { name: 'Renamed' });
   await addTestEntry(device, burn.id, { kind: 'ignition_start' });
 
-  await syncInOrder(device, device);
+  await syncDevicesInOrder(device, device);
 
   await expectWholeUnitOnServer();
 });
 
 test('a record that was restored after its purge uploads its photo again', async () => {
   await deleteTestRecord(device, 'speciesEntries', speciesEntry.id);
-  await syncInOrder(device);
+  await syncDevicesInOrder(device);
   purgeSpeciesEntry();
 
   await updateTestRecord(device, 'speciesEntries', speciesEntry.id, { deleted: false });
-  await syncInOrder(device, device);
+  await syncDevicesInOrder(device, device);
 
   expect(account.listRecords('photos')).toHaveLength(1);
   expect(account.photoFiles.size).toBe(1);

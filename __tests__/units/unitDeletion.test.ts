@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestAudit } from '../../test/auditHelpers';
-import { renderApp, tap } from '../../test/renderApp';
+import { renderApp, tapControl } from '../../test/renderApp';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 
 let device;
@@ -11,9 +11,9 @@ beforeEach(async () => {
   await createTestAudit(device, unit.id);
   await createTestAudit(device, unit.id);
   await renderApp(device);
-  await tap('North Pasture');
-  await tap('More actions');
-  await tap('Delete unit');
+  await tapControl('North Pasture');
+  await tapControl('More actions');
+  await tapControl('Delete unit');
 });
 
 test('the confirmation says what goes with the unit', async () => {
@@ -21,22 +21,22 @@ test('the confirmation says what goes with the unit', async () => {
 });
 
 test('cancelling keeps the unit', async () => {
-  await tap('Cancel');
+  await tapControl('Cancel');
 
   expect(await listRows(device, 'units')).toMatchObject([{ deleted: false }]);
 });
 
 test('a deleted unit leaves the home screen', async () => {
-  await tap('Delete unit');
+  await tapControl('Delete unit');
 
   expect(await screen.findByText('No burn units yet')).toBeVisible();
 });
 
 test('Undo brings the unit back with its records', async () => {
-  await tap('Delete unit');
+  await tapControl('Delete unit');
   await screen.findByText('No burn units yet');
 
-  await tap('Undo');
+  await tapControl('Undo');
 
   expect(await screen.findByRole('button', { name: 'North Pasture' })).toHaveTextContent(/Green/);
 });

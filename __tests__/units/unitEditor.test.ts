@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { sql } from 'kysely';
 import { TEST_COORDINATES } from '../../test/fakeServices';
 import { TAPPED_MAP_COORDINATES } from '../../test/fakeViews';
-import { fillField, renderApp, tap } from '../../test/renderApp';
+import { fillField, renderApp, tapControl } from '../../test/renderApp';
 import { createTestDevice, createTestUnit, listRows } from '../../test/testDevice';
 
 let device;
@@ -13,13 +13,13 @@ beforeEach(async () => {
 
 async function fillNewUnit() {
   await renderApp(device);
-  await tap('New unit');
+  await tapControl('New unit');
   await fillField('Name', 'Creek Bottom');
   await fillField('Acres', '40');
 }
 
 async function saveAndGetUnit() {
-  await tap('Save unit');
+  await tapControl('Save unit');
   return (await listRows(device, 'units')).at(-1);
 }
 
@@ -48,7 +48,7 @@ test.each([
   await fillNewUnit();
   await fillField(label, text);
 
-  await tap('Save unit');
+  await tapControl('Save unit');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage, { exact: false });
   expect(screen.getByLabelText(label).props.value).toBe(text);
@@ -57,7 +57,7 @@ test.each([
 test('the current location becomes the center point', async () => {
   await fillNewUnit();
 
-  await tap('My location');
+  await tapControl('My location');
 
   expect(await saveAndGetUnit()).toMatchObject(TEST_COORDINATES);
 });
@@ -67,7 +67,7 @@ test('a late location does not replace typed coordinates', async () => {
   device.services.location.getCurrentLocation = () =>
     new Promise(resolve => (resolveLocation = resolve));
   await fillNewUnit();
-  await tap('My location');
+  await tapControl('My location');
   await fillField('Coordinates', '30.5, -84.25');
 
   await act(async () =>
@@ -80,12 +80,12 @@ test('a late location does not replace typed coordinates', async () => {
 test('with location denied, the pin is placed by hand', async () => {
   device.services.location.getCurrentLocation = async () => ({ status: 'denied' });
   await fillNewUnit();
-  await tap('My location');
+  await tapControl('My location');
   expect(screen.getByText('Location is off for Emberlog')).toBeVisible();
 
-  await tap('Place pin');
-  await tap('Map');
-  await tap('Use this point');
+  await tapControl('Place pin');
+  await tapControl('Map');
+  await tapControl('Use this point');
 
   expect(await saveAndGetUnit()).toMatchObject(TAPPED_MAP_COORDINATES);
 });
@@ -103,7 +103,7 @@ test('a client of an earlier unit is suggested', async () => {
   await fillNewUnit();
 
   await fillField('Owner or client', 'ced');
-  await tap('Cedar Hill Farm');
+  await tapControl('Cedar Hill Farm');
 
   expect(await saveAndGetUnit()).toMatchObject({
     name: 'Creek Bottom',
@@ -115,9 +115,9 @@ test('an edit rewrites no field that the user did not touch', async () => {
   const preciseFields = { acres: 40.123456, lat: 38.12345678, lon: -92.12345678 };
   await createTestUnit(device, preciseFields);
   await renderApp(device);
-  await tap('North Pasture');
-  await tap('More actions');
-  await tap('Edit unit');
+  await tapControl('North Pasture');
+  await tapControl('More actions');
+  await tapControl('Edit unit');
 
   await fillField('Name', 'South Pasture');
 
@@ -127,8 +127,8 @@ test('an edit rewrites no field that the user did not touch', async () => {
 test('choosing to keep editing keeps the typed text', async () => {
   await fillNewUnit();
 
-  await tap('Close');
-  await tap('Keep editing');
+  await tapControl('Close');
+  await tapControl('Keep editing');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Creek Bottom');
 });
@@ -140,7 +140,7 @@ test('a failed save is shown and keeps the typed text', async () => {
   );
   await fillNewUnit();
 
-  await tap('Save unit');
+  await tapControl('Save unit');
 
   expect(await screen.findByText(/didn’t go through/)).toBeVisible();
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Creek Bottom');

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { TEST_COORDINATES } from '../../test/fakeServices';
 import { createTestAlert, createTestForecast, getHourStart } from '../../test/fakeWeather';
 import { createTestDraft, createTestFinalPlan } from '../../test/planHelpers';
-import { renderApp, tap } from '../../test/renderApp';
+import { renderApp, tapControl } from '../../test/renderApp';
 import { createTestUnit } from '../../test/testDevice';
 import {
   advanceMinutes,
@@ -26,13 +26,13 @@ async function openUnit({
   const device = await createWeatherDevice({ forecast: FORECAST, ...weather });
   await createPlan(device, await createTestUnit(device, position), plan);
   await renderApp(device);
-  await tap('North Pasture');
+  await tapControl('North Pasture');
   return device;
 }
 
 async function openBurnWindows(options) {
   const device = await openUnit(options);
-  await tap(/Next burn window/);
+  await tapControl(/Next burn window/);
   return device;
 }
 
@@ -42,8 +42,8 @@ async function restartOffline(device, elapsedHours) {
   await setOnline(device, false);
   await advanceMinutes(device, elapsedHours * 60);
   await renderApp(device);
-  await tap('North Pasture');
-  await tap(/Next burn window/);
+  await tapControl('North Pasture');
+  await tapControl(/Next burn window/);
 }
 
 describe('unit screen', () => {
@@ -79,7 +79,7 @@ describe('burn windows screen', () => {
   it('says which value of a tapped hour is out and by how much', async () => {
     await openBurnWindows();
 
-    await tap(/^Mon 9 AM/, 'radio');
+    await tapControl(/^Mon 9 AM/, 'radio');
 
     await expectText('Mon 9 AM');
     await expectText('RH 4% over');
@@ -87,10 +87,10 @@ describe('burn windows screen', () => {
 
   it('steps from the first night hour back into the day', async () => {
     await openBurnWindows();
-    await tap('Night', 'radio');
-    await tap(/^Tue night, 7 PM/, 'radio');
+    await tapControl('Night', 'radio');
+    await tapControl(/^Tue night, 7 PM/, 'radio');
 
-    await tap('Previous hour');
+    await tapControl('Previous hour');
 
     expect(screen.getByLabelText(/^Tue 6 PM/)).toBeChecked();
   });
@@ -129,7 +129,7 @@ describe('burn windows screen', () => {
     await screen.findByRole('heading', { name: 'Forecast unavailable' });
     device.weather.isFailing = false;
 
-    await tap('Try again');
+    await tapControl('Try again');
 
     await expectText('Tue 11 AM to 4 PM');
   });
@@ -141,7 +141,7 @@ describe('burn windows screen', () => {
     await openBurnWindows(options);
     await screen.findByRole('heading', { name: title });
 
-    await tap('Set unit position');
+    await tapControl('Set unit position');
 
     expect(await screen.findByLabelText('Coordinates')).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { TEST_START_TIME } from '../../test/fakeClock';
 import { TEST_COORDINATES } from '../../test/fakeServices';
 import { TEST_OBSERVATION } from '../../test/fakeWeather';
 import { TEST_PRESCRIPTION } from '../../test/planValues';
-import { tap } from '../../test/renderApp';
+import { tapControl } from '../../test/renderApp';
 import {
   advanceMinutes,
   createWeatherDevice,
@@ -186,7 +186,7 @@ describe('refresh and failures', () => {
     const onSetPosition = jest.fn();
     await renderPanel({ coordinates: null, onSetPosition });
 
-    await tap('Set unit position');
+    await tapControl('Set unit position');
 
     await expectText(UNAVAILABLE_MESSAGE);
     expect(onSetPosition).toHaveBeenCalledTimes(1);

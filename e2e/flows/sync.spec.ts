@@ -7,25 +7,25 @@ test('check 8: an entry logged offline shows Pending 1, and syncs after reconnec
   server,
   signIn,
 }) => {
-  await phone.launch({ apiUrl: server.url });
+  await phone.launchApp({ apiUrl: server.url });
   await signIn(phone, EMAIL);
   await addUnit(phone, 'North Pasture');
   await phone.openUnitTab('Burns', 'North Pasture');
-  await phone.tap('Start burn');
+  await phone.tapControl('Start burn');
   await expect(phone.getControl('Burns', 'tab')).toBeHidden();
-  await phone.tap('Start burn');
+  await phone.tapControl('Start burn');
   await phone.expectText('Timeline');
   await phone.expectText('Synced');
-  await phone.simulate({ isOffline: true });
+  await phone.simulateConditions({ isOffline: true });
 
-  await phone.tap('Log ignition start');
+  await phone.tapControl('Log ignition start');
   await phone.fillField('Notes', 'Test fire at the north corner');
-  await phone.tap('Save entry');
+  await phone.tapControl('Save entry');
   await phone.expectText('Pending 1');
-  await phone.simulate({ isOffline: false });
+  await phone.simulateConditions({ isOffline: false });
   await phone.expectText('Synced');
 
-  await secondPhone.launch({ apiUrl: server.url });
+  await secondPhone.launchApp({ apiUrl: server.url });
   await signIn(secondPhone, EMAIL);
   await secondPhone.openUnitTab('Burns', 'North Pasture');
   await secondPhone.getText('Active').click();
@@ -38,12 +38,12 @@ test('check 12: signing in on a second device restores both units', async ({
   server,
   signIn,
 }) => {
-  await phone.launch({ apiUrl: server.url, sample: 'empty' });
+  await phone.launchApp({ apiUrl: server.url, sample: 'empty' });
   await addUnit(phone, 'North Pasture');
   await addUnit(phone, 'Creek Bottom');
   await signIn(phone, EMAIL);
 
-  await secondPhone.launch({ apiUrl: server.url });
+  await secondPhone.launchApp({ apiUrl: server.url });
   await signIn(secondPhone, EMAIL);
 
   await expect(secondPhone.getText('North Pasture')).toBeVisible();
@@ -52,10 +52,10 @@ test('check 12: signing in on a second device restores both units', async ({
 
 test.describe('two signed-in phones', () => {
   test.beforeEach(async ({ phone, secondPhone, server, signIn }) => {
-    await phone.launch({ apiUrl: server.url, sample: 'empty' });
+    await phone.launchApp({ apiUrl: server.url, sample: 'empty' });
     await addUnit(phone, 'Creek Bottom');
     await signIn(phone, EMAIL);
-    await secondPhone.launch({ apiUrl: server.url });
+    await secondPhone.launchApp({ apiUrl: server.url });
     await signIn(secondPhone, EMAIL);
   });
 
@@ -63,11 +63,11 @@ test.describe('two signed-in phones', () => {
     phone,
     secondPhone,
   }) => {
-    await secondPhone.tap('Settings');
-    await secondPhone.tap(/^Recently deleted/);
+    await secondPhone.tapControl('Settings');
+    await secondPhone.tapControl(/^Recently deleted/);
 
     await deleteUnit(phone, 'Creek Bottom');
-    await secondPhone.tap('Restore Creek Bottom');
+    await secondPhone.tapControl('Restore Creek Bottom');
 
     await expect(phone.getText('Creek Bottom')).toBeVisible();
   });
@@ -76,11 +76,11 @@ test.describe('two signed-in phones', () => {
     phone,
     secondPhone,
   }) => {
-    await phone.tap('Settings');
-    await phone.tap('Delete account');
-    await phone.tap('Erase my data', 'radio');
-    await phone.tap('Delete account');
-    await phone.tap('Delete for good');
+    await phone.tapControl('Settings');
+    await phone.tapControl('Delete account');
+    await phone.tapControl('Erase my data', 'radio');
+    await phone.tapControl('Delete account');
+    await phone.tapControl('Delete for good');
 
     await phone.expectText('No burn units yet');
     await expect(secondPhone.getText('Sign in to keep syncing')).toBeVisible();
@@ -94,13 +94,13 @@ test('the sample records upload, and a second phone downloads every photo', asyn
   server,
   signIn,
 }) => {
-  await phone.launch({ apiUrl: server.url, sample: 'standard' });
+  await phone.launchApp({ apiUrl: server.url, sample: 'standard' });
   await signIn(phone, EMAIL);
 
-  await secondPhone.launch({ apiUrl: server.url });
+  await secondPhone.launchApp({ apiUrl: server.url });
   await Promise.all([secondPhone.page.waitForResponse('**/photos/*'), signIn(secondPhone, EMAIL)]);
 
-  await secondPhone.tap('Settings');
+  await secondPhone.tapControl('Settings');
   await secondPhone.expectText(EMAIL);
   await expect(secondPhone.getText(/to download$/)).toBeHidden();
 });

@@ -5,36 +5,36 @@ import { writeFinalPlan } from '../support/planSteps';
 import { expect, test } from '../support/serverFixtures';
 import { addUnit, EMAIL } from '../support/syncSteps';
 
-async function auditAsModerate(phone) {
-  await phone.tap('New audit');
+async function createModerateAudit(phone) {
+  await phone.tapControl('New audit');
   for (let stepNumber = 1; stepNumber <= 7; stepNumber += 1) {
-    await phone.tap(/^Moderate:/, 'radio');
-    await phone.tap(/^(Next|See result)$/);
+    await phone.tapControl(/^Moderate:/, 'radio');
+    await phone.tapControl(/^(Next|See result)$/);
   }
-  await phone.tap('Save audit');
+  await phone.tapControl('Save audit');
 }
 
 test('a certified Florida burn goes from a new unit to its PDFs with no account or signal', async ({
   phone,
 }) => {
-  await phone.launch({ isOffline: true });
-  await phone.tap('Continue without account');
+  await phone.launchApp({ isOffline: true });
+  await phone.tapControl('Continue without account');
   await addUnit(phone, 'Pine Flats', {
     State: 'florida',
     County: 'Leon',
     Coordinates: '30.5 N 84.07 W',
   });
   await phone.openUnitTab('Audits', 'Pine Flats');
-  await auditAsModerate(phone);
-  await phone.tap('Plans', 'tab');
+  await createModerateAudit(phone);
+  await phone.tapControl('Plans', 'tab');
   await writeFinalPlan(phone, { templateId: 'FL_FFS', title: 'Winter fuel reduction' });
-  await phone.tap(/^Share this plan/);
+  await phone.tapControl(/^Share this plan/);
   const [planPdf] = await sharePdfs(phone);
-  await phone.tap('Back');
+  await phone.tapControl('Back');
 
-  await phone.tap('Start burn');
+  await phone.tapControl('Start burn');
   await phone.fillField(/^Permit/, 'FL-2027-0042');
-  await phone.tap('Start burn');
+  await phone.tapControl('Start burn');
   await logEntry(phone, ['Log ignition start'], { Notes: 'Test fire at the northeast corner.' });
   await logEntry(phone, ['Record weather'], {
     Temperature: '58',
@@ -42,7 +42,7 @@ test('a certified Florida burn goes from a new unit to its PDFs with no account 
     'Wind speed': '8',
   });
   await completeBurn(phone, '38');
-  await phone.tap('Export');
+  await phone.tapControl('Export');
   const [burnPdf] = await sharePdfs(phone);
 
   expect(planPdf.text).toContain('Winter fuel reduction');
@@ -62,10 +62,10 @@ test('a certified Florida burn goes from a new unit to its PDFs with no account 
 test('a contractor with 60 clients sends one client only that client’s records', async ({
   phone,
 }) => {
-  await phone.launch({ sample: 'contractor', isOffline: true });
+  await phone.launchApp({ sample: 'contractor', isOffline: true });
   await phone.getControl(/Search/, 'searchbox').fill('client 2');
-  await phone.tap('Client 2', 'radio');
-  await phone.tap(/^Export this client’s records/);
+  await phone.tapControl('Client 2', 'radio');
+  await phone.tapControl(/^Export this client’s records/);
 
   const pdfs = await sharePdfs(phone, 2);
 
@@ -80,24 +80,24 @@ test('a landowner who signs in a season later restores the burn with its fingerp
   signIn,
 }) => {
   await phone.page.clock.setSystemTime(subMonths(new Date(), 6));
-  await phone.launch({ apiUrl: server.url });
-  await phone.tap('Continue without account');
+  await phone.launchApp({ apiUrl: server.url });
+  await phone.tapControl('Continue without account');
   await addUnit(phone, 'Home Prairie', { State: 'mo' });
   await phone.openUnitTab('Burns', 'Home Prairie');
-  await phone.tap('Start burn');
+  await phone.tapControl('Start burn');
   await phone.expectText('This unit has no Final plan');
-  await phone.tap('Start burn');
+  await phone.tapControl('Start burn');
   await logEntry(phone, ['Log ignition start'], {});
   await completeBurn(phone, '40');
   const fingerprint = await phone.getText(/^Fingerprint /).innerText();
 
   await phone.page.clock.setSystemTime(new Date());
-  await phone.launch();
+  await phone.launchApp();
   await signIn(phone, EMAIL);
-  await secondPhone.launch({ apiUrl: server.url });
+  await secondPhone.launchApp({ apiUrl: server.url });
   await signIn(secondPhone, EMAIL);
   await secondPhone.openUnitTab('Burns', 'Home Prairie');
-  await secondPhone.tap(/40 acres burned/);
+  await secondPhone.tapControl(/40 acres burned/);
 
   await expect(secondPhone.getText(fingerprint)).toBeVisible();
   await expect(secondPhone.getText(/^Server receipt /)).toBeVisible();

@@ -1,11 +1,11 @@
 import { expect, test } from '../support/weatherFixtures';
 
 test('a live reading from the server is recorded as Out of Rx', async ({ phone, server }) => {
-  await phone.launch({ sample: 'standard', apiUrl: server.url });
-  await phone.tap(/North Pasture is burning/);
+  await phone.launchApp({ sample: 'standard', apiUrl: server.url });
+  await phone.tapControl(/North Pasture is burning/);
   await phone.expectText(/^Sample data, not a real station · /);
 
-  await phone.tap('Record weather');
+  await phone.tapControl('Record weather');
 
   const entry = phone.getControl(/58 °F · RH 34% · SW 18 mph.*live/);
   await expect(entry).toContainText('Out of Rx');
@@ -15,14 +15,14 @@ test('burn windows from the server stay readable after an offline restart', asyn
   phone,
   server,
 }) => {
-  await phone.launch({ sample: 'standard', apiUrl: server.url });
+  await phone.launchApp({ sample: 'standard', apiUrl: server.url });
   await phone.openUnitTab('Plans', 'Highway 90 Flatwoods');
   await phone.expectText('Red Flag Warning');
   await expect(phone.getControl(/^Next burn window.* to /)).toBeVisible();
 
-  await phone.launch({ isOffline: true });
+  await phone.launchApp({ isOffline: true });
   await phone.openUnitTab('Plans', 'Highway 90 Flatwoods');
-  await phone.tap(/^Next burn window/);
+  await phone.tapControl(/^Next burn window/);
 
   await phone.expectText('You’re offline');
   await phone.expectText('Red Flag Warning');

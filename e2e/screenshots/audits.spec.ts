@@ -2,27 +2,27 @@ import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
 test('audit wizard', async ({ phone }) => {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await phone.openUnitTab('Audits', 'Creek Bottom');
   await phone.expectText('No audits yet');
   await captureScreen(phone, 'audits-empty');
-  await phone.tap('New audit');
+  await phone.tapControl('New audit');
   for (const level of ['Low', 'Low', 'Low', 'Low', 'High', 'Low', 'Low']) {
-    await phone.tap(new RegExp(`^${level}:`), 'radio');
+    await phone.tapControl(new RegExp(`^${level}:`), 'radio');
     if (level === 'High') {
       await captureScreen(phone, 'audit-step');
     }
-    await phone.tap(/^(Next|See result)$/);
+    await phone.tapControl(/^(Next|See result)$/);
   }
   await captureScreen(phone, 'audit-result');
 });
 
 test('audit history', async ({ phone }) => {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await phone.openUnitTab('Audits', 'Longleaf Block 4');
   await phone.expectText('Audit history');
   await captureScreen(phone, 'audits');
-  await phone.tap(/Yellow · 16.5/);
+  await phone.tapControl(/Yellow · 16.5/);
   await phone.expectText('Saved and locked');
   await captureScreen(phone, 'audit-saved');
 });

@@ -4,15 +4,15 @@ import { test } from '../support/serverFixtures';
 import { addUnit, deleteUnit, EMAIL } from '../support/syncSteps';
 
 test('sign-in', async ({ phone, server, request }) => {
-  await phone.launch({ apiUrl: server.url });
-  await phone.tap('Sign in');
+  await phone.launchApp({ apiUrl: server.url });
+  await phone.tapControl('Sign in');
   await captureScreen(phone, 'sign-in-email');
-  await phone.simulate({ isOffline: true });
+  await phone.simulateConditions({ isOffline: true });
   await phone.fillField('Email', EMAIL);
-  await phone.tap('Send code');
+  await phone.tapControl('Send code');
   await captureScreen(phone, 'sign-in-offline');
-  await phone.simulate({ isOffline: false });
-  await phone.tap('Send code');
+  await phone.simulateConditions({ isOffline: false });
+  await phone.tapControl('Send code');
   await phone.fillField('Code', '481');
   await captureScreen(phone, 'sign-in-code');
   await phone.fillField('Code', server.getLastCode(EMAIL) === '481027' ? '481028' : '481027');
@@ -21,20 +21,20 @@ test('sign-in', async ({ phone, server, request }) => {
 
   await executeStatement(server.databaseUrl, 'UPDATE sign_in_codes SET expires_at = now()');
   await phone.page.clock.setFixedTime(Date.now() + 600_000);
-  await phone.tap('Sign in');
+  await phone.tapControl('Sign in');
   await phone.expectText('Send a new code');
   await phone.expectText(/has expired/);
   await captureScreen(phone, 'sign-in-code-expired');
   for (let requestIndex = 0; requestIndex < 5; requestIndex += 1) {
     await request.post(`${server.url}/auth/request-code`, { data: { email: EMAIL } });
   }
-  await phone.tap('Send a new code');
+  await phone.tapControl('Send a new code');
   await phone.expectText(/Too many tries/);
   await captureScreen(phone, 'sign-in-rate-limited');
 });
 
 test('badge and restore', async ({ phone, secondPhone, server, signIn }) => {
-  await phone.launch({ apiUrl: server.url, sample: 'empty' });
+  await phone.launchApp({ apiUrl: server.url, sample: 'empty' });
   await addUnit(phone, 'North Pasture');
   await captureScreen(phone, 'sync-local-only');
   await signIn(phone, EMAIL);
@@ -42,40 +42,40 @@ test('badge and restore', async ({ phone, secondPhone, server, signIn }) => {
 
   // The pull never answers.
   await secondPhone.page.route('**/sync/pull*', () => {});
-  await secondPhone.launch({ apiUrl: server.url });
+  await secondPhone.launchApp({ apiUrl: server.url });
   await signIn(secondPhone, EMAIL, 'Restoring…');
   await captureScreen(secondPhone, 'sync-restoring');
-  await secondPhone.launch({ isOffline: true });
+  await secondPhone.launchApp({ isOffline: true });
   await secondPhone.expectText('Waiting for a connection');
   await captureScreen(secondPhone, 'sync-restore-paused');
 
   await executeStatement(server.databaseUrl, 'DELETE FROM sessions');
-  await phone.launch();
+  await phone.launchApp();
   await phone.expectText('Sign in again');
   await captureScreen(phone, 'sync-sign-in-again');
-  await phone.tap('Sign in again');
+  await phone.tapControl('Sign in again');
   await phone.fillField('Email', 'landowner@example.com');
   await captureScreen(phone, 'sign-in-other-account');
 });
 
 test('cancelled deletion', async ({ phone, secondPhone, server, signIn }) => {
-  await phone.launch({ apiUrl: server.url, sample: 'empty' });
+  await phone.launchApp({ apiUrl: server.url, sample: 'empty' });
   await addUnit(phone, 'North Pasture');
   await signIn(phone, EMAIL);
-  await phone.simulate({ isOffline: true });
+  await phone.simulateConditions({ isOffline: true });
   await deleteUnit(phone, 'North Pasture');
-  await secondPhone.launch({ apiUrl: server.url });
+  await secondPhone.launchApp({ apiUrl: server.url });
   await signIn(secondPhone, EMAIL);
   await secondPhone.getText('North Pasture').click();
-  await secondPhone.tap('More actions');
-  await secondPhone.tap('Edit unit');
+  await secondPhone.tapControl('More actions');
+  await secondPhone.tapControl('Edit unit');
   await secondPhone.fillField('Acres', '55');
   await Promise.all([
     secondPhone.page.waitForResponse('**/sync/push'),
-    secondPhone.tap('Save unit'),
+    secondPhone.tapControl('Save unit'),
   ]);
 
-  await phone.launch({ isOffline: false });
+  await phone.launchApp({ isOffline: false });
   await phone.expectText('North Pasture wasn’t deleted');
   await captureScreen(phone, 'sync-notice');
 });

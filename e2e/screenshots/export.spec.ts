@@ -4,70 +4,70 @@ import { test } from '../support/fixtures';
 /** From the export screen, saves the PDF as screenshots/pdf/<name>.pdf. */
 async function savePdf(phone, name) {
   const downloadPromise = phone.page.waitForEvent('download');
-  await phone.tap('Share PDF');
+  await phone.tapControl('Share PDF');
   await (await downloadPromise).saveAs(`screenshots/pdf/${name}.pdf`);
 }
 
 async function openUnitExport(phone, unitName) {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await phone.openUnitTab('Audits', unitName);
-  await phone.tap('Export unit');
+  await phone.tapControl('Export unit');
   await phone.expectText('What to export');
 }
 
 test('sample PDFs', async ({ phone }) => {
   await openUnitExport(phone, 'Longleaf Block 4');
   await savePdf(phone, 'unit');
-  await phone.tap('Back');
+  await phone.tapControl('Back');
   for (const [name, tabName, cardName, actionName] of [
     ['burn', 'Burns', /208 acres burned/, 'Export'],
     ['audit', 'Audits', /Yellow · 16.5/, 'Export'],
     ['plan', 'Plans', /^Dormant burn.*Final/, /^Share this plan/],
   ] as const) {
-    await phone.tap(tabName, 'tab');
-    await phone.tap(cardName);
-    await phone.tap(actionName);
+    await phone.tapControl(tabName, 'tab');
+    await phone.tapControl(cardName);
+    await phone.tapControl(actionName);
     await savePdf(phone, name);
-    await phone.tap('Back');
-    await phone.tap('Back');
+    await phone.tapControl('Back');
+    await phone.tapControl('Back');
   }
-  await phone.tap('Back');
+  await phone.tapControl('Back');
   await phone.openUnitTab('Audits', 'North Pasture');
-  await phone.tap('Export unit');
-  await phone.tap(/^Stewardship/, 'radio');
+  await phone.tapControl('Export unit');
+  await phone.tapControl(/^Stewardship/, 'radio');
   await savePdf(phone, 'stewardship');
 });
 
 test('burn export', async ({ phone }) => {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await phone.openUnitTab('Burns', 'Longleaf Block 4');
-  await phone.tap(/208 acres burned/);
-  await phone.tap('Export');
+  await phone.tapControl(/208 acres burned/);
+  await phone.tapControl('Export');
   await phone.expectText('What to export');
   await captureScreen(phone, 'export-burn');
-  await phone.tap('Share PDF');
+  await phone.tapControl('Share PDF');
   await phone.expectText('Export ready');
   await captureScreen(phone, 'export-ready');
-  await phone.tap('Options');
-  await phone.tap('CSV', 'radio');
-  await phone.tap(/^All of this client’s units/, 'radio');
+  await phone.tapControl('Options');
+  await phone.tapControl('CSV', 'radio');
+  await phone.tapControl(/^All of this client’s units/, 'radio');
   await captureScreen(phone, 'export-client');
-  await phone.tap('Share CSV');
+  await phone.tapControl('Share CSV');
   await phone.expectText('Export ready');
   await captureScreen(phone, 'export-ready-csv');
 });
 
 test('empty scope and failed export', async ({ phone }) => {
   await openUnitExport(phone, 'Creek Bottom');
-  await phone.tap(/^Stewardship/, 'radio');
+  await phone.tapControl(/^Stewardship/, 'radio');
   await captureScreen(phone, 'export-empty');
   await phone.page.evaluate(() => {
     URL.createObjectURL = () => {
       throw new Error('simulated storage failure');
     };
   });
-  await phone.tap(/^Whole unit/, 'radio');
-  await phone.tap('Share PDF');
+  await phone.tapControl(/^Whole unit/, 'radio');
+  await phone.tapControl('Share PDF');
   await phone.expectText('Couldn’t export');
   await captureScreen(phone, 'export-failed');
 });
@@ -78,7 +78,7 @@ test('export in progress', async ({ phone }) => {
   await phone.page.evaluate(() => {
     crypto.subtle.digest = () => new Promise(() => {});
   });
-  await phone.tap('Share PDF');
+  await phone.tapControl('Share PDF');
   await phone.expectText('Preparing your PDF');
   await captureScreen(phone, 'export-progress');
 });
@@ -88,20 +88,20 @@ test('export with altered photos', async ({ phone }) => {
   await phone.page.evaluate(() => {
     crypto.subtle.digest = async () => new ArrayBuffer(32);
   });
-  await phone.tap('Share PDF');
+  await phone.tapControl('Share PDF');
   await phone.expectText(/photos have changed/);
   await captureScreen(phone, 'export-problems');
 });
 
 test('client export of a reassigned unit', async ({ phone }) => {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await phone.openUnitTab('Audits', 'Longleaf Block 4');
-  await phone.tap('More actions');
-  await phone.tap('Edit unit');
+  await phone.tapControl('More actions');
+  await phone.tapControl('Edit unit');
   await phone.fillField('Owner or client', 'Cedar Hill Farm');
-  await phone.tap('Save unit');
-  await phone.tap('Export unit');
-  await phone.tap(/^All of this client’s units/, 'radio');
+  await phone.tapControl('Save unit');
+  await phone.tapControl('Export unit');
+  await phone.tapControl(/^All of this client’s units/, 'radio');
   await phone.expectText(/records are left out/);
   await captureScreen(phone, 'export-client-excluded');
 });

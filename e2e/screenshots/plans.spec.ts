@@ -10,7 +10,7 @@ async function scrollToText(phone, text) {
 }
 
 async function openLongleafPlans(phone) {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await phone.openUnitTab('Plans', 'Longleaf Block 4');
   await phone.expectText('Growing season');
 }
@@ -18,7 +18,7 @@ async function openLongleafPlans(phone) {
 test('plan list and Final plan', async ({ phone }) => {
   await openLongleafPlans(phone);
   await captureScreen(phone, 'plans');
-  await phone.tap(/^Dormant burn.*Final/);
+  await phone.tapControl(/^Dormant burn.*Final/);
   await phone.expectText('Final and locked');
   await captureScreen(phone, 'plan-final');
   await scrollToText(phone, 'Objectives');
@@ -31,54 +31,54 @@ test('plan list and Final plan', async ({ phone }) => {
 
 test('duplicating a plan', async ({ phone }) => {
   await openLongleafPlans(phone);
-  await phone.tap(/^Dormant burn.*Archived/);
-  await phone.tap('Duplicate');
+  await phone.tapControl(/^Dormant burn.*Archived/);
+  await phone.tapControl('Duplicate');
   await captureScreen(phone, 'plan-duplicate');
-  await phone.tap('For another unit');
+  await phone.tapControl('For another unit');
   await phone.expectText('Creek Bottom');
   await captureScreen(phone, 'plan-duplicate-units');
 });
 
 test('editing a Draft', async ({ phone }) => {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await phone.openUnitTab('Plans', 'North Pasture');
-  await phone.tap(/^Spring prairie burn/);
-  await phone.tap('Duplicate');
-  await phone.tap('For this unit');
-  await phone.tap(/^Ignition plan,/);
+  await phone.tapControl(/^Spring prairie burn/);
+  await phone.tapControl('Duplicate');
+  await phone.tapControl('For this unit');
+  await phone.tapControl(/^Ignition plan,/);
   await phone.getText('New Draft created').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'plan-section-ignition');
-  await phone.tap('Next section');
+  await phone.tapControl('Next section');
   await captureScreen(phone, 'plan-section-crew');
-  await phone.tap('Done');
-  await phone.tap(/^Notification list,/);
+  await phone.tapControl('Done');
+  await phone.tapControl(/^Notification list,/);
   await captureScreen(phone, 'plan-section-contacts');
-  await phone.tap('Done');
-  await phone.tap(/^Objectives,/);
+  await phone.tapControl('Done');
+  await phone.tapControl(/^Objectives,/);
   await phone.fillField('Objectives', '');
-  await phone.tap('Done');
-  await phone.tap(/^Prescription,/);
+  await phone.tapControl('Done');
+  await phone.tapControl(/^Prescription,/);
   await phone.fillField('Minimum RH', '60');
   await phone.fillField('Maximum gust', '250');
   await captureScreen(phone, 'plan-section-prescription');
   await phone.fillField('Maximum gust', '25');
   await scrollToText(phone, 'Wind height');
   await captureScreen(phone, 'plan-section-wind');
-  await phone.tap('Done');
-  await phone.tap('Finalize');
+  await phone.tapControl('Done');
+  await phone.tapControl('Finalize');
   await phone.expectText('Fix 2 things to finalize');
   await captureScreen(phone, 'plan-draft-issues');
 });
 
 test('starting a plan', async ({ phone }) => {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await phone.openUnitTab('Plans', 'Creek Bottom');
   await phone.expectText('No plans yet');
   await captureScreen(phone, 'plans-empty');
-  await phone.tap('New plan');
+  await phone.tapControl('New plan');
   await captureScreen(phone, 'plan-new');
-  await phone.tap('NWCG', 'radio');
-  await phone.tap('Create plan');
+  await phone.tapControl('NWCG', 'radio');
+  await phone.tapControl('Create plan');
   await phone.expectText('Sections');
   await captureScreen(phone, 'plan-draft');
 });
@@ -87,12 +87,12 @@ test('signing a plan', async ({ phone }) => {
   await openLongleafPlans(phone);
   await createDraftPlan(phone, { templateId: 'AL_AFC', title: 'Winter understory burn' });
   await fillDraftPlan(phone, 'AL_AFC');
-  await phone.tap('Finalize');
+  await phone.tapControl('Finalize');
   await phone.fillField('Burn manager, Name', 'Burn boss');
   await phone.fillField('Burn manager, Certification number', 'CBM-0142');
-  await phone.tap('Sign as burn manager');
+  await phone.tapControl('Sign as burn manager');
   await drawSignature(phone);
   await captureScreen(phone, 'plan-signature-pad');
-  await phone.tap('Use signature');
+  await phone.tapControl('Use signature');
   await captureScreen(phone, 'plan-finalize');
 });

@@ -10,21 +10,25 @@ const SCREENS = [
     table: 'trees',
     open: phone => phone.openUnitTab('Stewardship', 'Creek Bottom'),
   },
-  { name: 'burn-log', table: 'log_entries', open: phone => phone.tap(/North Pasture is burning/) },
+  {
+    name: 'burn-log',
+    table: 'log_entries',
+    open: phone => phone.tapControl(/North Pasture is burning/),
+  },
 ];
 
 for (const { name, table, open } of SCREENS) {
   test(`${name}, loading and failed`, async ({ phone }) => {
-    await phone.launch({ sample: 'standard' });
+    await phone.launchApp({ sample: 'standard' });
     await phone.expectText('Creek Bottom');
-    await phone.simulate({ stalledTable: table });
+    await phone.simulateConditions({ stalledTable: table });
     await open(phone);
     await expect(phone.getControl('Loading', 'progressbar')).toBeVisible();
     await captureScreen(phone, `${name}-loading`);
 
-    await phone.launch({ stalledTable: null });
+    await phone.launchApp({ stalledTable: null });
     await phone.expectText('Creek Bottom');
-    await phone.simulate({ failingTable: table });
+    await phone.simulateConditions({ failingTable: table });
     await open(phone);
     await expect(phone.getControl('Try again')).toBeVisible();
     await captureScreen(phone, `${name}-error`);

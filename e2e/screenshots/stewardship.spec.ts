@@ -17,8 +17,8 @@ async function captureState(phone: Phone, expectedText: string | RegExp, name: s
 
 async function openNewSpeciesEntry(phone: Phone) {
   await phone.openUnitTab('Stewardship', 'North Pasture');
-  await phone.tap('Species', 'radio');
-  await phone.tap('Add species');
+  await phone.tapControl('Species', 'radio');
+  await phone.tapControl('Add species');
 }
 
 async function pickConeflowerDrawing(phone: Phone) {
@@ -27,57 +27,57 @@ async function pickConeflowerDrawing(phone: Phone) {
   const buffer = await drawingPage.locator('svg').screenshot();
   await drawingPage.close();
   const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.tap('Library');
+  await phone.tapControl('Library');
   await (await fileChooser).setFiles({ name: 'coneflower.png', mimeType: 'image/png', buffer });
 }
 
 test('stewardship lists and their editors', async ({ phone }) => {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await phone.openUnitTab('Stewardship', 'North Pasture');
   for (const { name, card } of LISTS) {
-    await phone.tap(name, 'radio');
+    await phone.tapControl(name, 'radio');
     await captureState(phone, 'Export', name);
     await phone.getControl(card).scrollIntoViewIfNeeded();
     if (name === 'Trees') {
       await captureState(phone, 'Tree records', 'trees-scrolled');
     }
-    await phone.tap(card);
+    await phone.tapControl(card);
     await captureState(phone, 'Observed', `${name}-edit`);
-    await phone.tap('Close');
+    await phone.tapControl('Close');
   }
 });
 
 test('empty stewardship lists and a new tree', async ({ phone }) => {
-  await phone.launch({ sample: 'standard', isLocationDenied: true });
+  await phone.launchApp({ sample: 'standard', isLocationDenied: true });
   await phone.openUnitTab('Stewardship', 'Creek Bottom');
   for (const { name, emptyTitle } of LISTS.toReversed()) {
-    await phone.tap(name, 'radio');
+    await phone.tapControl(name, 'radio');
     await captureState(phone, emptyTitle, `${name}-empty`);
   }
-  await phone.tap('Add trees');
-  await phone.tap('My location');
-  await phone.tap('Save');
+  await phone.tapControl('Add trees');
+  await phone.tapControl('My location');
+  await phone.tapControl('Save');
   await captureState(phone, 'DBH is required', 'trees-errors');
-  await phone.tap('Post oak');
+  await phone.tapControl('Post oak');
   await phone.fillField('DBH', '14');
-  await phone.tap('Save and add another');
+  await phone.tapControl('Save and add another');
   await captureState(phone, 'Post oak saved', 'trees-add-another');
 });
 
 test('species entry without an account', async ({ phone }) => {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await openNewSpeciesEntry(phone);
   await captureState(phone, 'Take photo', 'species-new');
   await pickConeflowerDrawing(phone);
   await captureState(phone, 'Sign in to identify', 'species-signed-out');
-  await phone.simulate({ isCameraDenied: true });
-  await phone.tap('Retake');
-  await phone.tap('Take photo');
+  await phone.simulateConditions({ isCameraDenied: true });
+  await phone.tapControl('Retake');
+  await phone.tapControl('Take photo');
   await captureState(phone, 'Camera is off for Emberlog', 'species-camera-denied');
 });
 
 test('species identification', async ({ phone, server, signIn }) => {
-  await phone.launch({ sample: 'standard', apiUrl: server.url });
+  await phone.launchApp({ sample: 'standard', apiUrl: server.url });
   let reply: object = { json: { suggestions: [] } };
   await phone.page.route('**/identify', async route => route.fulfill(await reply));
   await signIn(phone, 'landowner@example.com');
@@ -85,26 +85,26 @@ test('species identification', async ({ phone, server, signIn }) => {
   await pickConeflowerDrawing(phone);
   await captureState(phone, 'Identify', 'species-photo');
 
-  await phone.tap('Bird', 'radio');
-  await phone.tap('Identify');
+  await phone.tapControl('Bird', 'radio');
+  await phone.tapControl('Identify');
   await captureState(phone, 'No confident match', 'species-no-match');
 
   reply = { status: 500 };
-  await phone.tap('Insect', 'radio');
-  await phone.tap('Identify');
+  await phone.tapControl('Insect', 'radio');
+  await phone.tapControl('Identify');
   await captureState(phone, 'Try again', 'species-failed');
   reply = { status: 503, json: { error: { code: 'model_unavailable' } } };
-  await phone.tap('Try again');
+  await phone.tapControl('Try again');
   await captureState(phone, /isn’t available/, 'species-model-unavailable');
 
-  await phone.tap('Plant', 'radio');
-  await phone.simulate({ isOffline: true });
+  await phone.tapControl('Plant', 'radio');
+  await phone.simulateConditions({ isOffline: true });
   await captureState(phone, 'Identify later', 'species-offline');
-  await phone.simulate({ isOffline: false });
+  await phone.simulateConditions({ isOffline: false });
 
   let sendReply;
   reply = new Promise(resolve => (sendReply = resolve));
-  await phone.tap('Identify');
+  await phone.tapControl('Identify');
   await captureState(phone, 'Looking for a match', 'species-identifying');
   sendReply({ json: { suggestions: FAKE_SUGGESTIONS.plant } });
   await captureState(phone, '87% match', 'species-suggestion');

@@ -2,19 +2,19 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 test('first launch', async ({ phone }) => {
-  await phone.launch();
+  await phone.launchApp();
   await phone.expectText('Works with no signal');
   await captureScreen(phone, 'welcome');
-  await phone.tap('Continue without account');
+  await phone.tapControl('Continue without account');
   await phone.expectText('No burn units yet');
   await captureScreen(phone, 'home-empty');
 });
 
 test('home', async ({ phone }) => {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await phone.expectText('Creek Bottom');
   await captureScreen(phone, 'home');
-  await phone.tap('Gum Creek', 'radio');
+  await phone.tapControl('Gum Creek', 'radio');
   await captureScreen(phone, 'home-client');
   await phone.getControl(/Search/, 'searchbox').fill('prairie');
   await phone.expectText('No units match');
@@ -22,64 +22,64 @@ test('home', async ({ phone }) => {
 });
 
 test('database delays and failures', async ({ phone }) => {
-  await phone.launch({ sample: 'empty', stalledTable: 'audits' });
+  await phone.launchApp({ sample: 'empty', stalledTable: 'audits' });
   await phone.expectText('Burn units');
   await captureScreen(phone, 'home-loading');
-  await phone.launch({ stalledTable: null, failingTable: 'audits' });
+  await phone.launchApp({ stalledTable: null, failingTable: 'audits' });
   await phone.expectText('Couldn’t load this');
   await captureScreen(phone, 'home-error');
-  await phone.launch({ failingTable: 'kysely_migration' });
+  await phone.launchApp({ failingTable: 'kysely_migration' });
   await phone.expectText('Couldn’t open your records');
   await captureScreen(phone, 'database-error');
 });
 
 test('unit editor', async ({ phone }) => {
-  await phone.launch({ sample: 'standard', isLocationDenied: true });
-  await phone.tap('New unit');
+  await phone.launchApp({ sample: 'standard', isLocationDenied: true });
+  await phone.tapControl('New unit');
   await captureScreen(phone, 'unit-editor-empty');
   await phone.fillField('Acres', '0');
   await phone.fillField('State', 'Mis');
-  await phone.tap('Save unit');
+  await phone.tapControl('Save unit');
   await phone.expectText('Acres must be greater than 0');
   await captureScreen(phone, 'unit-editor-errors');
-  await phone.tap('My location');
+  await phone.tapControl('My location');
   await phone.getControl('Coordinates', 'textbox').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'unit-editor-location-denied');
-  await phone.tap('Place pin');
-  await phone.tap('Map', 'img');
+  await phone.tapControl('Place pin');
+  await phone.tapControl('Map', 'img');
   await captureScreen(phone, 'unit-editor-map');
-  await phone.tap('Use this point');
-  await phone.tap('Close');
+  await phone.tapControl('Use this point');
+  await phone.tapControl('Close');
   await captureScreen(phone, 'unit-editor-discard');
 });
 
 test('failed save', async ({ phone }) => {
-  await phone.launch({ sample: 'empty' });
-  await phone.tap('New unit');
+  await phone.launchApp({ sample: 'empty' });
+  await phone.tapControl('New unit');
   await phone.fillField('Name', 'North Pasture');
   await phone.fillField('Acres', '40');
-  await phone.simulate({ failingTable: 'units' });
-  await phone.tap('Save unit');
+  await phone.simulateConditions({ failingTable: 'units' });
+  await phone.tapControl('Save unit');
   await expect(phone.page.getByRole('status')).toBeVisible();
   await captureScreen(phone, 'unit-editor-save-failed');
 });
 
 test('unit detail', async ({ phone }) => {
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   await phone.openUnitTab('Audits', 'Longleaf Block 4');
-  await phone.tap('Map');
+  await phone.tapControl('Map');
   await captureScreen(phone, 'unit-map');
-  await phone.tap('Close');
-  await phone.tap('More actions');
+  await phone.tapControl('Close');
+  await phone.tapControl('More actions');
   await captureScreen(phone, 'unit-menu');
-  await phone.tap('Delete unit');
+  await phone.tapControl('Delete unit');
   await phone.expectText('Delete Longleaf Block 4?');
   await captureScreen(phone, 'unit-delete');
-  await phone.tap('Delete unit');
+  await phone.tapControl('Delete unit');
   await phone.expectText('Undo');
   await captureScreen(phone, 'unit-deleted');
-  await phone.tap('Undo');
-  await phone.tap(/^Upper Blackwater/);
+  await phone.tapControl('Undo');
+  await phone.tapControl(/^Upper Blackwater/);
   await phone.expectText('12,480.5 acres');
   await captureScreen(phone, 'unit-long-name');
 });

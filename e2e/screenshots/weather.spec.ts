@@ -14,7 +14,7 @@ const UNAVAILABLE_MESSAGE = 'Live weather unavailable — enter manually';
 async function launchWithFake(phone, overrides = {}) {
   await phone.page.clock.setSystemTime(TEST_START_TIME);
   const weather = await routeWeather(phone, overrides);
-  await phone.launch({ sample: 'standard' });
+  await phone.launchApp({ sample: 'standard' });
   return weather;
 }
 
@@ -24,18 +24,18 @@ async function captureState(phone, expectedText, name) {
 }
 
 async function reopenBurnLog(phone, settings = {}) {
-  await phone.launch(settings);
-  await phone.tap(/North Pasture is burning/);
+  await phone.launchApp(settings);
+  await phone.tapControl(/North Pasture is burning/);
 }
 
 async function openBurnWindows(phone, unitName = 'North Pasture') {
   await phone.openUnitTab('Plans', unitName);
-  await phone.tap(/^Next burn window/);
+  await phone.tapControl(/^Next burn window/);
 }
 
 test('weather panel readings', async ({ phone }) => {
   const weather = await launchWithFake(phone);
-  await phone.tap(/North Pasture is burning/);
+  await phone.tapControl(/North Pasture is burning/);
   await captureState(phone, /^Test Airport/, 'weather-out-of-rx');
 
   weather.observation = { ...TEST_OBSERVATION, windMph: 9, gustMph: null };
@@ -49,13 +49,13 @@ test('weather panel readings', async ({ phone }) => {
   await reopenBurnLog(phone);
   await captureState(phone, /min old$/, 'weather-stale');
 
-  await phone.simulate({ isOffline: true });
+  await phone.simulateConditions({ isOffline: true });
   await captureState(phone, UNAVAILABLE_MESSAGE, 'weather-offline');
 });
 
 test('weather panel without a reading', async ({ phone }) => {
   await launchWithFake(phone, { isFailing: true });
-  await phone.tap(/North Pasture is burning/);
+  await phone.tapControl(/North Pasture is burning/);
   await captureState(phone, UNAVAILABLE_MESSAGE, 'weather-unavailable');
 
   await phone.page.route(/\/api\/weather/, () => {});
@@ -66,29 +66,29 @@ test('weather panel without a reading', async ({ phone }) => {
 test('weather panel without a position', async ({ phone }) => {
   await launchWithFake(phone);
   await phone.openUnitTab('Burns', /^Upper Blackwater/);
-  await phone.tap('Start burn');
+  await phone.tapControl('Start burn');
   await phone.expectText('Red Flag status unknown');
-  await phone.tap('Start burn');
+  await phone.tapControl('Start burn');
   await captureState(phone, UNAVAILABLE_MESSAGE, 'weather-no-position');
 });
 
 test('burn windows', async ({ phone, server }) => {
-  await phone.launch({ sample: 'standard', apiUrl: server.url });
+  await phone.launchApp({ sample: 'standard', apiUrl: server.url });
   await phone.openUnitTab('Plans', 'Longleaf Block 4');
   await captureState(phone, /M to \d/, 'windows-unit');
-  await phone.tap(/^Next burn window/);
+  await phone.tapControl(/^Next burn window/);
   await captureState(phone, 'Longest window', 'windows');
   await phone
     .getControl(/: In Rx$/, 'radio')
     .first()
     .click();
-  await phone.tap('Previous hour');
+  await phone.tapControl('Previous hour');
   await captureState(phone, 'Transport wind', 'windows-hour');
-  await phone.tap('Night', 'radio');
+  await phone.tapControl('Night', 'radio');
   await phone.getText(/^National Weather Service/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'windows-night');
 
-  await phone.launch({ isOffline: true });
+  await phone.launchApp({ isOffline: true });
   await openBurnWindows(phone, 'Longleaf Block 4');
   await captureState(phone, 'You’re offline', 'windows-offline');
 });
@@ -106,7 +106,7 @@ test('burn windows with alerts and missing values', async ({ phone }) => {
   });
   await phone.openUnitTab('Plans', 'North Pasture');
   await captureState(phone, 'No window in this forecast', 'windows-unit-alerts');
-  await phone.tap(/^Next burn window/);
+  await phone.tapControl(/^Next burn window/);
   await captureState(phone, 'Value missing', 'windows-none');
 });
 
@@ -116,11 +116,11 @@ test('burn windows without a forecast', async ({ phone }) => {
   await captureState(phone, 'Try again', 'windows-unavailable');
 
   Object.assign(weather, { isFailing: false, isOutsideCoverage: true });
-  await phone.tap('Try again');
+  await phone.tapControl('Try again');
   await captureState(phone, 'Set unit position', 'windows-outside-coverage');
 
   await phone.page.route(/\/api\/weather/, () => {});
-  await phone.launch();
+  await phone.launchApp();
   await openBurnWindows(phone);
   await captureState(phone, 'Burn windows', 'windows-loading');
 });
@@ -128,8 +128,8 @@ test('burn windows without a forecast', async ({ phone }) => {
 test('burn windows without a position', async ({ phone }) => {
   await launchWithFake(phone, { isOutsideCoverage: true });
   await openBurnWindows(phone);
-  await phone.tap('Set unit position');
+  await phone.tapControl('Set unit position');
   await phone.fillField('Coordinates', '');
-  await phone.tap(/^Save/);
+  await phone.tapControl(/^Save/);
   await captureState(phone, 'This unit has no position', 'windows-no-position');
 });

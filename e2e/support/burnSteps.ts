@@ -8,21 +8,21 @@ export async function logEntry(
   fields: Record<string, string>,
 ) {
   for (const buttonName of buttonNames) {
-    await phone.tap(buttonName);
+    await phone.tapControl(buttonName);
   }
   await phone.fillFields(fields);
-  await phone.tap('Save entry');
+  await phone.tapControl('Save entry');
 }
 
 /** From an Active burn's log, adds the smoke report and stops on the Complete burn. */
 export async function completeBurn(phone: Phone, acresBurned: string) {
-  await phone.tap('Mop-up', 'radio');
-  await phone.tap('Start mop-up');
+  await phone.tapControl('Mop-up', 'radio');
+  await phone.tapControl('Start mop-up');
   await expect(phone.getControl('Mop-up', 'radio')).toBeChecked();
   await logEntry(phone, ['Smoke'], { Notes: 'Smoke lifted clear of the road.' });
   await phone.expectText(/Smoke lifted clear of the road/);
-  await phone.tap('Complete', 'radio');
+  await phone.tapControl('Complete', 'radio');
   await phone.fillField('Acres burned', acresBurned);
-  await phone.tap('Complete and lock');
+  await phone.tapControl('Complete and lock');
   await phone.expectText('Complete and locked');
 }

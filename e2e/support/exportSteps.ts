@@ -7,7 +7,7 @@ import type { Phone } from './phone';
 export async function sharePdfs(phone: Phone, expectedFileCount = 1) {
   const downloads = [];
   phone.page.on('download', download => downloads.push(download));
-  await phone.tap('Share PDF');
+  await phone.tapControl('Share PDF');
   await phone.expectText('Export ready');
   await expect.poll(() => downloads.length).toBe(expectedFileCount);
   return Promise.all(

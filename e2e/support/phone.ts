@@ -11,10 +11,10 @@ export class Phone {
   constructor(readonly page: Page) {}
 
   /** Starts or restarts the app. Stored records and earlier settings remain. */
-  async launch({ sample, ...settings }: LaunchOptions = {}) {
+  async launchApp({ sample, ...settings }: LaunchOptions = {}) {
     // Any page of the preview's origin gives access to its storage.
     await this.page.goto(`${process.env.PREVIEW_URL}/webpack-dev-server`);
-    await this.simulate(settings);
+    await this.simulateConditions(settings);
     await this.page.goto(
       `${process.env.PREVIEW_URL}/phone.html${sample ? `?sample=${sample}` : ''}`,
     );
@@ -23,7 +23,7 @@ export class Phone {
   }
 
   /** Changes the simulated conditions, as the preview's panel does. */
-  async simulate(settings: Partial<PreviewSettings>) {
+  async simulateConditions(settings: Partial<PreviewSettings>) {
     await this.page.evaluate(
       ({ key, changes }) => {
         localStorage.setItem(
@@ -46,7 +46,7 @@ export class Phone {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  async tap(...control: Parameters<Phone['getControl']>) {
+  async tapControl(...control: Parameters<Phone['getControl']>) {
     await this.getControl(...control).click();
   }
 
@@ -67,6 +67,6 @@ export class Phone {
   /** From the home screen, opens a tab of the unit. */
   async openUnitTab(tabName: string, unitName: string) {
     await this.getText(unitName).click();
-    await this.tap(tabName, 'tab');
+    await this.tapControl(tabName, 'tab');
   }
 }

@@ -24,7 +24,7 @@ async function selectDirections(phone: Phone, field, directions) {
 
 async function addListRow(phone: Phone, field) {
   const [row] = createTestFieldValue(field);
-  await phone.tap(`Add ${field.rowLabel.toLowerCase()}`);
+  await phone.tapControl(`Add ${field.rowLabel.toLowerCase()}`);
   for (const column of field.columns) {
     await phone.fillField(`${field.rowLabel} 1, ${column.label}`, row[column.key]);
   }
@@ -40,10 +40,10 @@ async function fillRequiredField(phone: Phone, field, prescription) {
     case 'list':
       return addListRow(phone, field);
     case 'select':
-      return phone.tap(createTestFieldValue(field), 'radio');
+      return phone.tapControl(createTestFieldValue(field), 'radio');
     case 'photo':
-      await phone.tap('Take photo');
-      await phone.tap('Capture');
+      await phone.tapControl('Take photo');
+      await phone.tapControl('Capture');
       return phone.getControl('Retake').waitFor();
     default:
       if ((await phone.getControl(field.label, 'textbox').inputValue()) === '') {
@@ -57,10 +57,10 @@ export async function createDraftPlan(
   phone: Phone,
   { templateId = 'MO_MDC', title = 'Spring burn' } = {},
 ) {
-  await phone.tap('New plan');
+  await phone.tapControl('New plan');
   await phone.fillField('Plan name', title);
-  await phone.tap(CURRENT_TEMPLATES[templateId].name, 'radio');
-  await phone.tap('Create plan');
+  await phone.tapControl(CURRENT_TEMPLATES[templateId].name, 'radio');
+  await phone.tapControl('Create plan');
   await phone.expectText('Sections');
 }
 
@@ -71,7 +71,7 @@ export async function createDraftPlan(
 export async function fillDraftPlan(phone: Phone, templateId = 'MO_MDC') {
   const template = CURRENT_TEMPLATES[templateId];
   const { sections } = template;
-  await phone.tap(new RegExp(`^(1\\. )?${sections[0].title},`));
+  await phone.tapControl(new RegExp(`^(1\\. )?${sections[0].title},`));
   for (const [sectionIndex, section] of sections.entries()) {
     await phone.expectText(`Section ${sectionIndex + 1} of ${sections.length} · Saved`);
     for (const field of section.fields.filter(
@@ -79,7 +79,7 @@ export async function fillDraftPlan(phone: Phone, templateId = 'MO_MDC') {
     )) {
       await fillRequiredField(phone, field, createTestPrescription(template));
     }
-    await phone.tap(section === sections.at(-1) ? 'Done' : 'Next section');
+    await phone.tapControl(section === sections.at(-1) ? 'Done' : 'Next section');
   }
   await phone.expectText('Ready to finalize');
 }
@@ -100,12 +100,12 @@ export async function drawSignature(phone: Phone) {
 
 /** From a complete Draft's section list, signs as the burn manager and stops on the Final plan. */
 export async function finalizeDraftPlan(phone: Phone) {
-  await phone.tap('Finalize');
+  await phone.tapControl('Finalize');
   await phone.fillField('Burn manager, Name', 'Test Manager');
-  await phone.tap('Sign as burn manager');
+  await phone.tapControl('Sign as burn manager');
   await drawSignature(phone);
-  await phone.tap('Use signature');
-  await phone.tap('Finalize and lock');
+  await phone.tapControl('Use signature');
+  await phone.tapControl('Finalize and lock');
   await phone.expectText('Final and locked');
 }
 

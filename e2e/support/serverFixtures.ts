@@ -33,9 +33,9 @@ export const test = base.extend<ServerFixtures>({
 
   signIn: async ({ server }, provideFixture) => {
     await provideFixture(async (phone, email, expectedBadge = 'Synced') => {
-      await phone.tap(/^(Sign in|On this phone only)$/);
+      await phone.tapControl(/^(Sign in|On this phone only)$/);
       await phone.fillField('Email', email);
-      await phone.tap('Send code');
+      await phone.tapControl('Send code');
       await phone.expectText('Check your email');
       await phone.fillField('Code', server.getLastCode(email));
       await phone.expectText(expectedBadge);

@@ -6,7 +6,7 @@ export async function routeWeather({ page }: Phone, overrides = {}) {
   const weather = createFakeWeather(overrides);
   await page.route(/\/api\/weather/, route => {
     const url = new URL(route.request().url()).pathname.replace('/api', '');
-    const { status, data } = weather.endpoint({ url });
+    const { status, data } = weather.handleRequest({ url });
     return route.fulfill({ status, json: data });
   });
   return weather;

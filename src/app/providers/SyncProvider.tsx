@@ -52,7 +52,7 @@ function useRunningEngine(): SyncEngine {
   return engine;
 }
 
-function AccountGate({ children }: { children: ReactNode }): ReactElement {
+function AccountLoader({ children }: { children: ReactNode }): ReactElement {
   const { data: account, isPending: isAccountPending } = useAccountQuery();
   const { isPending: isSummaryPending } = useSyncSummaryQuery();
   const syncNow = useSyncNow();
@@ -66,7 +66,7 @@ function AccountGate({ children }: { children: ReactNode }): ReactElement {
 export function SyncProvider({ children }: { children: ReactNode }): ReactElement {
   return (
     <SyncEngineContext value={useRunningEngine()}>
-      <AccountGate>{children}</AccountGate>
+      <AccountLoader>{children}</AccountLoader>
     </SyncEngineContext>
   );
 }

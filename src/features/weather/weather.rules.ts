@@ -34,7 +34,7 @@ export function isRecentFetch(fetchedAt: string, now: Date): boolean {
   return ageMs >= -MAX_CLOCK_LAG_MS && ageMs <= MAX_FRESH_AGE_MS;
 }
 
-function roundOptional(value: number | null): number | null {
+function roundNullableValue(value: number | null): number | null {
   return value === null ? null : roundNumber(value, 0);
 }
 
@@ -46,7 +46,7 @@ export function roundObservation(observation: WeatherObservation): WeatherObserv
     tempF: roundNumber(observation.tempF, 0),
     rh: roundNumber(observation.rh, 0),
     windMph,
-    gustMph: roundOptional(observation.gustMph),
+    gustMph: roundNullableValue(observation.gustMph),
     windDirDeg: windMph === 0 ? null : observation.windDirDeg,
     stationDistanceMi: roundNumber(observation.stationDistanceMi, 1),
   };
@@ -55,12 +55,12 @@ export function roundObservation(observation: WeatherObservation): WeatherObserv
 function roundForecastHour(hour: ForecastHour): ForecastHour {
   return {
     ...hour,
-    tempF: roundOptional(hour.tempF),
-    rh: roundOptional(hour.rh),
-    windMph: roundOptional(hour.windMph),
-    gustMph: roundOptional(hour.gustMph),
-    mixingHeightFt: roundOptional(hour.mixingHeightFt),
-    transportWindMph: roundOptional(hour.transportWindMph),
+    tempF: roundNullableValue(hour.tempF),
+    rh: roundNullableValue(hour.rh),
+    windMph: roundNullableValue(hour.windMph),
+    gustMph: roundNullableValue(hour.gustMph),
+    mixingHeightFt: roundNullableValue(hour.mixingHeightFt),
+    transportWindMph: roundNullableValue(hour.transportWindMph),
   };
 }
 

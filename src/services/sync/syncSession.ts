@@ -41,7 +41,7 @@ export class SyncSession {
     this.photoTask = new RetryingTask(clock, signal, isRetry => this.syncPhotos(isRetry));
     this.changeSocket = new ChangeSocket(this.context, token, {
       onCursor: cursor => this.attemptOperation(() => this.pullToCursor(cursor)),
-      onUnauthorized: () => this.expire(),
+      onUnauthorized: () => this.expireSession(),
     });
     watchLocalWrites(this.context, () => this.flushChanges());
   }
@@ -79,11 +79,11 @@ export class SyncSession {
 
   expireIfUnauthorized(error: unknown): void {
     if (getHttpStatus(error) === HttpStatusCode.Unauthorized) {
-      this.expire();
+      this.expireSession();
     }
   }
 
-  private expire(): void {
+  private expireSession(): void {
     this.reportActivity('unauthorized');
     this.stop();
   }

@@ -58,8 +58,8 @@ async function writeEdits(
   }
   const savedPlan = await updateDraft(context, planId, changes);
   // An edited input keeps its typed text, so it has not shown a value that a pull stored since.
-  const unseenKeys = listOverwrittenKeys(storedPlan, state.savedChanges);
-  if (listEditedKeys(changes).some(key => unseenKeys.includes(key))) {
+  const overwrittenKeys = listOverwrittenKeys(storedPlan, state.savedChanges);
+  if (listEditedKeys(changes).some(key => overwrittenKeys.includes(key))) {
     await markChangeConcurrent(context.transaction, planId);
   }
   return { savedPlan, savedChanges, hasFailed: false };

@@ -30,7 +30,7 @@ function DeletedRecordCard({ record }: { record: DeletedRecord }): ReactElement 
   const description = describeRecord(record);
   const name = description.title;
 
-  async function restoreAndConfirm(): Promise<void> {
+  async function handleRestorePress(): Promise<void> {
     await store.write(context => restoreRecord(context, record));
     showToast({ message: t('restored', { name }) });
   }
@@ -50,7 +50,7 @@ function DeletedRecordCard({ record }: { record: DeletedRecord }): ReactElement 
           icon="arrow-undo"
           label={t('restore')}
           accessibilityLabel={t('restoreNamed', { name })}
-          onPress={restoreAndConfirm}
+          onPress={handleRestorePress}
         />
       </Row>
     </Card>

@@ -35,12 +35,12 @@ export function ReadingTile({
   const label = t(`panel.labels.${parameter}`);
   const number = formatCheckedNumber(parameter, reportedValue, check, unit);
   const range = result && t('panel.range', { range: formatShortRange(result, unit) });
-  const verdict = result ? [t(`panel.states.${result.state}`), range] : [];
+  const statusLabels = result ? [t(`panel.states.${result.state}`), range] : [];
   return (
     <View
       accessible
       role="group"
-      aria-label={[`${label} ${appendSymbol(number, unit)}`, ...verdict].join(', ')}
+      aria-label={[`${label} ${appendSymbol(number, unit)}`, ...statusLabels].join(', ')}
       style={[
         styles.tile,
         { flexBasis },

@@ -11,7 +11,7 @@ interface RxBannerProps {
   isStale: boolean;
 }
 
-/** The verdict on a reading. A stale reading keeps its red banner but loses its green one. */
+/** The check result of a reading. A stale reading keeps its red banner but loses its green one. */
 export function RxBanner({ check, isStale }: RxBannerProps): ReactElement {
   const { t } = useTranslation('weather');
   const units = useUnitPreferences();
@@ -33,12 +33,12 @@ export function RxBanner({ check, isStale }: RxBannerProps): ReactElement {
     const title = t('panel.outOfRx', { violations: violations.join(', ') });
     return <PanelBanner tone="alert" icon="warning" title={title} detail={detail} />;
   }
-  const verdict = t(parameters ? 'panel.measuredInRx' : 'panel.inRx');
+  const statusLabel = t(parameters ? 'panel.measuredInRx' : 'panel.inRx');
   return (
     <PanelBanner
       tone={isStale ? 'neutral' : 'green'}
       icon="checkmark-circle"
-      title={isStale ? t('panel.staleVerdict', { verdict }) : verdict}
+      title={isStale ? t('panel.staleStatus', { statusLabel }) : statusLabel}
       detail={detail}
     />
   );

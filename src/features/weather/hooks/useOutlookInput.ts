@@ -12,7 +12,7 @@ interface OutlookInputState {
   failure: WeatherFailure | null;
   /** True if the last refresh failed or `forecast` was issued more than a day ago. */
   isOutdated: boolean;
-  refresh(): Promise<unknown>;
+  refreshWeather(): Promise<unknown>;
 }
 
 /** Combines the forecast and the alerts of a location. */
@@ -38,6 +38,7 @@ export function useOutlookInput(coordinates: Coordinates | null, now: Date): Out
     forecast,
     failure,
     isOutdated: failure !== null || isOld,
-    refresh: () => Promise.all([forecastState.refresh(), alertsState.refresh()]),
+    refreshWeather: () =>
+      Promise.all([forecastState.refreshWeather(), alertsState.refreshWeather()]),
   };
 }

@@ -35,7 +35,7 @@ export interface WeatherResourceState<Data> {
   entry: CacheEntry<Data> | null;
   /** Why the last request failed. `entry` and `failure` are both null during the first load. */
   failure: WeatherFailure | null;
-  refresh(): Promise<unknown>;
+  refreshWeather(): Promise<unknown>;
 }
 
 export const OBSERVATION_RESOURCE: WeatherResource<WeatherObservation> = {
@@ -102,10 +102,10 @@ export function useWeatherResource<Data>(
     if (!result) {
       return undefined;
     }
-    const requestAgain = (): unknown => refetch({ cancelRefetch: false });
+    const refetchResource = (): unknown => refetch({ cancelRefetch: false });
     const delayMs = result.failure ? RETRY_INTERVAL_MS : resource.refreshIntervalMs;
-    const cancelTimer = clock.setTimer(requestAgain, delayMs);
-    const unsubscribe = network.subscribe(requestAgain);
+    const cancelTimer = clock.setTimer(refetchResource, delayMs);
+    const unsubscribe = network.subscribe(refetchResource);
     return () => {
       cancelTimer();
       unsubscribe();
@@ -117,6 +117,6 @@ export function useWeatherResource<Data>(
   return {
     entry: result?.entry ?? cacheQuery.data ?? null,
     failure: coordinates ? requestFailure : 'no_position',
-    refresh: refetch,
+    refreshWeather: refetch,
   };
 }

@@ -56,16 +56,16 @@ function ForecastLoader({ plan, unit }: { plan: Plan; unit: Unit }): ReactElemen
   const { t } = useTranslation('weather');
   const now = useNow();
   const coordinates = toCoordinates(unit);
-  const { forecast, failure, isOutdated, refresh } = useOutlookInput(coordinates, now);
+  const { forecast, failure, isOutdated, refreshWeather } = useOutlookInput(coordinates, now);
   if (!forecast) {
     return failure ? (
-      <FailureView failure={failure} unitId={unit.id} onRetry={refresh} />
+      <FailureView failure={failure} unitId={unit.id} onRetry={refreshWeather} />
     ) : (
       <Skeleton />
     );
   }
   return (
-    <OutlookView prescription={plan} forecast={forecast} now={now} onRefresh={refresh}>
+    <OutlookView prescription={plan} forecast={forecast} now={now} onRefresh={refreshWeather}>
       {isOutdated && (
         <Notice
           icon="cloud-offline"

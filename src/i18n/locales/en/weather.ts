@@ -18,7 +18,7 @@ export const weather = {
     outOfRx: 'Out of Rx: {{violations}}',
     inRx: 'In Rx',
     measuredInRx: 'Measured values in Rx',
-    staleVerdict: '{{verdict}} when observed',
+    staleStatus: '{{statusLabel}} when observed',
     noPlan: 'No plan linked, so no Rx check',
     labels: { temperature: 'Temp', rh: 'RH', wind: 'Wind' },
     range: 'Rx {{range}}',

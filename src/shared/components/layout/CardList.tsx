@@ -29,8 +29,8 @@ export function CardList<Item extends { id: string }>({
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const refresh = useContext(RefreshContext);
-  const { runAction, isRunning } = useAsyncAction(() => refresh?.());
+  const refreshRecords = useContext(RefreshContext);
+  const { runAction, isRunning } = useAsyncAction(() => refreshRecords?.());
   const bottom = useSafeAreaInsets().bottom + spacing.lg;
   const floatingAction = items.length > 0 && createAction;
   const paddingBottom = floatingAction ? bottom + touchTarget.large + spacing.lg : bottom;
@@ -42,7 +42,7 @@ export function CardList<Item extends { id: string }>({
         ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
         ListEmptyComponent={<EmptyState action={createAction} {...emptyState} />}
         refreshControl={
-          refresh ? (
+          refreshRecords ? (
             <RefreshControl
               refreshing={isRunning}
               onRefresh={runAction}
