@@ -1,6 +1,8 @@
 import type { TextStyle } from 'react-native';
 
 export const typography = {
+  score: { fontSize: 60, lineHeight: 66, fontWeight: '800', letterSpacing: -2 },
+  wordmark: { fontSize: 42, lineHeight: 50, fontWeight: '800', letterSpacing: -1.2 },
   display: { fontSize: 28, lineHeight: 34, fontWeight: '800', letterSpacing: -0.6 },
   title: { fontSize: 24, lineHeight: 30, fontWeight: '800', letterSpacing: -0.4 },
   heading: { fontSize: 20, lineHeight: 26, fontWeight: '700', letterSpacing: -0.3 },

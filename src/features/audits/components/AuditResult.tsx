@@ -22,7 +22,7 @@ export function AuditResult({
         <AppText
           role="heading"
           aria-label={t('score', { score })}
-          variant="display"
+          variant="score"
           allowFontScaling={false}
           style={styles.score}
         >
@@ -46,5 +46,5 @@ export function AuditResult({
 
 const styles = StyleSheet.create({
   scoreCard: { alignItems: 'center' },
-  score: { fontSize: 60, lineHeight: 66, letterSpacing: -2, marginBottom: -6 },
+  score: { marginBottom: -6 },
 });

@@ -25,13 +25,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         <View style={styles.mark}>
           <BrandMark size={46} color={lightTheme.colors.primary} />
         </View>
-        <AppText
-          role="heading"
-          variant="display"
-          color="onHero"
-          allowFontScaling={false}
-          style={styles.name}
-        >
+        <AppText role="heading" variant="wordmark" color="onHero" allowFontScaling={false}>
           {t('common:appName')}
         </AppText>
         <AppText color="onHeroSecondary" style={styles.tagline}>
@@ -68,7 +62,6 @@ const useStyles = createThemedStyles(({ colors }) =>
       borderRadius: radius.sheet,
       backgroundColor: colors.onHero,
     },
-    name: { fontSize: 42, lineHeight: 50, letterSpacing: -1.2 },
     tagline: { fontSize: 17, lineHeight: 25 },
     panel: { gap: spacing.md, padding: spacing.xl, backgroundColor: colors.surface },
     buttons: { gap: spacing.md, marginTop: spacing.lg },
