@@ -28,7 +28,7 @@ test('check 8: an entry logged offline shows Pending 1, and syncs after reconnec
   await secondPhone.launchApp({ apiUrl: server.url });
   await signIn(secondPhone, EMAIL);
   await secondPhone.openUnitTab('Burns', 'North Pasture');
-  await secondPhone.getText('Active').click();
+  await secondPhone.tapElement(secondPhone.getText('Active'));
   await expect(secondPhone.getText(/Test fire at the north corner/)).toBeVisible();
 });
 

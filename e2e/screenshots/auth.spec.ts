@@ -66,7 +66,7 @@ test('cancelled deletion', async ({ phone, secondPhone, server, signIn }) => {
   await deleteUnit(phone, 'North Pasture');
   await secondPhone.launchApp({ apiUrl: server.url });
   await signIn(secondPhone, EMAIL);
-  await secondPhone.getText('North Pasture').click();
+  await secondPhone.tapElement(secondPhone.getText('North Pasture'));
   await secondPhone.tapControl('More actions');
   await secondPhone.tapControl('Edit unit');
   await secondPhone.fillField('Acres', '55');

@@ -33,8 +33,8 @@ test('burn start', async ({ phone }) => {
   await phone.tapControl('Start burn');
   await phone.expectText('Burn day');
   await captureScreen(phone, 'burn-start');
-  await phone.getControl('Yes', 'radio').nth(2).click();
-  await phone.getControl('No', 'radio').nth(3).click();
+  await phone.tapElement(phone.getControl('Yes', 'radio').nth(2));
+  await phone.tapElement(phone.getControl('No', 'radio').nth(3));
   await captureScreen(phone, 'burn-start-checklist');
   await phone.tapControl('Start burn');
   await captureScreen(phone, 'burn-start-no-go');

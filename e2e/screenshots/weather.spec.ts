@@ -78,10 +78,7 @@ test('burn windows', async ({ phone, server }) => {
   await captureState(phone, /M to \d/, 'windows-unit');
   await phone.tapControl(/^Next burn window/);
   await captureState(phone, 'Longest window', 'windows');
-  await phone
-    .getControl(/: In Rx$/, 'radio')
-    .first()
-    .click();
+  await phone.tapElement(phone.getControl(/: In Rx$/, 'radio').first());
   await phone.tapControl('Previous hour');
   await captureState(phone, 'Transport wind', 'windows-hour');
   await phone.tapControl('Night', 'radio');

@@ -1,5 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { SETTINGS_STORAGE_KEY, type PreviewSettings } from '../../dev/previewSettings';
+import {
+  DOUBLE_TAP_INTERVAL_MS,
+  isDoubleTap,
+  type TouchPoint,
+} from '../../src/shared/utils/doubleTap';
 
 interface LaunchOptions extends Partial<PreviewSettings> {
   /** A data set from dev/sampleData. Without it a new phone starts on the welcome screen. */
@@ -8,6 +13,8 @@ interface LaunchOptions extends Partial<PreviewSettings> {
 
 /** Drives the app in one browser context, which stands for one phone. */
 export class Phone {
+  private previousTouch: TouchPoint | null = null;
+
   constructor(readonly page: Page) {}
 
   /** Starts or restarts the app. Stored records and earlier settings remain. */
@@ -46,8 +53,20 @@ export class Phone {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  /** Pauses first if the app would otherwise ignore the tap as the second half of a double tap. */
+  async tapElement(element: Locator) {
+    await element.hover();
+    const { x, y, width, height } = await element.boundingBox();
+    const position = { pageX: x + width / 2, pageY: y + height / 2 };
+    if (isDoubleTap(this.previousTouch, { ...position, timestamp: Date.now() })) {
+      await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+    }
+    await element.click();
+    this.previousTouch = { ...position, timestamp: Date.now() };
+  }
+
   async tapControl(...control: Parameters<Phone['getControl']>) {
-    await this.getControl(...control).click();
+    await this.tapElement(this.getControl(...control));
   }
 
   async fillField(label: string | RegExp, text: string) {
@@ -66,7 +85,7 @@ export class Phone {
 
   /** From the home screen, opens a tab of the unit. */
   async openUnitTab(tabName: string, unitName: string) {
-    await this.getText(unitName).click();
+    await this.tapElement(this.getText(unitName));
     await this.tapControl(tabName, 'tab');
   }
 }

@@ -15,10 +15,11 @@ async function fillRange(phone: Phone, { parameter }, prescription) {
 
 async function selectDirections(phone: Phone, field, directions) {
   for (const direction of directions) {
-    await phone
-      .getControl(field.label, 'group')
-      .getByRole('checkbox', { name: prescriptionText.directions[direction], exact: true })
-      .click();
+    await phone.tapElement(
+      phone
+        .getControl(field.label, 'group')
+        .getByRole('checkbox', { name: prescriptionText.directions[direction], exact: true }),
+    );
   }
 }
 

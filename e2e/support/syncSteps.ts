@@ -12,7 +12,7 @@ export async function addUnit(phone: Phone, name: string, otherFields = {}) {
 
 /** From the home screen, deletes the unit. */
 export async function deleteUnit(phone: Phone, name: string | RegExp) {
-  await phone.getText(name).click();
+  await phone.tapElement(phone.getText(name));
   await phone.tapControl('More actions');
   await phone.tapControl('Delete unit');
   await phone.expectText(/^Delete .*\?$/);

@@ -40,6 +40,7 @@ function StepButton({ icon, label, targetHour, onSelectHour }: StepButtonProps):
   return (
     <Touchable
       aria-label={label}
+      allowsDoubleTap
       disabled={!targetHour}
       onPress={() => onSelectHour(targetHour?.startsAt)}
       style={styles.stepButton}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../../theme';
+import { Touchable } from '../ui/Touchable';
 
 const ANIMATION_MS = 160;
 
@@ -41,11 +42,18 @@ export function Overlay({
       animationIn={placement === 'bottom' ? 'slideInUp' : 'fadeIn'}
       animationInTiming={ANIMATION_MS}
       backdropTransitionInTiming={ANIMATION_MS}
-      backdropColor={colors.backdrop}
+      customBackdrop={
+        <Touchable
+          aria-hidden
+          role="none"
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+        />
+      }
       backdropOpacity={isDark ? 0.72 : 0.5}
       useNativeDriver
       useNativeDriverForBackdrop
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
       style={styles[placement]}
     >
@@ -55,6 +63,7 @@ export function Overlay({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
   center: { justifyContent: 'center', margin: spacing.xxl },
   bottom: { justifyContent: 'flex-end', margin: 0 },
 });
