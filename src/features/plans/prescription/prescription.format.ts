@@ -126,34 +126,41 @@ export function formatShortViolation(
   });
 }
 
-/** Shows a limit as it was typed, or with one decimal if a unit conversion made it inexact. */
-function formatLimit(limit: number, unit: DisplayUnit): string {
+/**
+ * Shows a limit as it was typed. If a unit conversion made it inexact, rounds it to one decimal
+ * toward the inside of the range, so that a reading equal to the displayed limit is in range.
+ */
+function formatLimit(limit: number, bound: keyof RxLimits, unit: DisplayUnit): string {
   const value = unit.toDisplay(limit);
-  const isExact = roundNumber(value, MAX_TYPED_DECIMALS) === roundNumber(value, MAX_DECIMALS);
-  return formatNumber(value, isExact ? MAX_TYPED_DECIMALS : 1);
+  if (roundNumber(value, MAX_TYPED_DECIMALS) === roundNumber(value, MAX_DECIMALS)) {
+    return formatNumber(value, MAX_TYPED_DECIMALS);
+  }
+  const roundInward = bound === 'min' ? Math.ceil : Math.floor;
+  return formatNumber(roundInward(value * 10) / 10);
 }
 
 /** Formats without the unit symbol: "40–70", "≥ 1,700" or "≤ 20". Two open bounds are "". */
 export function formatShortRange({ min, max }: RxLimits, unit: DisplayUnit): string {
-  const formatBound = (bound: number): string => formatLimit(bound, unit);
   if (min === null) {
-    return max === null ? '' : `≤ ${formatBound(max)}`;
+    return max === null ? '' : `≤ ${formatLimit(max, 'max', unit)}`;
   }
   if (max === null) {
-    return `≥ ${formatBound(min)}`;
+    return `≥ ${formatLimit(min, 'min', unit)}`;
   }
   // An en dash beside a minus sign is ambiguous.
   const separator = unit.toDisplay(min) < 0 ? ` ${t('rangeSeparator')} ` : '–';
-  return `${formatBound(min)}${separator}${formatBound(max)}`;
+  return `${formatLimit(min, 'min', unit)}${separator}${formatLimit(max, 'max', unit)}`;
 }
 
 /** Formats as "40–70 °F", "At least 1,700 ft" or "Up to 20 mph". Two open bounds are "". */
 export function formatRange({ min, max }: RxLimits, unit: DisplayUnit): string {
   if (min === null) {
-    return max === null ? '' : t('atMost', { value: appendSymbol(formatLimit(max, unit), unit) });
+    return max === null
+      ? ''
+      : t('atMost', { value: appendSymbol(formatLimit(max, 'max', unit), unit) });
   }
   return max === null
-    ? t('atLeast', { value: appendSymbol(formatLimit(min, unit), unit) })
+    ? t('atLeast', { value: appendSymbol(formatLimit(min, 'min', unit), unit) })
     : appendSymbol(formatShortRange({ min, max }, unit), unit);
 }
 
