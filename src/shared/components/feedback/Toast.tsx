@@ -9,7 +9,7 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import type { ToastOptions } from './useFeedback';
 
-const SHORT_DURATION_MS = 3000;
+const SHORT_DURATION_MS = 2000;
 const LONG_DURATION_MS = 8000;
 /** Clears the header's buttons. The bottom of the screen belongs to the keyboard and the main action. */
 const TOP_OFFSET = 64;
@@ -31,12 +31,12 @@ export function Toast({ toast, onClose }: { toast: ToastOptions; onClose(): void
 
   return (
     <View role="status" style={[styles.toast, toast.isError && styles.error, { top }]}>
-      <View style={styles.content}>
+      <Touchable onPress={onClose} style={styles.content}>
         <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} color="onHero" />
         <AppText variant="detailStrong" color="onHero" style={styles.message}>
           {toast.message}
         </AppText>
-      </View>
+      </Touchable>
       {toast.action && (
         <Touchable aria-label={toast.action.label} onPress={runAction} style={styles.action}>
           <AppText variant="bodyStrong" color="onHeroSecondary">
@@ -56,7 +56,6 @@ const useStyles = createThemedStyles(({ colors, tones }) =>
       right: spacing.lg,
       flexDirection: 'row',
       minHeight: touchTarget.large,
-      pointerEvents: 'box-none',
       borderRadius: radius.card,
       backgroundColor: colors.toast,
       boxShadow: `0 6px 18px ${colors.shadow}`,
@@ -69,7 +68,6 @@ const useStyles = createThemedStyles(({ colors, tones }) =>
       gap: spacing.md,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.md,
-      pointerEvents: 'none',
     },
     message: { flex: 1 },
     action: { justifyContent: 'center', paddingHorizontal: spacing.lg },

@@ -44,7 +44,7 @@ export function InputBox({
         maxFontSizeMultiplier={maxFontScale.content}
         returnKeyType={inputProps.multiline ? 'default' : 'done'}
         // iOS scrolls the caret above the keyboard only if the field grows instead of scrolling.
-        scrollEnabled={!inputProps.multiline}
+        scrollEnabled={!inputProps.multiline || Boolean(hasError)}
         onFocus={event => {
           setIsFocused(true);
           onFocus?.(event);
@@ -53,7 +53,12 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline, style]}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          hasError && styles.invalidInput,
+          style,
+        ]}
         {...inputProps}
       />
       {trailing}
@@ -74,6 +79,8 @@ const useStyles = createThemedStyles(({ colors }) =>
     // Ember would be too close to the error color.
     focused: { borderColor: colors.text },
     invalid: { borderColor: colors.danger },
+    // Keeps the error below a very long text in view.
+    invalidInput: { maxHeight: 160 },
     icon: { paddingLeft: spacing.md },
     input: {
       flex: 1,
