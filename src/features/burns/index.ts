@@ -11,7 +11,7 @@ import { LogEntryScreen } from './screens/LogEntryScreen';
 export { getBurnDigestContent } from './burns.digest';
 export { createChecklist, formatBurnStatus } from './burns.format';
 export { changeBurnStatus, completeBurn, listBurns, startBurn } from './burns.repository';
-export { FIRE_KINDS } from './burns.rules';
+export { FIRE_KINDS, isBurnOpen } from './burns.rules';
 export type { LogEntryInput } from './burns.types';
 export { BurnsTab } from './components/BurnsTab';
 export { useBurnLink } from './hooks/useBurnLink';

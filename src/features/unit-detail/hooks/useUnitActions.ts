@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { updateRecord, useRecordStore, type Unit } from '../../../services/records';
 import { useFeedback } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
+import { isBurnOpen, listBurns } from '../../burns';
 import { countUnitRecords } from '../unitDetail.repository';
 
 interface UnitActions {
@@ -37,13 +38,15 @@ export function useUnitActions({ id: unitId, name: unitName }: Unit): UnitAction
       label: t('deletion.action'),
       variant: 'destructive',
     } as const;
+    const contents = hasRecords
+      ? t('deletion.withRecords', { records: records.join(', ') })
+      : t('deletion.withoutRecords');
+    const hasOpenBurn = (await listBurns(store.database, unitId)).some(isBurnOpen);
     return showDialog({
       icon: 'trash',
       tone: 'red',
       title: t('deletion.title', { unitName }),
-      message: hasRecords
-        ? t('deletion.withRecords', { records: records.join(', ') })
-        : t('deletion.withoutRecords'),
+      message: hasOpenBurn ? `${t('deletion.openBurn')} ${contents}` : contents,
       choices: hasRecords ? [exportChoice, deleteChoice] : [deleteChoice],
     });
   }

@@ -8,6 +8,7 @@ export const unitDetail = {
   deletion: {
     action: 'Delete unit',
     title: 'Delete {{unitName}}?',
+    openBurn: 'A burn is in progress on this unit.',
     withRecords:
       'These go with it: {{records}}.\n\nYou can restore them from Settings for 30 days. Some states require you to keep burn records for years.',
     withoutRecords: 'It has no records. You can restore it from Settings for 30 days.',
