@@ -6,13 +6,15 @@ import { createPreviewApiClient } from './previewApiClient';
 import { loadSampleData } from './sampleData';
 import { createBrowserServices } from './standIns';
 
+const LOADED_SAMPLE_STORAGE_KEY = 'emberlog.loadedSample';
+
 async function startPreview(): Promise<void> {
   const [services] = await Promise.all([createBrowserServices(), loadFonts()]);
 
   const sampleName = new URLSearchParams(window.location.search).get('sample');
-  if (sampleName) {
+  if (sampleName && localStorage.getItem(LOADED_SAMPLE_STORAGE_KEY) !== sampleName) {
+    localStorage.setItem(LOADED_SAMPLE_STORAGE_KEY, sampleName);
     await loadSampleData(sampleName, services);
-    window.history.replaceState(null, '', window.location.pathname);
   }
 
   createRoot(document.getElementById('root') as HTMLElement).render(

@@ -24,6 +24,11 @@
       textarea {
         field-sizing: content;
       }
+      #root:empty::after {
+        content: 'Loading…';
+        margin: auto;
+        font: 16px system-ui;
+      }
     </style>
   </head>
   <body>
