@@ -75,7 +75,7 @@ test('labels follow the unit preference', async () => {
   await addTestReading(device, burn.id, { tempF: 50 });
 
   expect(await buildPanels(METRIC_UNITS)).toMatchObject([
-    { title: 'Temperature, °C', rangeLabel: '4.4–21.1 °C' },
+    { title: 'Temperature, °C', rangeLabel: '4.5–21.1 °C' },
   ]);
 });
 

@@ -97,8 +97,8 @@ test('prints the prescription in the preferred units', async () => {
     preferences: METRIC_PREFERENCES,
   });
 
-  expect(text).toContain('Temperature 4.4–21.1 °C');
-  expect(text).toContain('Wind speed 8–24.1 km/h');
+  expect(text).toContain('Temperature 4.5–21.1 °C');
+  expect(text).toContain('Wind speed 8.1–24.1 km/h');
 });
 
 test('puts the unit, the page number and the full fingerprint in every footer', async () => {

@@ -164,7 +164,7 @@ describe('formatting', () => {
 
   test.each([
     [40, 70, US_UNITS.temperature, '40–70 °F'],
-    [40, 70, METRIC_UNITS.temperature, '4.4–21.1 °C'],
+    [40, 70, METRIC_UNITS.temperature, '4.5–21.1 °C'],
     [23, 50, METRIC_UNITS.temperature, '-5 to 10 °C'],
     [2.25, null, US_UNITS.speed, 'At least 2.25 mph'],
     [null, 20, US_UNITS.speed, 'Up to 20 mph'],

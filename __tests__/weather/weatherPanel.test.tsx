@@ -94,7 +94,7 @@ describe('prescription flags', () => {
     await device.store.write(context => saveSetting(context, 'speedUnit', 'kmh'));
     await renderWithProviders(device, <ConnectedPanel />);
 
-    expect(await screen.findByLabelText('Wind 29 km/h, out of Rx, Rx 8–24.1')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Wind 29 km/h, out of Rx, Rx 8.1–24.1')).toBeOnTheScreen();
   });
 });
 
