@@ -159,7 +159,7 @@ describe('duplicating', () => {
       signatures: null,
       digest: null,
       finalizedAt: null,
-      unitSnapshot: null,
+      unitSnapshot: plan.unitSnapshot,
     });
   });
 
