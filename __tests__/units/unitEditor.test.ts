@@ -11,6 +11,8 @@ beforeEach(async () => {
   device = await createTestDevice();
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 async function fillNewUnit() {
   await renderApp(device);
   await tapControl('New unit');
@@ -134,7 +136,7 @@ test('choosing to keep editing keeps the typed text', async () => {
 });
 
 test('a failed save is shown and keeps the typed text', async () => {
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   await sql`CREATE TRIGGER fail_insert BEFORE INSERT ON units BEGIN SELECT RAISE(ABORT, 'disk full'); END`.execute(
     device.store.database,
   );
