@@ -59,13 +59,15 @@ export function formatReportedWind(
 }
 
 /** Formats as "Columbia Regional Airport · 11.2 mi away · observed 9:56 AM". */
-export function formatStation(reading: WeatherObservation, now: Date): string {
+export function formatStation(reading: WeatherObservation, now: Date, timeZone?: string): string {
   const { stationName, stationDistanceMi, observedAt } = reading;
-  const isToday = getLocalDate(observedAt) === getLocalDate(now);
+  const isToday = getLocalDate(observedAt, timeZone) === getLocalDate(now, timeZone);
   return t('panel.station', {
     name: stationName,
     distance: formatNumber(stationDistanceMi, 1),
-    time: isToday ? formatInstant(observedAt, 'time') : formatDateTime(observedAt),
+    time: isToday
+      ? formatInstant(observedAt, 'time', timeZone)
+      : formatDateTime(observedAt, timeZone),
   });
 }
 

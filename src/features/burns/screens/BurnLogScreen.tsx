@@ -58,6 +58,7 @@ function BurnLog({ burn, timeline, onEndReached }: BurnLogProps): ReactElement {
           <WeatherPanel
             weather={weather}
             prescription={burn.prescriptionSnapshot}
+            timeZone={burn.timeZone ?? undefined}
             ignitedAt={progress.ignitedAt}
             lastRecordedAt={progress.lastReadingAt}
             onSetPosition={() => navigation.navigate('UnitEditor', { unitId: burn.unitId })}

@@ -27,6 +27,7 @@ interface ReadingViewProps {
   prescription: Prescription | null;
   hasRefreshFailed: boolean;
   now: Date;
+  timeZone?: string;
 }
 
 /** Returns the more severe of the direction's state and the gust's state. */
@@ -41,6 +42,7 @@ export function ReadingView({
   prescription,
   hasRefreshFailed,
   now,
+  timeZone,
 }: ReadingViewProps): ReactElement {
   const { t } = useTranslation('weather');
   const { speed } = useUnitPreferences();
@@ -80,7 +82,7 @@ export function ReadingView({
           </AppText>
         ) : null}
         <AppText variant="caption" color="textSecondary">
-          {formatStation(reading, now)}
+          {formatStation(reading, now, timeZone)}
         </AppText>
       </View>
     </>

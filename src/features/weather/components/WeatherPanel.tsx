@@ -20,6 +20,8 @@ interface WeatherPanelProps {
   lastRecordedAt: string | null;
   /** Without `lastRecordedAt`, the first reading is due an hour after this time. */
   ignitedAt: string | null;
+  /** The burn's zone. Defaults to the device's. */
+  timeZone?: string;
   onSetPosition(): void;
   onEnterManually(): void;
 }
@@ -42,6 +44,7 @@ export function WeatherPanel({
   prescription,
   lastRecordedAt,
   ignitedAt,
+  timeZone,
   onSetPosition,
   onEnterManually,
 }: WeatherPanelProps): ReactElement {
@@ -67,6 +70,7 @@ export function WeatherPanel({
           prescription={prescription}
           hasRefreshFailed={failure !== null}
           now={now}
+          timeZone={timeZone}
         />
       )}
       {!reading && !failure && <LoadingView />}
