@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import '../../src/i18n';
 import { IosDateTimePicker } from '../../src/services/platform/IosDateTimePicker';
 import { FeedbackProvider } from '../../src/shared/components';
@@ -13,7 +13,7 @@ const SELECTED_VALUE = new Date('2027-03-02T17:30:00Z');
 const props = { mode: 'time', value: INITIAL_VALUE, onConfirm: jest.fn(), onCancel: jest.fn() };
 
 const selectValue = value => fireEvent(screen.getByTestId('picker'), 'valueChange', {}, value);
-const pressButton = name => userEvent.press(screen.getByRole('button', { name }));
+const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 beforeEach(() => {
   jest.useFakeTimers();

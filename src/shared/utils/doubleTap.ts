@@ -8,10 +8,10 @@ export interface TouchPoint {
 }
 
 export function isDoubleTap(previousTouch: TouchPoint | null, touch: TouchPoint): boolean {
-  return (
-    previousTouch !== null &&
-    touch.timestamp - previousTouch.timestamp < DOUBLE_TAP_INTERVAL_MS &&
-    Math.hypot(touch.pageX - previousTouch.pageX, touch.pageY - previousTouch.pageY) <
-      DOUBLE_TAP_DISTANCE
-  );
+  if (!previousTouch) {
+    return false;
+  }
+  const intervalMs = touch.timestamp - previousTouch.timestamp;
+  const distance = Math.hypot(touch.pageX - previousTouch.pageX, touch.pageY - previousTouch.pageY);
+  return intervalMs > 0 && intervalMs < DOUBLE_TAP_INTERVAL_MS && distance < DOUBLE_TAP_DISTANCE;
 }
