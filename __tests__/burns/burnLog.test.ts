@@ -4,6 +4,7 @@ import {
   addTestEntry,
   addTestReading,
   completeTestBurn,
+  correctTestEntry,
   createBurnFixture,
   setTestBurnStatus,
 } from '../../test/burnHelpers';
@@ -133,6 +134,36 @@ describe('the status', () => {
     await tapControl('Reopen burn');
 
     expect(await screen.findByRole('radio', { name: 'Active' })).toBeChecked();
+  });
+
+  test.each(['behavior', 'spot', 'mopup'])('has no Cancel action after a %s entry', async kind => {
+    await addTestEntry(device, burn.id, { kind });
+    await openBurnLog(device);
+
+    await tapControl('More');
+
+    expect(await screen.findByRole('button', { name: 'Note' })).toBeOnTheScreen();
+    expect(screen.queryByText('Cancel burn')).toBeNull();
+  });
+
+  test('can become Cancelled after its only fire entry is corrected to a note', async () => {
+    const entry = await addTestEntry(device, burn.id, { kind: 'spot' });
+    await correctTestEntry(device, entry.id, { kind: 'note' });
+    await openBurnLog(device);
+
+    await selectMenuItem('Cancel burn');
+    await tapControl('Cancel burn');
+
+    expect(await listRows(device, 'burns')).toMatchObject([{ status: 'cancelled' }]);
+  });
+
+  test('moves to Mop-up without advice to cancel after a spot entry', async () => {
+    await addTestEntry(device, burn.id, { kind: 'spot' });
+    await openBurnLog(device);
+
+    await tapControl('Mop-up', 'radio');
+
+    expect(await screen.findByText(/^You can still log every kind of entry/)).toBeOnTheScreen();
   });
 
   test('stays Mop-up if the acres exceed the unit', async () => {

@@ -39,7 +39,7 @@ export function isBurnOpen({ status }: Pick<Burn, 'status'>): boolean {
 export function getTransitionError(
   status: BurnStatus,
   nextStatus: BurnStatus,
-  { hasFireEntry, hasSmokeReport }: Record<'hasFireEntry' | 'hasSmokeReport', boolean>,
+  { hasFireEntry, hasSmokeReport }: Pick<BurnProgress, 'hasFireEntry' | 'hasSmokeReport'>,
 ): TransitionError | null {
   if (!NEXT_STATUSES[status].includes(nextStatus)) {
     return 'not_allowed';
@@ -48,6 +48,10 @@ export function getTransitionError(
     return 'has_fire_entry';
   }
   return nextStatus === 'complete' && !hasSmokeReport ? 'no_smoke_report' : null;
+}
+
+export function canCancelBurn({ status }: Burn, progress: BurnProgress): boolean {
+  return getTransitionError(status, 'cancelled', progress) === null;
 }
 
 export function isFutureTime(at: string, now: string): boolean {

@@ -33,6 +33,8 @@ export interface LogEntryInput {
 /** Derived from the burn's entries that have not been corrected. */
 export interface BurnProgress {
   ignitedAt: string | null;
+  /** True for any entry of `FIRE_KINDS`, even while `ignitedAt` is null. */
+  hasFireEntry: boolean;
   hasSmokeReport: boolean;
   lastReadingAt: string | null;
   lastNoteAt: string | null;

@@ -1,7 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Tables } from '../../services/database/tables';
 import type { Database, LogEntry, LogEntryKind } from '../../services/records';
-import { IGNITION_KINDS } from './burns.rules';
+import { FIRE_KINDS, IGNITION_KINDS } from './burns.rules';
 import type { BurnProgress } from './burns.types';
 import type { CorrectionLink } from './timeline.rules';
 
@@ -125,15 +125,16 @@ export async function getBurnProgress(database: Database, burnId: string): Promi
     return selectCurrentEntries(database, burnId, kinds, direction).select('at').limit(1);
   }
 
-  const { lastSmokeAt, ...times } = await database
+  const { firstFireAt, lastSmokeAt, ...times } = await database
     .selectNoFrom([
       selectTime(IGNITION_KINDS, 'asc').as('ignitedAt'),
+      selectTime(FIRE_KINDS, 'asc').as('firstFireAt'),
       selectTime(['smoke'], 'desc').as('lastSmokeAt'),
       selectTime(['weather'], 'desc').as('lastReadingAt'),
       selectTime(['note'], 'desc').as('lastNoteAt'),
     ])
     .executeTakeFirstOrThrow();
-  return { ...times, hasSmokeReport: lastSmokeAt !== null };
+  return { ...times, hasFireEntry: firstFireAt !== null, hasSmokeReport: lastSmokeAt !== null };
 }
 
 /** Has no key for a photo whose record is not on this device. */

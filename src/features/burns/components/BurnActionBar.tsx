@@ -5,7 +5,7 @@ import type { Burn } from '../../../services/records';
 import { ActionBar, AppText, Icon, Touchable, type ButtonAction } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { createThemedStyles, maxFontScale, radius, spacing, touchTarget } from '../../../theme';
-import { isAwaitingIgnition, isBurnOpen } from '../burns.rules';
+import { canCancelBurn, isAwaitingIgnition, isBurnOpen } from '../burns.rules';
 import type { BurnProgress } from '../burns.types';
 import { useEntryMenu } from '../hooks/useEntryMenu';
 import type { StatusActions } from '../hooks/useStatusActions';
@@ -52,7 +52,10 @@ export function BurnActionBar({
   const navigation = useAppNavigation();
   const burnId = burn.id;
   const isBeforeIgnition = isAwaitingIgnition(burn, progress);
-  const showEntryMenu = useEntryMenu(burnId, isBeforeIgnition ? actions.cancelBurn : null);
+  const showEntryMenu = useEntryMenu(
+    burnId,
+    canCancelBurn(burn, progress) ? actions.cancelBurn : null,
+  );
 
   if (!isBurnOpen(burn)) {
     const exportAction: ButtonAction = {

@@ -56,11 +56,11 @@ export function BurnStatusCard({ burn, progress }: BurnStatusCardProps): ReactEl
   if (status === 'cancelled') {
     return (
       <Notice
-        tone={progress.ignitedAt ? 'yellow' : 'neutral'}
+        tone={progress.hasFireEntry ? 'yellow' : 'neutral'}
         icon="close-circle"
         title={t('statuses.cancelled')}
         message={t(
-          progress.ignitedAt ? 'cancellation.ignitedMessage' : 'cancellation.noticeMessage',
+          progress.hasFireEntry ? 'cancellation.ignitedMessage' : 'cancellation.noticeMessage',
         )}
       />
     );

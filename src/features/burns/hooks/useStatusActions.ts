@@ -25,7 +25,7 @@ export function useStatusActions(burn: Burn, progress: BurnProgress): StatusActi
     const isConfirmed = await confirmAction({
       icon: 'water',
       title,
-      message: t(progress.ignitedAt ? 'mopup.message' : 'mopup.notIgnitedMessage'),
+      message: t(progress.hasFireEntry ? 'mopup.message' : 'mopup.notIgnitedMessage'),
       confirmLabel: t('mopup.confirm'),
       cancelLabel: t('mopup.dismiss'),
     });

@@ -66,7 +66,7 @@ export const burns = {
     message: 'It stays in your records as a no-go day, and you can reopen it.',
     dismiss: 'Keep it open',
     noticeMessage: 'This is recorded as a no-go day. Reopen it if conditions change.',
-    ignitedMessage: 'Another device logged ignition on this burn. Reopen it to finish the log.',
+    ignitedMessage: 'Another device logged fire on this burn. Reopen it to finish the log.',
     reopen: 'Reopen burn',
   },
   completion: {
