@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import type { Burn, LogEntryKind } from '../../services/records';
 import type { BurnProgress, BurnStatus, ChecklistItem } from './burns.types';
 
@@ -28,9 +27,6 @@ export const OBSERVATION_KINDS = [
   'smoke',
 ] as const;
 
-/** Allows for a watch that runs ahead of the device's clock. */
-const FUTURE_TOLERANCE_MS = 5 * millisecondsInMinute;
-
 export function isBurnOpen({ status }: Pick<Burn, 'status'>): boolean {
   return status === 'active' || status === 'mopup';
 }
@@ -52,10 +48,6 @@ export function getTransitionError(
 
 export function canCancelBurn({ status }: Burn, progress: BurnProgress): boolean {
   return getTransitionError(status, 'cancelled', progress) === null;
-}
-
-export function isFutureTime(at: string, now: string): boolean {
-  return Date.parse(at) - Date.parse(now) > FUTURE_TOLERANCE_MS;
 }
 
 export function countAnswers(items: ChecklistItem[], answer: ChecklistItem['answer']): number {

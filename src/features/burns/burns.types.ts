@@ -22,6 +22,8 @@ export interface LogEntryInput {
   kind: LogEntryKind;
   /** Defaults to the time of the write. */
   at?: string;
+  /** Allows an `at` long before the start of the log, as when a paper log is transcribed. */
+  isDateConfirmed?: boolean;
   text?: string;
   /** A new photo, or the id of a stored one. */
   photo?: ImportedPhoto | { id: string } | null;

@@ -5,9 +5,8 @@ import type { LogEntry, Plan } from '../../services/records';
 import { createNameInput, createTextInput, requireInput } from '../../shared/forms';
 import type { CallContact, ManualEntryKind } from '../../shared/navigation/routes';
 import type { UnitPreferences } from '../../shared/preferences/unitPreferences';
-import type { Clock } from '../../shared/utils/clock';
 import { createChecklist } from './burns.format';
-import { hasAnyAnswer, isFutureTime } from './burns.rules';
+import { hasAnyAnswer } from './burns.rules';
 import type { ChecklistItem, DetailsOfKind, LogEntryInput } from './burns.types';
 import {
   createReadingFormSchema,
@@ -28,6 +27,7 @@ type NotificationFormInput = Record<
 export interface EntryFormInput {
   kind: ManualEntryKind;
   at: string;
+  isDateConfirmed: boolean;
   reason: string;
   text: string;
   photo: NonNullable<LogEntryInput['photo']> | null;
@@ -104,6 +104,7 @@ export function getEntryFormInput(
   return {
     kind,
     at: original?.at ?? openedAt.toISOString(),
+    isDateConfirmed: false,
     reason: '',
     text: original?.text ?? '',
     photo: original?.photoId ? { id: original.photoId } : null,
@@ -121,20 +122,18 @@ export function getEntryFormInput(
   };
 }
 
-/** Validates the common fields and those of the selected kind, and ignores the other kinds'. */
+/**
+ * Validates the common fields and those of the selected kind, and ignores the other kinds'. The
+ * write checks `at`, because its limits depend on the burn's other entries.
+ */
 export function createEntryFormSchema(
   source: EntryFormSource,
   units: UnitPreferences,
-  clock: Clock,
 ): z.ZodType<EntryFormOutput, EntryFormInput> {
   const fieldsSchema = z.object({
     kind: z.custom<ManualEntryKind>(),
-    at: z
-      .string()
-      .refine(
-        at => at === source.original?.at || !isFutureTime(at, clock.now().toISOString()),
-        t('errors.futureTime'),
-      ),
+    at: z.string(),
+    isDateConfirmed: z.boolean(),
     reason: source.original ? reasonInput.refine(Boolean, t('errors.noReason')) : reasonInput,
     text: textInput,
     photo: z.custom<EntryFormInput['photo']>(),
@@ -147,12 +146,11 @@ export function createEntryFormSchema(
 
   return z
     .custom<EntryFormInput>()
-    .transform(
-      ({ kind, at, reason, text, photo, ...fieldsByKind }): z.input<typeof fieldsSchema> => {
-        const kindFields = Object.entries(fieldsByKind).filter(([fieldKind]) => fieldKind === kind);
-        return { kind, at, reason, text, photo, ...Object.fromEntries(kindFields) };
-      },
-    )
+    .transform((input): z.input<typeof fieldsSchema> => {
+      const { kind, at, isDateConfirmed, reason, text, photo, ...fieldsByKind } = input;
+      const kindFields = Object.entries(fieldsByKind).filter(([fieldKind]) => fieldKind === kind);
+      return { kind, at, isDateConfirmed, reason, text, photo, ...Object.fromEntries(kindFields) };
+    })
     .pipe(fieldsSchema)
     .refine(({ kind, text, photo }) => kind !== 'note' || text !== '' || photo !== null, {
       path: ['text'],

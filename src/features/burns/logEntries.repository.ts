@@ -9,8 +9,9 @@ import {
   type WriteContext,
 } from '../../services/records';
 import { UserFacingError } from '../../shared/utils/errors';
-import { FIRE_KINDS, isFutureTime } from './burns.rules';
+import { FIRE_KINDS } from './burns.rules';
 import type { LiveReading, LogEntryInput } from './burns.types';
+import { assertEntryTime } from './entryTime.repository';
 import {
   createCorrectedReading,
   createLiveReading,
@@ -53,10 +54,7 @@ async function insertEntry(
   const burn = await getRecord(context.transaction, 'burns', burnId);
   const original = correction?.original;
   const { kind, at = original?.at ?? context.now, text = '', photo, kindDetails } = input;
-  // A correction may keep a time that a device with a fast clock wrote.
-  if (at !== original?.at && isFutureTime(at, context.now)) {
-    throw new UserFacingError(i18n.t('logEntries:errors.futureTime'));
-  }
+  await assertEntryTime(context, burn, { ...input, at }, original);
   if (photo && 'sha256' in photo) {
     await insertPhoto(context, burn.unitId, photo);
   }

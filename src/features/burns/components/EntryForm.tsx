@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { Burn } from '../../../services/records';
 import {
   ActionBar,
-  DateTimeField,
   Field,
   FormTextField,
   ListGroup,
@@ -22,6 +21,7 @@ import { useEntryEditor } from '../hooks/useEntryEditor';
 import type { EntryFormControl, EntryFormSource } from '../logEntries.form';
 import { formatEntryTitle } from '../logEntries.format';
 import { KIND_APPEARANCES } from './burnAppearance';
+import { EntryTimeField } from './EntryTimeField';
 import { BehaviorFields, ChecklistFields, NotificationFields, SmokeFields } from './KindFields';
 import { ReadingFields } from './ReadingFields';
 
@@ -73,7 +73,6 @@ export function EntryForm({ burn, source }: { burn: Burn; source: EntryFormSourc
   const { t } = useTranslation('logEntries');
   const { control, saveEntry } = useEntryEditor(burn, source);
   const kind = useWatch({ control, name: 'kind' });
-  const time = useController({ control, name: 'at' });
   const { field: photoField } = useController({ control, name: 'photo' });
   const isCorrection = source.original !== undefined;
   return (
@@ -91,14 +90,7 @@ export function EntryForm({ burn, source }: { burn: Burn; source: EntryFormSourc
           <Notice message={t('form.reopens')} />
         )}
         {isCorrection && <CorrectionFields control={control} originalKind={source.kind} />}
-        <DateTimeField
-          label={t('form.time')}
-          hasTime
-          timeZone={burn.timeZone}
-          value={new Date(time.field.value)}
-          error={time.fieldState.error?.message}
-          onChange={value => time.field.onChange(value.toISOString())}
-        />
+        <EntryTimeField control={control} timeZone={burn.timeZone} />
         {kind === 'weather' && (
           <ReadingFields control={control} prescription={burn.prescriptionSnapshot} />
         )}

@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../../shared/navigation/routes';
 import { useUnitPreferences } from '../../../shared/preferences/unitPreferences';
 import { useClock } from '../../../shared/utils/clock';
 import { UserFacingError } from '../../../shared/utils/errors';
+import { EntryTimeError } from '../entryTime.rules';
 import {
   createEntryFormSchema,
   getEntryFormInput,
@@ -30,7 +31,7 @@ export function useEntryEditor({ id: burnId }: Burn, source: EntryFormSource): E
   const clock = useClock();
   const units = useUnitPreferences();
   const confirmEntry = useEntryFeedback();
-  const [schema] = useState(() => createEntryFormSchema(source, units, clock));
+  const [schema] = useState(() => createEntryFormSchema(source, units));
   const [defaultValues] = useState(() => getEntryFormInput(source, units, clock.now()));
   const { form, submitForm } = useEditorForm(schema, defaultValues);
 
@@ -48,10 +49,17 @@ export function useEntryEditor({ id: burnId }: Burn, source: EntryFormSource): E
     confirmEntry(entry);
   }
 
+  function showTimeError(error: unknown): void {
+    if (!(error instanceof EntryTimeError)) {
+      throw error;
+    }
+    form.setError('at', { type: error.code, message: error.message });
+  }
+
   return {
     control: form.control,
     async saveEntry() {
-      await submitForm(writeEntry);
+      await submitForm(writeEntry).catch(showTimeError);
       const error = UNFOCUSABLE_FIELDS.map(name => form.getFieldState(name).error).find(Boolean);
       if (error) {
         throw new UserFacingError(error.message);

@@ -27,6 +27,7 @@ export const logEntries = {
   },
   form: {
     time: 'Time',
+    confirmDate: 'This date is right',
     kind: 'Kind of entry',
     kindHint: 'Logged by mistake? Choose Note and say what really happened.',
     notes: 'Notes',
@@ -150,6 +151,12 @@ export const logEntries = {
     emptyNote: 'Write a note or add a photo.',
     emptyChecklist: 'Answer at least one question.',
     futureTime: 'That time is in the future. Check the date, and AM or PM.',
+    earlyDate:
+      'That’s {{days}} days before this log starts on {{date}}. Check the month and year, or confirm the date.',
+    endBeforeStart:
+      'Ignition can’t end before it started on {{time}}. Choose a later time, or correct that entry.',
+    startAfterEnd:
+      'Ignition can’t start after it ended on {{time}}. Choose an earlier time, or correct that entry.',
     noReason: 'Say why you’re correcting this entry.',
     noOutcome: 'Choose how the call went.',
     gustBelowWind: 'Gusts can’t be below the wind speed. Leave this empty if there are none.',
