@@ -98,11 +98,24 @@ export interface ServerDeletionRow {
   isPurged: boolean;
 }
 
+/** A log entry form that was neither saved nor discarded. */
+export interface EntryDraftRow {
+  /** Becomes the id of the log entry. */
+  id: string;
+  unitId: string;
+  burnId: string;
+  correctsEntryId: string | null;
+  /** A new photo has a file, but no record until the entry is saved. */
+  photoId: string | null;
+  json: string;
+}
+
 export interface Tables extends RecordRows {
   syncQueue: SyncQueueTable;
   accounts: AccountTable;
   syncNotices: SyncNoticeRow;
   serverDeletions: ServerDeletionRow;
+  entryDrafts: EntryDraftRow;
   orphanedPhotos: { photoId: string; foundAt: string };
   lockOverride: { isEnabled: boolean };
   settings: { key: string; json: string };

@@ -2,6 +2,7 @@ import { sql, type Migration } from 'kysely';
 import { DEVICE_TABLE_STATEMENTS } from './0001_initial/deviceTables';
 import { LOCK_TRIGGER_STATEMENTS } from './0001_initial/lockTriggers';
 import { RECORD_TABLE_STATEMENTS } from './0001_initial/recordTables';
+import { ENTRY_DRAFT_STATEMENTS } from './0002_entry_drafts';
 
 /** Each string holds one statement: the phone's driver ignores any that follow the first. */
 function createMigration(statements: string[]): Migration {
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, Migration> = {
     ...DEVICE_TABLE_STATEMENTS,
     ...LOCK_TRIGGER_STATEMENTS,
   ]),
+  '0002_entry_drafts': createMigration(ENTRY_DRAFT_STATEMENTS),
 };
