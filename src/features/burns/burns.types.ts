@@ -19,6 +19,8 @@ export type ReadingStation = Pick<
 export type LiveReading = Omit<ReadingValues, 'fuelMoisture'> & ReadingStation;
 
 export interface LogEntryInput {
+  /** Defaults to a new id. A form passes its draft's id, so that no draft is logged twice. */
+  id?: string;
   kind: LogEntryKind;
   /** Defaults to the time of the write. */
   at?: string;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { i18n } from '../../i18n';
 import type { LogEntry, Plan } from '../../services/records';
 import { createNameInput, createTextInput, requireInput } from '../../shared/forms';
-import type { CallContact, ManualEntryKind } from '../../shared/navigation/routes';
+import type { CallContact, EntryDraftParam, ManualEntryKind } from '../../shared/navigation/routes';
 import type { UnitPreferences } from '../../shared/preferences/unitPreferences';
 import { createChecklist } from './burns.format';
 import { hasAnyAnswer } from './burns.rules';
@@ -46,6 +46,8 @@ export interface EntryFormSource {
   kind: ManualEntryKind;
   /** The entry to correct. */
   original?: LogEntry;
+  /** The unsaved form to resume. Its values replace the initial ones. */
+  draft?: EntryDraftParam;
   contact?: CallContact;
   elevationFt?: number | null;
   /** Supplies the questions of a new checklist. */

@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import { i18n } from '../../i18n';
 import { insertPhoto } from '../../services/photos/importPhoto';
 import {
@@ -63,6 +64,7 @@ async function insertEntry(
     await updateRecord(context, 'burns', burnId, { status: 'active' });
   }
   return insertRecord(context, 'logEntries', {
+    id: input.id ?? createUuid(),
     unitId: burn.unitId,
     burnId,
     kind,

@@ -1,3 +1,4 @@
 export * from './inputSchemas';
 export * from './useDiscardGuard';
 export * from './useEditorForm';
+export * from './useFormAutosave';

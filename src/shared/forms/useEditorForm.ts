@@ -14,14 +14,22 @@ export interface EditorForm<Input extends FieldValues, Output> {
   runUnguarded(action: () => Promise<void>): Promise<void>;
 }
 
+interface EditorFormOptions {
+  /** `defaultValues` are unsaved input, so leaving asks even if nothing was edited. */
+  hasUnsavedDefaults?: boolean;
+  /** Runs when the user leaves without saving. */
+  onDiscard?(): void;
+}
+
 /** A form that asks before it discards changes. `defaultValues` is read once, at mount. */
 export function useEditorForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>,
+  { hasUnsavedDefaults = false, onDiscard }: EditorFormOptions = {},
 ): EditorForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
   const { isDirty, dirtyFields } = form.formState;
-  const runUnguarded = useDiscardGuard(isDirty);
+  const runUnguarded = useDiscardGuard(isDirty || hasUnsavedDefaults, onDiscard);
 
   function pickEditedValues(values: Output): Partial<Output> {
     const editedEntries = Object.entries(values).filter(([name]) => name in dirtyFields);

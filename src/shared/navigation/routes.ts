@@ -35,6 +35,9 @@ export type ManualEntryKind =
 
 export type CallContact = { name: string; role: string | null; phone: string | null };
 
+/** An unsaved entry form. The route carries its content, so that the form opens without a read. */
+export type EntryDraftParam = { id: string; json: string };
+
 export type RootStackParams = {
   // auth
   Welcome: undefined;
@@ -65,8 +68,13 @@ export type RootStackParams = {
   BurnDetailsEditor: { burnId: string };
   BurnCompletion: { burnId: string };
   LogEntry: { entryId: string };
-  LogEntryEditor: { burnId: string; kind: ManualEntryKind; contact?: CallContact };
-  LogEntryCorrection: { entryId: string };
+  LogEntryEditor: {
+    burnId: string;
+    kind: ManualEntryKind;
+    contact?: CallContact;
+    draft?: EntryDraftParam;
+  };
+  LogEntryCorrection: { entryId: string; draft?: EntryDraftParam };
 
   // weather
   BurnWindows: { planId: string };

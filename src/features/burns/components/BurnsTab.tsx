@@ -18,6 +18,7 @@ import { isBurnOpen } from '../burns.rules';
 import { useBurnLink } from '../hooks/useBurnLink';
 import { useBurns } from '../hooks/useBurns';
 import { STATUS_APPEARANCES } from './burnAppearance';
+import { EntryDraftNotices } from './EntryDraftNotices';
 
 function BurnCard({ burn }: { burn: Burn }): ReactElement {
   const { t } = useTranslation('burns');
@@ -66,6 +67,7 @@ export function BurnsTab({ unitId, header }: BurnsTabProps): ReactElement {
           header={
             <>
               {header}
+              <EntryDraftNotices unitId={unitId} />
               {burns.length > 0 && <SectionCaption title={t('tab.history')} />}
             </>
           }

@@ -71,7 +71,7 @@ function CorrectionFields({ control, originalKind }: CorrectionFieldsProps): Rea
 /** A whole screen that adds an entry, or corrects `source.original`. */
 export function EntryForm({ burn, source }: { burn: Burn; source: EntryFormSource }): ReactElement {
   const { t } = useTranslation('logEntries');
-  const { control, saveEntry } = useEntryEditor(burn, source);
+  const { control, units, saveEntry } = useEntryEditor(burn, source);
   const kind = useWatch({ control, name: 'kind' });
   const { field: photoField } = useController({ control, name: 'photo' });
   const isCorrection = source.original !== undefined;
@@ -92,7 +92,7 @@ export function EntryForm({ burn, source }: { burn: Burn; source: EntryFormSourc
         {isCorrection && <CorrectionFields control={control} originalKind={source.kind} />}
         <EntryTimeField control={control} timeZone={burn.timeZone} />
         {kind === 'weather' && (
-          <ReadingFields control={control} prescription={burn.prescriptionSnapshot} />
+          <ReadingFields control={control} units={units} prescription={burn.prescriptionSnapshot} />
         )}
         {kind === 'behavior' && <BehaviorFields control={control} />}
         {kind === 'smoke' && <SmokeFields control={control} />}

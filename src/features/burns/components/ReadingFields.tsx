@@ -14,7 +14,7 @@ import {
 import {
   formatMeasurement,
   PERCENT,
-  useUnitPreferences,
+  type UnitPreferences,
 } from '../../../shared/preferences/unitPreferences';
 import { getCompassDegrees, getCompassDirection } from '../../../shared/utils/compass.utils';
 import { joinDetails } from '../../../shared/utils/text.utils';
@@ -32,6 +32,7 @@ import { getReadingFieldRules, previewHumidity, type ReadingFieldName } from '..
 
 interface ReadingFieldsProps {
   control: EntryFormControl;
+  units: UnitPreferences;
   prescription: Prescription | null;
 }
 
@@ -50,9 +51,12 @@ function Column({
   return <View style={[styles.column, { flexBasis }]}>{children}</View>;
 }
 
-function CalculatedHumidity({ control }: { control: EntryFormControl }): ReactElement {
+function CalculatedHumidity({
+  control,
+  units,
+}: Omit<ReadingFieldsProps, 'prescription'>): ReactElement {
   const { t } = useTranslation('logEntries');
-  const rh = previewHumidity(useWatch({ control, name: 'weather' }), useUnitPreferences());
+  const rh = previewHumidity(useWatch({ control, name: 'weather' }), units);
   return (
     <Column>
       <Field label={formatParameterLabel('rh', null)} hint={t('reading.calculatedRh')}>
@@ -64,7 +68,10 @@ function CalculatedHumidity({ control }: { control: EntryFormControl }): ReactEl
   );
 }
 
-function WindDirectionField({ control, prescription }: ReadingFieldsProps): ReactElement {
+function WindDirectionField({
+  control,
+  prescription,
+}: Omit<ReadingFieldsProps, 'units'>): ReactElement {
   const { t } = useTranslation('logEntries');
   const { field } = useController({ control, name: 'weather.windDirDeg' });
   const label = formatParameterLabel('wind_direction', null);
@@ -83,9 +90,9 @@ function WindDirectionField({ control, prescription }: ReadingFieldsProps): Reac
   );
 }
 
-export function ReadingFields({ control, prescription }: ReadingFieldsProps): ReactElement {
+export function ReadingFields({ control, units, prescription }: ReadingFieldsProps): ReactElement {
   const { t } = useTranslation('logEntries');
-  const fieldRules = getReadingFieldRules(useUnitPreferences());
+  const fieldRules = getReadingFieldRules(units);
   const { field: wetBulbToggle } = useController({ control, name: 'weather.usesWetBulb' });
   const windHeight = prescription?.rxWindHeight ?? null;
 
@@ -113,7 +120,11 @@ export function ReadingFields({ control, prescription }: ReadingFieldsProps): Re
     <>
       <Row style={styles.columns}>
         {renderField('tempF', 'temperature')}
-        {wetBulbToggle.value ? <CalculatedHumidity control={control} /> : renderField('rh', 'rh')}
+        {wetBulbToggle.value ? (
+          <CalculatedHumidity control={control} units={units} />
+        ) : (
+          renderField('rh', 'rh')
+        )}
       </Row>
       <Row>
         <Chip

@@ -1,10 +1,17 @@
 import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
 import { useRecordStore, type Burn } from '../../../services/records';
-import { useEditorForm } from '../../../shared/forms';
+import { useEditorForm, useFormAutosave } from '../../../shared/forms';
+import { useErrorReporter } from '../../../shared/hooks/useAsyncAction';
 import { useAppNavigation } from '../../../shared/navigation/routes';
-import { useUnitPreferences } from '../../../shared/preferences/unitPreferences';
+import {
+  useUnitPreferences,
+  type UnitPreferences,
+} from '../../../shared/preferences/unitPreferences';
 import { useClock } from '../../../shared/utils/clock';
 import { UserFacingError } from '../../../shared/utils/errors';
+import { deleteEntryDraft, saveEntryDraft } from '../entryDrafts.repository';
+import { parseDraftContent } from '../entryDrafts.rules';
 import { EntryTimeError } from '../entryTime.rules';
 import {
   createEntryFormSchema,
@@ -21,26 +28,48 @@ const UNFOCUSABLE_FIELDS = ['at', 'checklist', 'notification.outcome'] as const;
 
 interface EntryEditor {
   control: EntryFormControl;
+  /** The units of the weather fields. */
+  units: UnitPreferences;
   saveEntry(): Promise<void>;
 }
 
-/** `source` is read once, at mount. */
+/** Keeps the form as a draft until it is saved or discarded. `source` is read once, at mount. */
 export function useEntryEditor({ id: burnId }: Burn, source: EntryFormSource): EntryEditor {
   const navigation = useAppNavigation();
   const store = useRecordStore();
   const clock = useClock();
-  const units = useUnitPreferences();
+  const preferredUnits = useUnitPreferences();
+  const reportError = useErrorReporter();
   const confirmEntry = useEntryFeedback();
+  const [id] = useState(() => source.draft?.id ?? createUuid());
+  const [{ values: defaultValues, units }] = useState(() =>
+    source.draft
+      ? parseDraftContent(source.draft.json)
+      : { values: getEntryFormInput(source, preferredUnits, clock.now()), units: preferredUnits },
+  );
   const [schema] = useState(() => createEntryFormSchema(source, units));
-  const [defaultValues] = useState(() => getEntryFormInput(source, units, clock.now()));
-  const { form, submitForm } = useEditorForm(schema, defaultValues);
+  const { form, submitForm } = useEditorForm(schema, defaultValues, {
+    hasUnsavedDefaults: source.draft !== undefined,
+    onDiscard: discardDraft,
+  });
+  const stopAutosave = useFormAutosave(form, values => {
+    const keys = { id, burnId, correctsEntryId: source.original?.id ?? null };
+    return store.write(context => saveEntryDraft(context, keys, { values, units }));
+  });
+
+  function discardDraft(): void {
+    stopAutosave();
+    store.write(context => deleteEntryDraft(context, id)).catch(reportError);
+  }
 
   async function writeEntry({ reason, ...input }: EntryFormOutput): Promise<void> {
-    const entry = await store.write(context =>
-      source.original
-        ? correctLogEntry(context, source.original.id, input, reason)
-        : addLogEntry(context, burnId, input),
-    );
+    const entry = await store.write(async context => {
+      await deleteEntryDraft(context, id);
+      return source.original
+        ? correctLogEntry(context, source.original.id, { ...input, id }, reason)
+        : addLogEntry(context, burnId, { ...input, id });
+    });
+    stopAutosave();
     if (source.original) {
       navigation.popTo('BurnLog', { burnId });
     } else {
@@ -58,6 +87,7 @@ export function useEntryEditor({ id: burnId }: Burn, source: EntryFormSource): E
 
   return {
     control: form.control,
+    units,
     async saveEntry() {
       await submitForm(writeEntry).catch(showTimeError);
       const error = UNFOCUSABLE_FIELDS.map(name => form.getFieldState(name).error).find(Boolean);

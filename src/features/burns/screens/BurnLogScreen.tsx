@@ -10,6 +10,7 @@ import { isBurnOpen } from '../burns.rules';
 import { BurnActionBar } from '../components/BurnActionBar';
 import { BurnHero } from '../components/BurnHero';
 import { BurnStatusCard } from '../components/BurnStatusCard';
+import { EntryDraftNotices } from '../components/EntryDraftNotices';
 import { Timeline } from '../components/Timeline';
 import { useBurn } from '../hooks/useBurns';
 import { useEntryFeedback } from '../hooks/useEntryFeedback';
@@ -53,6 +54,7 @@ function BurnLog({ burn, timeline, onEndReached }: BurnLogProps): ReactElement {
       <BurnHero burn={burn} ignitedAt={progress.ignitedAt} actions={actions} />
       <Timeline burn={burn} data={timeline} onEndReached={onEndReached}>
         {isOpen && <RedFlagNotice coordinates={coordinates} />}
+        <EntryDraftNotices burnId={burn.id} />
         <BurnStatusCard burn={burn} progress={progress} />
         {isOpen && (
           <WeatherPanel

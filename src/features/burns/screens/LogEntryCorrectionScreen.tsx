@@ -23,6 +23,7 @@ export function LogEntryCorrectionScreen({
             // A forecast cannot be typed, so a note replaces it.
             kind: entry.kind === 'forecast' ? 'note' : entry.kind,
             original: { ...entry, ...getManualValues(entry, burn.prescriptionSnapshot) },
+            draft: route.params.draft,
           }}
         />
       )}

@@ -36,7 +36,8 @@ export function LogEntryEditorScreen({ route }: ScreenProps<'LogEntryEditor'>): 
   return (
     <QueryScreen query={useBurn(burnId)} title={title} isEditor>
       {burn => {
-        switch (source.kind) {
+        // A draft already holds its elevation or its questions.
+        switch (source.draft ? null : source.kind) {
           case 'weather':
             return <ReadingForm burn={burn} title={title} />;
           case 'checklist':

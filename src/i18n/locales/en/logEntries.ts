@@ -37,6 +37,15 @@ export const logEntries = {
     afterCompletion: 'This burn is complete, so the entry will be marked “Added after completion”.',
     reopens: 'Saving this entry reopens this cancelled burn.',
   },
+  draft: {
+    title: 'Unsaved entry',
+    correctionTitle: 'Unsaved correction',
+    resume: 'Continue',
+    discard: 'Discard',
+    discardTitle: 'Discard this unsaved entry?',
+    discardMessage: 'It isn’t in the log, and you can’t get it back.',
+    discardConfirm: 'Discard entry',
+  },
   correction: {
     action: 'Correct entry',
     reason: 'Reason for the correction',
