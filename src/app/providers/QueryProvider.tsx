@@ -35,7 +35,11 @@ async function refreshQueries(
   await queryClient.cancelQueries({ predicate: readsChangedTable });
   // A form reads its initial values once, so it must never mount with an outdated cached result.
   queryClient.removeQueries({ predicate: readsChangedTable, type: 'inactive' });
-  await queryClient.invalidateQueries({ predicate: readsChangedTable });
+  // Reads share one connection, and the newest queries belong to the screen on top.
+  const queries = queryClient.getQueryCache().findAll({ predicate: readsChangedTable }).reverse();
+  for (const query of queries) {
+    queryClient.invalidateQueries({ predicate: candidate => candidate === query });
+  }
 }
 
 /** Caches query results, and runs a query again after each write to a table that it reads. */
