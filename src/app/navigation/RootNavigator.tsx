@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSettings } from '../../services/settings/settings.repository';
+import { FirstFrameProvider } from '../../shared/components';
 import type { RootStackParams, RouteName } from '../../shared/navigation/routes';
 import { createThemedStyles, useTheme, type Theme } from '../../theme';
 import { SCREENS } from './screens';
@@ -22,6 +23,10 @@ function createNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   };
 }
 
+function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return <FirstFrameProvider>{children}</FirstFrameProvider>;
+}
+
 export function RootNavigator(): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
@@ -33,6 +38,7 @@ export function RootNavigator(): ReactElement {
       <NavigationContainer theme={navigationTheme}>
         <Stack.Navigator
           initialRouteName={settings?.hasSeenWelcome ? 'Home' : 'Welcome'}
+          screenLayout={renderScreenLayout}
           screenOptions={{ headerShown: false }}
         >
           {Object.entries(SCREENS).map(([name, component]) => (

@@ -16,6 +16,7 @@ export * from './form/TextField';
 export * from './layout/ActionBar';
 export * from './layout/BackButton';
 export * from './layout/CardList';
+export * from './layout/DeferredBody';
 export * from './layout/FocusedStatusBar';
 export * from './layout/HeroHeader';
 export * from './layout/Row';

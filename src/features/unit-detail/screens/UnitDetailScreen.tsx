@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryScreen, Screen } from '../../../shared/components';
+import { DeferredBody, QueryScreen, Screen } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useUnit } from '../../units';
 import { UnitHero } from '../components/UnitHero';
@@ -13,7 +13,9 @@ export function UnitDetailScreen({ route }: ScreenProps<'UnitDetail'>): ReactEle
       {unit => (
         <Screen>
           <UnitHero unit={unit} />
-          <UnitTabs unitId={unit.id} />
+          <DeferredBody>
+            <UnitTabs unitId={unit.id} />
+          </DeferredBody>
         </Screen>
       )}
     </QueryScreen>

@@ -5,6 +5,7 @@ import { createThemedStyles, radius, spacing, touchTarget, useTheme } from '../.
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
 import { Button, type ButtonAction } from '../ui/Button';
+import { DeferredBody } from './DeferredBody';
 
 /** What pulling down on any `CardList` does. Null turns the gesture off. */
 export const RefreshContext = createContext<(() => Promise<unknown>) | null>(null);
@@ -17,6 +18,8 @@ interface CardListProps<Item> {
   emptyState: EmptyStateProps;
   /** Floats above the items. In an empty list it is the empty state's default action. */
   createAction?: ButtonAction;
+  /** Keys stateless cards by index, so that new search results update them instead of mounting. */
+  recyclesCards?: boolean;
 }
 
 /** A virtualized list of cards. */
@@ -26,6 +29,7 @@ export function CardList<Item extends { id: string }>({
   header,
   emptyState,
   createAction,
+  recyclesCards,
 }: CardListProps<Item>): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -35,30 +39,35 @@ export function CardList<Item extends { id: string }>({
   const floatingAction = items.length > 0 && createAction;
   const paddingBottom = floatingAction ? bottom + touchTarget.large + spacing.lg : bottom;
   return (
-    <View style={styles.container}>
-      <FlatList
-        data={items}
-        renderItem={({ item }) => renderItem(item)}
-        ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-        ListEmptyComponent={<EmptyState action={createAction} {...emptyState} />}
-        refreshControl={
-          refreshRecords ? (
-            <RefreshControl
-              refreshing={isRunning}
-              onRefresh={runAction}
-              tintColor={colors.primary}
-              colors={[colors.primary]}
-            />
-          ) : undefined
-        }
-        initialNumToRender={6}
-        maxToRenderPerBatch={4}
-        windowSize={7}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-      />
-      {floatingAction && <Button {...floatingAction} style={[styles.floatingButton, { bottom }]} />}
-    </View>
+    <DeferredBody>
+      <View style={styles.container}>
+        <FlatList
+          data={items}
+          keyExtractor={(item, index) => (recyclesCards ? String(index) : item.id)}
+          renderItem={({ item }) => renderItem(item)}
+          ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+          ListEmptyComponent={<EmptyState action={createAction} {...emptyState} />}
+          refreshControl={
+            refreshRecords ? (
+              <RefreshControl
+                refreshing={isRunning}
+                onRefresh={runAction}
+                tintColor={colors.primary}
+                colors={[colors.primary]}
+              />
+            ) : undefined
+          }
+          initialNumToRender={5}
+          maxToRenderPerBatch={4}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom }]}
+        />
+        {floatingAction && (
+          <Button {...floatingAction} style={[styles.floatingButton, { bottom }]} />
+        )}
+      </View>
+    </DeferredBody>
   );
 }
 

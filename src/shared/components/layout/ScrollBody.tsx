@@ -2,6 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../../theme';
+import { DeferredBody } from './DeferredBody';
 
 interface ScrollBodyProps extends ScrollViewProps {
   ref?: Ref<ScrollView>;
@@ -13,11 +14,13 @@ interface ScrollBodyProps extends ScrollViewProps {
 export function ScrollBody({ isForm, ...scrollViewProps }: ScrollBodyProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, isForm && styles.form, { paddingBottom }]}
-      {...scrollViewProps}
-    />
+    <DeferredBody>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, isForm && styles.form, { paddingBottom }]}
+        {...scrollViewProps}
+      />
+    </DeferredBody>
   );
 }
 
