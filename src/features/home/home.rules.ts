@@ -2,23 +2,26 @@ import { toComparisonKey } from '../../shared/utils/text.utils';
 import { formatUnitLocation, getStateName } from '../units';
 import type { UnitSummary } from './home.types';
 
-// Built on the first search and reused for each keystroke.
-const searchKeyCache = new WeakMap<UnitSummary, string>();
+export type UnitSearch = (searchText: string) => UnitSummary[];
 
-function getSearchKey(unit: UnitSummary): string {
-  let searchKey = searchKeyCache.get(unit);
-  if (searchKey === undefined) {
-    const stateName = unit.state && getStateName(unit.state);
-    searchKey = toComparisonKey(
-      [unit.name, formatUnitLocation(unit), stateName, unit.clientName].join(' '),
-    );
-    searchKeyCache.set(unit, searchKey);
-  }
-  return searchKey;
+function createSearchKeys(units: UnitSummary[]): string[] {
+  // Many units share a county, and formatting one is most of the cost of a key.
+  const locationTexts = new Map<string, string>();
+  return units.map(({ name, county, state, clientName }) => {
+    const locationId = `${state} ${county}`;
+    const locationText =
+      locationTexts.get(locationId) ??
+      [formatUnitLocation({ county, state }), state && getStateName(state)].join(' ');
+    locationTexts.set(locationId, locationText);
+    return toComparisonKey([name, locationText, clientName].join(' '));
+  });
 }
 
-/** Returns the units whose name, county, state or client contains each word of `searchText`. */
-export function searchUnits(units: UnitSummary[], searchText: string): UnitSummary[] {
-  const words = toComparisonKey(searchText).split(/[ ,]/).filter(Boolean);
-  return units.filter(unit => words.every(word => getSearchKey(unit).includes(word)));
+/** Returns a function that finds the units whose name, county, state or client has each word. */
+export function createUnitSearch(units: UnitSummary[]): UnitSearch {
+  const searchKeys = createSearchKeys(units);
+  return searchText => {
+    const words = toComparisonKey(searchText).split(/[ ,]/).filter(Boolean);
+    return units.filter((_, index) => words.every(word => searchKeys[index]?.includes(word)));
+  };
 }

@@ -37,6 +37,7 @@ export function UnitList({ units, openBurns }: UnitListProps): ReactElement {
   return (
     <CardList
       items={filter.matchingUnits}
+      recyclesCards
       renderItem={unit => (
         <UnitCard
           unit={unit}
