@@ -1,9 +1,10 @@
 import type { SelectQueryBuilder } from 'kysely';
+import { selectIds } from '../../services/database/bulkQueries';
 import type { Tables } from '../../services/database/tables';
 import type { Database, LogEntry, LogEntryKind } from '../../services/records';
 import { FIRE_KINDS, IGNITION_KINDS } from './burns.rules';
 import type { BurnProgress } from './burns.types';
-import type { CorrectionLink } from './timeline.rules';
+import { compareEntries, type CorrectionLink } from './timeline.rules';
 
 type EntryQuery<Row = {}> = SelectQueryBuilder<Tables, 'logEntries', Row>;
 type SortDirection = 'asc' | 'desc';
@@ -52,7 +53,7 @@ export function listCurrentEntries(
 
 /**
  * Returns the burn's `limit` newest entries. Entries never change, so only those absent from
- * `knownEntries` are read in full.
+ * `knownEntries` are read.
  */
 export async function listNewestEntries(
   database: Database,
@@ -60,23 +61,13 @@ export async function listNewestEntries(
   limit: number,
   knownEntries: LogEntry[],
 ): Promise<LogEntry[]> {
-  const pageQuery = selectEntries(database, burnId, 'desc').limit(limit);
-  if (knownEntries.length === 0) {
-    return pageQuery.selectAll().execute();
-  }
-  const entryCache = new Map(knownEntries.map(entry => [entry.id, entry]));
-  const rows = await pageQuery.select('id').execute();
-  const ids = rows.map(row => row.id);
-  const uncachedIds = ids.filter(id => !entryCache.has(id));
-  if (uncachedIds.length > 0) {
-    const entries = await database
-      .selectFrom('logEntries')
-      .selectAll()
-      .where('id', 'in', uncachedIds)
-      .execute();
-    entries.forEach(entry => entryCache.set(entry.id, entry));
-  }
-  return ids.flatMap(id => entryCache.get(id) ?? []);
+  const newEntries = await database
+    .selectFrom('logEntries')
+    .selectAll()
+    .where('id', 'in', selectEntries(database, burnId, 'desc').select('id').limit(limit))
+    .where('id', 'not in', selectIds(knownEntries.map(entry => entry.id)))
+    .execute();
+  return [...newEntries, ...knownEntries].sort(compareEntries).reverse().slice(0, limit);
 }
 
 export function listCorrectionLinks(database: Database, burnId: string): Promise<CorrectionLink[]> {

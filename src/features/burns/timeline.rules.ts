@@ -20,7 +20,7 @@ export interface TimelineItem {
 }
 
 /** Matches the ORDER BY of the repository: `at`, `recordedAt`, `id`. */
-function compareEntries(left: LogEntry, right: LogEntry): number {
+export function compareEntries(left: LogEntry, right: LogEntry): number {
   const getSortKey = ({ at, recordedAt, id }: LogEntry): string =>
     `${at} ${recordedAt ?? ''} ${id}`;
   return getSortKey(left) < getSortKey(right) ? -1 : 1;

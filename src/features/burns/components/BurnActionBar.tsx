@@ -8,7 +8,7 @@ import { createThemedStyles, maxFontScale, radius, spacing, touchTarget } from '
 import { canCancelBurn, isAwaitingIgnition, isBurnOpen } from '../burns.rules';
 import type { BurnProgress } from '../burns.types';
 import { useEntryMenu } from '../hooks/useEntryMenu';
-import type { StatusActions } from '../hooks/useStatusActions';
+import { useStatusActions } from '../hooks/useStatusActions';
 
 const QUICK_KIND_ICONS = {
   behavior: 'flame-outline',
@@ -37,19 +37,18 @@ function QuickButton({ icon, label, onPress }: Required<ButtonAction>): ReactEle
 interface BurnActionBarProps {
   burn: Burn;
   progress: BurnProgress;
-  actions: StatusActions;
   onRecordWeather(): Promise<void>;
 }
 
 export function BurnActionBar({
   burn,
   progress,
-  actions,
   onRecordWeather,
 }: BurnActionBarProps): ReactElement {
   const { t } = useTranslation('burns');
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const actions = useStatusActions(burn, progress);
   const burnId = burn.id;
   const isBeforeIgnition = isAwaitingIgnition(burn, progress);
   const showEntryMenu = useEntryMenu(

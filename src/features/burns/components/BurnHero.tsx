@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Burn } from '../../../services/records';
@@ -10,8 +10,8 @@ import { createThemedStyles, maxFontScale, radius, spacing, touchTarget } from '
 import { SyncBadge } from '../../auth';
 import { formatBurnStatus } from '../burns.format';
 import { isBurnOpen } from '../burns.rules';
-import type { BurnStatus } from '../burns.types';
-import type { StatusActions } from '../hooks/useStatusActions';
+import type { BurnProgress, BurnStatus } from '../burns.types';
+import { useStatusActions } from '../hooks/useStatusActions';
 
 /** Below this width, the sync badge beside the title would truncate most unit names. */
 const MIN_WIDTH_FOR_INLINE_BADGE = 375;
@@ -52,14 +52,15 @@ function StatusSegment({ status, currentStatus, onSelect }: StatusSegmentProps):
 
 interface BurnHeroProps {
   burn: Burn;
-  ignitedAt: string | null;
-  actions: StatusActions;
+  progress: BurnProgress;
 }
 
-export function BurnHero({ burn, ignitedAt, actions }: BurnHeroProps): ReactElement {
+export const BurnHero = memo(({ burn, progress }: BurnHeroProps): ReactElement => {
   const { t } = useTranslation('burns');
   const styles = useStyles();
   const now = useNow();
+  const actions = useStatusActions(burn, progress);
+  const { ignitedAt } = progress;
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_BADGE;
   const isOpen = isBurnOpen(burn);
@@ -102,7 +103,7 @@ export function BurnHero({ burn, ignitedAt, actions }: BurnHeroProps): ReactElem
       )}
     </HeroHeader>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors, tones }) =>
   StyleSheet.create({

@@ -1,18 +1,19 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import type { Burn } from '../../../services/records';
-import { Button, Footnote, Row, SectionCaption } from '../../../shared/components';
+import { Button, Footnote, QueryView, Row, SectionCaption } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { spacing, touchTarget } from '../../../theme';
 import { isBurnOpen } from '../burns.rules';
-import type { TimelineData } from '../hooks/useTimeline';
+import type { BurnProgress } from '../burns.types';
+import { useTimeline } from '../hooks/useTimeline';
 import { needsResponseNote } from '../readings.rules';
 import { buildTimeline, type TimelineItem } from '../timeline.rules';
 import { TimelineRow } from './TimelineRow';
 import { WeatherChart } from './WeatherChart';
 
-function TimelineToolbar({ burn }: { burn: Burn }): ReactElement {
+const TimelineToolbar = memo(({ burn }: { burn: Burn }): ReactElement => {
   const { t } = useTranslation('burns');
   const navigation = useAppNavigation();
   const [isChartVisible, setIsChartVisible] = useState(false);
@@ -41,21 +42,22 @@ function TimelineToolbar({ burn }: { burn: Burn }): ReactElement {
       {isChartVisible && <WeatherChart burn={burn} />}
     </View>
   );
-}
+});
 
 interface TimelineProps {
   burn: Burn;
-  data: TimelineData;
-  onEndReached(): void;
+  progress: BurnProgress;
   /** Scrolls with the list, above the entries. */
   children: ReactNode;
 }
 
 /** A virtualized list of the loaded entries, newest first. */
-export function Timeline({ burn, data, onEndReached, children }: TimelineProps): ReactElement {
+export function Timeline({ burn, progress, children }: TimelineProps): ReactElement {
   const { t } = useTranslation('burns');
+  const { query, loadNextPage } = useTimeline(burn.id);
+  const { data } = query;
   const items = useMemo(
-    () => buildTimeline(burn, data.entries, data.correctionLinks).reverse(),
+    () => (data ? buildTimeline(burn, data.entries, data.correctionLinks).reverse() : []),
     [burn, data],
   );
 
@@ -71,7 +73,7 @@ export function Timeline({ burn, data, onEndReached, children }: TimelineProps):
         newerEntryAt={items[index - 1]?.entry.at ?? null}
         isLast={index === items.length - 1}
         needsResponse={
-          isBurnOpen(burn) && !item.isCorrected && needsResponseNote(item.entry, data.progress)
+          isBurnOpen(burn) && !item.isCorrected && needsResponseNote(item.entry, progress)
         }
       />
     );
@@ -89,8 +91,10 @@ export function Timeline({ burn, data, onEndReached, children }: TimelineProps):
           <TimelineToolbar burn={burn} />
         </>
       }
-      ListEmptyComponent={<Footnote>{t('log.emptyTimeline')}</Footnote>}
-      onEndReached={onEndReached}
+      ListEmptyComponent={
+        <QueryView query={query}>{() => <Footnote>{t('log.emptyTimeline')}</Footnote>}</QueryView>
+      }
+      onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       // The weather panel of an open burn leaves room for fewer rows.
       initialNumToRender={isBurnOpen(burn) ? 3 : 5}

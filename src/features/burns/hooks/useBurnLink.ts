@@ -1,7 +1,7 @@
 import { useRecordPrefetch } from '../../../services/records';
 import { useAppNavigation, type ScreenLink } from '../../../shared/navigation/routes';
 import { createBurnQuery } from './useBurns';
-import { createTimelineQuery } from './useTimeline';
+import { createProgressQuery, createTimelineQuery } from './useTimeline';
 
 export function useBurnLink(burnId: string): ScreenLink {
   const navigation = useAppNavigation();
@@ -9,6 +9,7 @@ export function useBurnLink(burnId: string): ScreenLink {
   return {
     onPressIn() {
       prefetchQuery(createBurnQuery(burnId));
+      prefetchQuery(createProgressQuery(burnId));
       prefetchQuery(createTimelineQuery(burnId));
     },
     onPress: () => navigation.navigate('BurnLog', { burnId }),

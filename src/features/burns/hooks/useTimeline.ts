@@ -23,7 +23,6 @@ export interface TimelineData {
   /** The loaded entries, newest first. */
   entries: LogEntry[];
   correctionLinks: CorrectionLink[];
-  progress: BurnProgress;
 }
 
 interface PagedTimeline {
@@ -43,11 +42,22 @@ export function createTimelineQuery(
   return {
     queryKey: ['timeline', burnId],
     tables: ['logEntries'],
-    read: async (database, previousData) => ({
-      entries: await listNewestEntries(database, burnId, entryLimit, previousData?.entries ?? []),
-      correctionLinks: await listCorrectionLinks(database, burnId),
-      progress: await getBurnProgress(database, burnId),
-    }),
+    async read(database, previousData) {
+      const [entries, correctionLinks] = await Promise.all([
+        listNewestEntries(database, burnId, entryLimit, previousData?.entries ?? []),
+        listCorrectionLinks(database, burnId),
+      ]);
+      return { entries, correctionLinks };
+    },
+  };
+}
+
+/** Separate from the timeline, so that an entry which leaves it unchanged renders only the list. */
+export function createProgressQuery(burnId: string): RecordQuery<BurnProgress> {
+  return {
+    queryKey: ['burnProgress', burnId],
+    tables: ['logEntries'],
+    read: database => getBurnProgress(database, burnId),
   };
 }
 

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecordStore, type BurnRow } from '../../../services/records';
-import { QueryScreen, Screen } from '../../../shared/components';
+import { useRecordQuery, useRecordStore, type BurnRow } from '../../../services/records';
+import { DeferredBody, QueryScreen, Screen } from '../../../shared/components';
 import { useAppNavigation, type ScreenProps } from '../../../shared/navigation/routes';
 import { toCoordinates } from '../../../shared/utils/coordinates.utils';
 import { useUnit } from '../../units';
 import { RedFlagNotice, useLiveWeather, WeatherPanel } from '../../weather';
 import { isBurnOpen } from '../burns.rules';
+import type { BurnProgress } from '../burns.types';
 import { BurnActionBar } from '../components/BurnActionBar';
 import { BurnHero } from '../components/BurnHero';
 import { BurnStatusCard } from '../components/BurnStatusCard';
@@ -14,22 +15,18 @@ import { EntryDraftNotices } from '../components/EntryDraftNotices';
 import { Timeline } from '../components/Timeline';
 import { useBurn } from '../hooks/useBurns';
 import { useEntryFeedback } from '../hooks/useEntryFeedback';
-import { useStatusActions } from '../hooks/useStatusActions';
-import { useTimeline, type TimelineData } from '../hooks/useTimeline';
+import { createProgressQuery } from '../hooks/useTimeline';
 import { recordLiveReading } from '../logEntries.repository';
 
 interface BurnLogProps {
   burn: BurnRow;
-  timeline: TimelineData;
-  onEndReached(): void;
+  progress: BurnProgress;
 }
 
-function BurnLog({ burn, timeline, onEndReached }: BurnLogProps): ReactElement {
+function BurnLog({ burn, progress }: BurnLogProps): ReactElement {
   const navigation = useAppNavigation();
   const store = useRecordStore();
   const confirmEntry = useEntryFeedback();
-  const { progress } = timeline;
-  const actions = useStatusActions(burn, progress);
   const isOpen = isBurnOpen(burn);
   // The unit may have gained its position after the burn started.
   const unit = useUnit(burn.unitId).data ?? burn.unitSnapshot;
@@ -51,29 +48,26 @@ function BurnLog({ burn, timeline, onEndReached }: BurnLogProps): ReactElement {
 
   return (
     <Screen>
-      <BurnHero burn={burn} ignitedAt={progress.ignitedAt} actions={actions} />
-      <Timeline burn={burn} data={timeline} onEndReached={onEndReached}>
-        {isOpen && <RedFlagNotice coordinates={coordinates} />}
-        <EntryDraftNotices burnId={burn.id} />
-        <BurnStatusCard burn={burn} progress={progress} />
-        {isOpen && (
-          <WeatherPanel
-            weather={weather}
-            prescription={burn.prescriptionSnapshot}
-            timeZone={burn.timeZone ?? undefined}
-            ignitedAt={progress.ignitedAt}
-            lastRecordedAt={progress.lastReadingAt}
-            onSetPosition={() => navigation.navigate('UnitEditor', { unitId: burn.unitId })}
-            onEnterManually={openReadingForm}
-          />
-        )}
-      </Timeline>
-      <BurnActionBar
-        burn={burn}
-        progress={progress}
-        actions={actions}
-        onRecordWeather={recordWeather}
-      />
+      <BurnHero burn={burn} progress={progress} />
+      <DeferredBody>
+        <Timeline burn={burn} progress={progress}>
+          {isOpen && <RedFlagNotice coordinates={coordinates} />}
+          <EntryDraftNotices burnId={burn.id} />
+          <BurnStatusCard burn={burn} progress={progress} />
+          {isOpen && (
+            <WeatherPanel
+              weather={weather}
+              prescription={burn.prescriptionSnapshot}
+              timeZone={burn.timeZone ?? undefined}
+              ignitedAt={progress.ignitedAt}
+              lastRecordedAt={progress.lastReadingAt}
+              onSetPosition={() => navigation.navigate('UnitEditor', { unitId: burn.unitId })}
+              onEnterManually={openReadingForm}
+            />
+          )}
+        </Timeline>
+      </DeferredBody>
+      <BurnActionBar burn={burn} progress={progress} onRecordWeather={recordWeather} />
     </Screen>
   );
 }
@@ -81,12 +75,12 @@ function BurnLog({ burn, timeline, onEndReached }: BurnLogProps): ReactElement {
 export function BurnLogScreen({ route }: ScreenProps<'BurnLog'>): ReactElement {
   const { t } = useTranslation('burns');
   const burnQuery = useBurn(route.params.burnId);
-  const { query: timelineQuery, loadNextPage } = useTimeline(route.params.burnId);
+  const progressQuery = useRecordQuery(createProgressQuery(route.params.burnId));
   return (
-    <QueryScreen query={timelineQuery} title={t('title')}>
-      {timeline => (
+    <QueryScreen query={progressQuery} title={t('title')}>
+      {progress => (
         <QueryScreen query={burnQuery} title={t('title')}>
-          {burn => <BurnLog burn={burn} timeline={timeline} onEndReached={loadNextPage} />}
+          {burn => <BurnLog burn={burn} progress={progress} />}
         </QueryScreen>
       )}
     </QueryScreen>
