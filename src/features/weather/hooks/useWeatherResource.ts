@@ -86,11 +86,14 @@ export function useWeatherResource<Data>(
     }
   }
 
-  const cacheQuery = useRecordQuery({
-    queryKey: ['weatherCache', key],
-    tables: ['weatherCache'],
-    read: database => findCacheEntry<Data>(database, key),
-  });
+  const cacheQuery = useRecordQuery(
+    {
+      queryKey: ['weatherCache', key],
+      tables: ['weatherCache'],
+      read: database => findCacheEntry<Data>(database, key),
+    },
+    { enabled: coordinates !== null },
+  );
   const { data: result, refetch } = useQuery({
     queryKey: ['weatherRequest', key],
     queryFn: coordinates ? () => requestEntry(coordinates) : skipToken,
