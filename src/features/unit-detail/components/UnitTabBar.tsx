@@ -30,6 +30,7 @@ export function UnitTabBar({ state, navigation, insets }: BottomTabBarProps): Re
             role="tab"
             aria-label={t(`tabs.${tabName}`)}
             aria-selected={isSelected}
+            onPressIn={() => navigation.preload(tabName)}
             onPress={() => navigation.navigate(tabName)}
             style={styles.tab}
           >
