@@ -9,9 +9,9 @@ use crate::state::AppState;
 pub(crate) async fn start_scheduler(state: &AppState) -> Result<JobScheduler, JobSchedulerError> {
     // A schedule starts with seconds.
     let jobs = [
-        create_job("expiry", "0 */10 * * * *", state, delete_expired_rows)?,
-        create_job("purge", "0 15 * * * *", state, purge_deleted_records)?,
-        create_job(
+        start_job("expiry", "0 */10 * * * *", state, delete_expired_rows)?,
+        start_job("purge", "0 15 * * * *", state, purge_deleted_records)?,
+        start_job(
             "photo cleanup",
             "0 25 * * * *",
             state,
@@ -26,21 +26,24 @@ pub(crate) async fn start_scheduler(state: &AppState) -> Result<JobScheduler, Jo
     Ok(scheduler)
 }
 
-fn create_job<JobFuture: Future<Output = anyhow::Result<()>> + Send + 'static>(
+/// Runs the job once now, and returns it for its later runs.
+fn start_job<JobFuture: Future<Output = anyhow::Result<()>> + Send + 'static>(
     name: &'static str,
     schedule: &str,
     state: &AppState,
     run_job: fn(AppState) -> JobFuture,
 ) -> Result<Job, JobSchedulerError> {
     let state = state.clone();
-    Job::new_async(schedule, move |_, _| {
+    let run_and_log = move || {
         let job_future = run_job(state.clone());
         Box::pin(async move {
             if let Err(error) = job_future.await {
                 tracing::error!("the {name} job failed: {error:#}");
             }
         })
-    })
+    };
+    tokio::spawn(run_and_log());
+    Job::new_async(schedule, move |_, _| run_and_log())
 }
 
 /// Deletes expired sign-in codes, sessions and rate limit counters.
