@@ -23,6 +23,7 @@ const BOOLEAN_COLUMNS = [
   'isEnabled',
   'isPurged',
   'isRestoring',
+  'needsResend',
 ];
 
 export function encodeParameter(value: unknown): SqlValue {

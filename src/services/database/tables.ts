@@ -61,6 +61,8 @@ export interface SyncQueueTable extends Owner {
   op: 'upsert' | 'delete';
   /** The account's cursor when the record was first edited; null before the first pull. */
   baseCursor: string | null;
+  /** Null for an edit. For a resent record, the account's checkpoint when the resend started. */
+  originalCheckpoint: string | null;
   /** How often the server has rejected this item, and its latest reason. */
   attempts: Generated<number>;
   lastError: string | null;
@@ -72,6 +74,10 @@ interface AccountTable {
   /** At most one account is current. Another's unsynced records stay hidden until it returns. */
   isCurrent: boolean;
   cursor: string | null;
+  /** From the latest stored push or pull response. It covers every record without a queue item. */
+  checkpoint: string | null;
+  /** True if records synced without a checkpoint, so that the server may have lost them unnoticed. */
+  needsResend: Generated<boolean>;
   isRestoring: boolean;
   /** How many records an unfinished pull has stored so far. */
   pulledCount: Generated<number>;

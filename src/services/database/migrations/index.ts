@@ -3,6 +3,7 @@ import { DEVICE_TABLE_STATEMENTS } from './0001_initial/deviceTables';
 import { LOCK_TRIGGER_STATEMENTS } from './0001_initial/lockTriggers';
 import { RECORD_TABLE_STATEMENTS } from './0001_initial/recordTables';
 import { ENTRY_DRAFT_STATEMENTS } from './0002_entry_drafts';
+import { CHECKPOINT_STATEMENTS } from './0003_checkpoints';
 
 /** Each string holds one statement: the phone's driver ignores any that follow the first. */
 function createMigration(statements: string[]): Migration {
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, Migration> = {
     ...LOCK_TRIGGER_STATEMENTS,
   ]),
   '0002_entry_drafts': createMigration(ENTRY_DRAFT_STATEMENTS),
+  '0003_checkpoints': createMigration(CHECKPOINT_STATEMENTS),
 };
