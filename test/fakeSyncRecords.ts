@@ -11,15 +11,19 @@ function getPrecedence(record) {
  * __tests__/integration covers those rules against the real server.
  */
 export function createFakeSyncRecords(clock) {
-  const versions = new Map();
-  const receiptTimes = new Map();
+  let versions = new Map();
+  let receiptTimes = new Map();
+  let checkpoints = new Set();
   let cursorMs = 0;
+  /** Like the real server's clock, it advances with each version and survives a restore. */
+  let timeMs = 0;
 
   const getCursor = () => new Date(cursorMs).toISOString().replace('Z', '000Z');
 
   /** A null `record` is the tombstone that the purge leaves. */
   function storeVersion(table, recordId, record) {
-    cursorMs = Math.max(clock.now().getTime(), cursorMs + 1);
+    timeMs = Math.max(clock.now().getTime(), timeMs + 1);
+    cursorMs = timeMs;
     if (record?.digest && !receiptTimes.has(record.digest)) {
       receiptTimes.set(record.digest, clock.now().toISOString());
     }
@@ -66,5 +70,35 @@ export function createFakeSyncRecords(clock) {
       .map(version => version.record);
   }
 
-  return { applyChange, getCursor, listRecords, readPage, storeVersion };
+  function issueCheckpoint(token) {
+    const checkpoint = `${token}_${getCursor()}`;
+    checkpoints.add(checkpoint);
+    return checkpoint;
+  }
+
+  const hasHistory = checkpoint => !checkpoint || checkpoints.has(checkpoint);
+
+  /** Returns a function that restores the backup. */
+  function createBackup() {
+    const backup = {
+      versions: new Map(versions),
+      receiptTimes: new Map(receiptTimes),
+      checkpoints: new Set(checkpoints),
+      cursorMs,
+    };
+    return () => {
+      ({ versions, receiptTimes, checkpoints, cursorMs } = backup);
+    };
+  }
+
+  return {
+    applyChange,
+    createBackup,
+    getCursor,
+    hasHistory,
+    issueCheckpoint,
+    listRecords,
+    readPage,
+    storeVersion,
+  };
 }

@@ -5,6 +5,7 @@ import { createFakeClock } from './fakeClock';
 import { createFakeSyncRecords } from './fakeSyncRecords';
 
 const NO_CONTENT = { status: 204 };
+const HISTORY_LOST = createErrorResponse(409, 'history_lost');
 
 /** An in-memory server with the auth, account, sync and photo routes, and the change events. */
 export function createFakeSyncServer(clock = createFakeClock()) {
@@ -63,18 +64,29 @@ export function createFakeSyncServer(clock = createFakeClock()) {
       accountsByEmail.delete(account.email);
       return NO_CONTENT;
     },
-    'post /sync/push'({ account, request }) {
-      const results = JSON.parse(request.data).changes.map(({ changeId, ...change }) => {
+    'post /sync/push'({ account, request, token }) {
+      const { changes, checkpoint } = JSON.parse(request.data);
+      if (!account.hasHistory(checkpoint)) {
+        return HISTORY_LOST;
+      }
+      const results = changes.map(({ changeId, ...change }) => {
         const message = server.rejectionsByRecordId.get(change.record.id);
         const rejection = { status: 'rejected', error: { code: 'invalid_record', message } };
         return { changeId, ...(message ? rejection : account.applyChange(change)) };
       });
       announceCursor(account);
-      return { status: 200, data: { results } };
+      return { status: 200, data: { results, checkpoint: account.issueCheckpoint(token) } };
     },
-    'get /sync/pull': ({ account, request }) => ({
+    'get /sync/pull'({ account, request: { params }, token }) {
+      if (!account.hasHistory(params.checkpoint)) {
+        return HISTORY_LOST;
+      }
+      const page = account.readPage(params.since, server.pageSize);
+      return { status: 200, data: { ...page, checkpoint: account.issueCheckpoint(token) } };
+    },
+    'get /sync/photos': ({ account }) => ({
       status: 200,
-      data: account.readPage(request.params.since, server.pageSize),
+      data: { ids: [...account.photoFiles.keys()] },
     }),
     async 'post /photos'({ account, request }) {
       const id = request.data.get('id');

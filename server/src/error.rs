@@ -28,6 +28,8 @@ pub enum ApiError {
     RequestTimeout,
     #[error("{0}")]
     Conflict(String),
+    #[error("the history that checkpoint covers is lost; resend every record without a checkpoint")]
+    HistoryLost,
     #[error("{0}")]
     PayloadTooLarge(String),
     #[error("{0}")]
@@ -69,6 +71,7 @@ impl ApiError {
             Self::MethodNotAllowed => (Status::METHOD_NOT_ALLOWED, "method_not_allowed"),
             Self::RequestTimeout => (Status::REQUEST_TIMEOUT, "request_timeout"),
             Self::Conflict(_) => (Status::CONFLICT, "conflict"),
+            Self::HistoryLost => (Status::CONFLICT, "history_lost"),
             Self::PayloadTooLarge(_) => (Status::PAYLOAD_TOO_LARGE, "payload_too_large"),
             Self::UnsupportedMediaType(_) => {
                 (Status::UNSUPPORTED_MEDIA_TYPE, "unsupported_media_type")

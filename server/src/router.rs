@@ -34,6 +34,7 @@ fn register_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(crate::sync::push::push_changes).layer(push_body_limit))
         .routes(routes!(crate::sync::pull::pull_changes))
         .routes(routes!(crate::photos::routes::upload_photo).layer(upload_body_limit))
+        .routes(routes!(crate::photos::routes::list_photos))
         .routes(routes!(crate::photos::routes::download_photo))
         .routes(routes!(crate::identify::routes::identify_species))
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startMailCatcher } from '../../dev/server/mailCatcher';
@@ -14,6 +14,12 @@ export interface TestServerOptions {
   environment?: Record<string, string>;
 }
 
+/** A database and a photo directory. */
+export interface ServerData {
+  databaseName: string;
+  photoDirectory: string;
+}
+
 export interface TestServer {
   /** Has no trailing slash, and stays the same across restarts. */
   url: string;
@@ -26,16 +32,41 @@ export interface TestServer {
   kill(): Promise<void>;
   /** Kills the server if it is running, and starts it again. */
   restart(): Promise<void>;
-  /** Kills the server, and removes its database and photos. */
+  /** Restarts the server, because a database with open connections cannot be copied. */
+  createBackup(): Promise<ServerData>;
+  restoreBackup(backup: ServerData): Promise<void>;
+  /** Kills the server, and removes its database, photos and backups. */
   stop(): Promise<void>;
+}
+
+/** Returns an empty photo directory and the name of a database that does not exist yet. */
+async function allocateServerData(): Promise<ServerData> {
+  return {
+    databaseName: `emberlog_test_${randomUUID().replaceAll('-', '')}`,
+    photoDirectory: await mkdtemp(path.join(tmpdir(), 'emberlog-photos-')),
+  };
+}
+
+async function copyServerData(source: ServerData, destination: ServerData): Promise<void> {
+  await executeStatement(
+    ADMIN_DATABASE_URL,
+    `CREATE DATABASE ${destination.databaseName} TEMPLATE ${source.databaseName}`,
+  );
+  await cp(source.photoDirectory, destination.photoDirectory, { recursive: true });
+}
+
+async function removeServerData({ databaseName, photoDirectory }: ServerData): Promise<void> {
+  await rm(photoDirectory, { recursive: true, force: true });
+  await executeStatement(ADMIN_DATABASE_URL, `DROP DATABASE ${databaseName} WITH (FORCE)`);
 }
 
 /** Runs the already built server with a temporary database, photo directory and mail catcher. */
 export async function startTestServer(options: TestServerOptions): Promise<TestServer> {
-  const databaseName = `emberlog_test_${randomUUID().replaceAll('-', '')}`;
+  const liveData = await allocateServerData();
+  const backups: ServerData[] = [];
+  const { databaseName, photoDirectory } = liveData;
   await executeStatement(ADMIN_DATABASE_URL, `CREATE DATABASE ${databaseName}`);
   const databaseUrl = replaceDatabaseName(ADMIN_DATABASE_URL, databaseName);
-  const photoDirectory = await mkdtemp(path.join(tmpdir(), 'emberlog-photos-'));
   const mailCatcher = await startMailCatcher();
   const logLines: string[] = [];
   const environment = {
@@ -52,8 +83,7 @@ export async function startTestServer(options: TestServerOptions): Promise<TestS
 
   async function removeResources(): Promise<void> {
     await mailCatcher.stop();
-    await rm(photoDirectory, { recursive: true, force: true });
-    await executeStatement(ADMIN_DATABASE_URL, `DROP DATABASE ${databaseName} WITH (FORCE)`);
+    await Promise.all([liveData, ...backups].map(removeServerData));
   }
 
   const spawnServer = () => spawnServerProcess(options.profile, environment, logLines);
@@ -73,6 +103,20 @@ export async function startTestServer(options: TestServerOptions): Promise<TestS
     kill: () => serverProcess.kill(),
     async restart() {
       await serverProcess.kill();
+      serverProcess = await spawnServer();
+    },
+    async createBackup() {
+      await serverProcess.kill();
+      const backup = await allocateServerData();
+      await copyServerData(liveData, backup);
+      backups.push(backup);
+      serverProcess = await spawnServer();
+      return backup;
+    },
+    async restoreBackup(backup) {
+      await serverProcess.kill();
+      await removeServerData(liveData);
+      await copyServerData(backup, liveData);
       serverProcess = await spawnServer();
     },
     async stop() {

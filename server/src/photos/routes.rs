@@ -29,6 +29,40 @@ pub struct PhotoUploadResponse {
     remote_url: String,
 }
 
+#[derive(Serialize, ToSchema)]
+pub struct PhotoListResponse {
+    ids: Vec<Uuid>,
+}
+
+/// Lists the photos whose files the server has, so that a device can upload a lost one again.
+#[utoipa::path(
+    get,
+    path = "/sync/photos",
+    tag = "sync",
+    security(("bearer" = [])),
+    responses(
+        (status = 200, description = "The ids, in no order.", body = PhotoListResponse),
+        (status = 401, description = "`unauthorized`", body = ErrorResponse),
+    ),
+)]
+pub async fn list_photos(
+    State(state): State<AppState>,
+    Session { account_id, .. }: Session,
+) -> ApiResult<Json<PhotoListResponse>> {
+    // The database and PHOTO_DIR are restored separately, so a photo needs its row and its file.
+    let ids = sqlx::query_scalar!(
+        "SELECT id FROM photo_files WHERE account_id = $1",
+        account_id
+    )
+    .fetch_all(&state.pool)
+    .await?;
+    let ids = state
+        .photo_storage
+        .filter_stored_ids(account_id, ids)
+        .await?;
+    Ok(Json(PhotoListResponse { ids }))
+}
+
 /// Stores a photo's file. Repeating an upload changes nothing.
 #[utoipa::path(
     post,

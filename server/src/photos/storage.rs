@@ -1,3 +1,4 @@
+use std::collections::HashSet;
 use std::fs::File;
 use std::io::{self, ErrorKind, Write};
 use std::path::{Path, PathBuf};
@@ -65,6 +66,23 @@ impl PhotoStorage {
     ) -> anyhow::Result<Option<Vec<u8>>> {
         ignore_not_found(fs::read(self.get_file_path(account_id, photo_id)).await)
             .context("cannot read a photo file")
+    }
+
+    /// Returns those of `photo_ids` that have a file.
+    pub(super) async fn filter_stored_ids(
+        &self,
+        account_id: Uuid,
+        mut photo_ids: Vec<Uuid>,
+    ) -> anyhow::Result<Vec<Uuid>> {
+        let directory = self.get_account_directory(account_id);
+        let mut paths = HashSet::new();
+        if let Some(mut entries) = ignore_not_found(fs::read_dir(directory).await)? {
+            while let Some(entry) = entries.next_entry().await? {
+                paths.insert(entry.path());
+            }
+        }
+        photo_ids.retain(|&photo_id| paths.contains(&self.get_file_path(account_id, photo_id)));
+        Ok(photo_ids)
     }
 
     pub(super) async fn remove_file(&self, account_id: Uuid, photo_id: Uuid) -> io::Result<()> {

@@ -48,11 +48,12 @@ impl Batch {
         {
             return self.apply_update(&change, &incoming, version, &stored);
         }
-        self.apply_insert(change.record)
+        self.apply_insert(change)
     }
 
     /// Applies a record that is not stored, or is stored only as a purged tombstone.
-    fn apply_insert(&mut self, record: Record) -> serde_json::Result<Outcome> {
+    fn apply_insert(&mut self, change: ValidChange) -> serde_json::Result<Outcome> {
+        let record = change.record;
         if self.is_unit_deleted(&record) {
             return Ok(Outcome::UnitDeleted);
         }
@@ -62,7 +63,7 @@ impl Batch {
             let error = ValidationError::new("deleted", "a locked record cannot be deleted");
             return Ok(Outcome::Invalid(error));
         }
-        self.store_version(record, Some(self.session_id));
+        self.store_version(record, Some(self.session_id), change.original_cursor);
         Ok(Outcome::Applied)
     }
 
@@ -79,16 +80,22 @@ impl Batch {
         if incoming.content == stored.content {
             return Ok(Outcome::Applied);
         }
-        if self.is_unit_deleted(&change.record) {
+        let is_applied = incoming.can_replace(stored);
+        // `UnitDeleted` makes the device restore the unit, which an outdated copy must not cause.
+        let is_outdated_copy = change.is_resent() && !is_applied;
+        if self.is_unit_deleted(&change.record) && !is_outdated_copy {
             return Ok(Outcome::UnitDeleted);
         }
         if change.is_unit_deletion() && self.has_concurrent_child(change) {
             return Ok(Outcome::Superseded(stored_version.clone()));
         }
 
-        let is_applied = incoming.can_replace(stored);
         let (winner, loser) = if is_applied {
-            self.store_version(change.record.clone(), Some(self.session_id));
+            self.store_version(
+                change.record.clone(),
+                Some(self.session_id),
+                change.original_cursor,
+            );
             (incoming, stored)
         } else {
             (stored, incoming)
@@ -117,16 +124,24 @@ impl Batch {
         for record in records {
             // Only a merged burn replaces a stored version. `write_versions` applies the same rule.
             if record.table == RecordTable::Burns || !self.versions.contains_key(&record.id) {
-                self.store_version(record, None);
+                self.store_version(record, None, None);
             }
         }
         Ok(())
     }
 
     /// Whether another session wrote `version` after the device's last pull before `change`.
+    ///
+    /// A resent version is not concurrent with another resent one, because the lost history had
+    /// ordered them, nor with an edit by a device that had pulled that history to the same cursor. A
+    /// later `base_cursor` proves nothing, since it may belong to the history after the restore.
     fn is_concurrent(&self, version: &StoredVersion, change: &ValidChange) -> bool {
+        let shares_lost_history = version
+            .original_cursor
+            .is_some_and(|cursor| change.is_resent() || cursor == change.base_cursor);
         version.session_id != Some(self.session_id)
             && version.server_updated_at > change.base_cursor
+            && !shares_lost_history
     }
 
     fn has_concurrent_child(&self, unit_change: &ValidChange) -> bool {
@@ -142,12 +157,18 @@ impl Batch {
         unit.is_some_and(|unit| unit.record.table == RecordTable::Units && unit.record.deleted)
     }
 
-    fn store_version(&mut self, record: Record, session_id: Option<Uuid>) {
+    fn store_version(
+        &mut self,
+        record: Record,
+        session_id: Option<Uuid>,
+        original_cursor: Option<Cursor>,
+    ) {
         self.cursor.increment();
         let version = StoredVersion {
             record,
             server_updated_at: self.cursor,
             session_id,
+            original_cursor,
             digest_received_at: None,
         };
         self.versions.insert(version.record.id, version);

@@ -8,6 +8,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::Cursor;
+use super::checkpoint::Checkpoint;
 use crate::records::{Record, RecordTable, TableRecord, ValidationError, validate_record};
 
 const CHANGES_PER_TASK: usize = 125;
@@ -39,6 +40,9 @@ pub struct PushChange {
     op: Operation,
     /// The device's cursor when it first changed the record. Null before its first pull.
     base_cursor: Option<Cursor>,
+    /// Set on an unedited record that is resent after `history_lost`: the refused checkpoint.
+    #[schema(value_type = Option<String>)]
+    original_checkpoint: Option<Checkpoint>,
     #[serde(flatten)]
     table_record: TableRecord,
 }
@@ -51,6 +55,7 @@ pub struct RawChange {
     table: RawMember,
     op: RawMember,
     base_cursor: RawMember,
+    original_checkpoint: RawMember,
     record: RawMember,
 }
 
@@ -58,10 +63,16 @@ type RawMember = Option<Box<RawValue>>;
 
 pub struct ValidChange {
     pub base_cursor: Cursor,
+    /// The cursor of `originalCheckpoint`.
+    pub original_cursor: Option<Cursor>,
     pub record: Record,
 }
 
 impl ValidChange {
+    pub fn is_resent(&self) -> bool {
+        self.original_cursor.is_some()
+    }
+
     pub fn is_unit_deletion(&self) -> bool {
         self.record.table == RecordTable::Units && self.record.deleted
     }
@@ -84,12 +95,16 @@ fn validate_change(change: RawChange) -> Result<ValidChange, ValidationError> {
     let table = parse_member("table", &change.table)?;
     let operation: Operation = parse_member("op", &change.op)?;
     let base_cursor: Option<Cursor> = parse_member("baseCursor", &change.base_cursor)?;
+    let original_checkpoint: Option<Checkpoint> =
+        parse_member("originalCheckpoint", &change.original_checkpoint)?;
+    let original_cursor = original_checkpoint.map(|checkpoint| checkpoint.cursor);
     let record = validate_record(table, get_json_text(&change.record))?;
     if operation != Operation::for_record(&record) {
         return Err(ValidationError::new("op", "contradicts record.deleted"));
     }
     Ok(ValidChange {
-        base_cursor: base_cursor.unwrap_or(Cursor::START),
+        base_cursor: original_cursor.or(base_cursor).unwrap_or(Cursor::START),
+        original_cursor,
         record,
     })
 }

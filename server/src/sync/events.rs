@@ -28,7 +28,7 @@ struct AuthenticationMessage {
 
 #[derive(Serialize, ToSchema)]
 struct ChangeEvent {
-    /// The account's latest cursor. A device whose own cursor is older should pull.
+    /// The account's latest cursor. A device whose own cursor differs should pull.
     cursor: Cursor,
 }
 

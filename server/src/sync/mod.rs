@@ -3,6 +3,7 @@
 mod batch;
 mod burn_details;
 mod change;
+mod checkpoint;
 mod conflict;
 mod cursor;
 pub mod events;

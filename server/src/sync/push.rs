@@ -7,6 +7,7 @@ use uuid::Uuid;
 
 use super::batch::Batch;
 use super::change::{PushChange, RawChange, ValidChange, validate_changes};
+use super::checkpoint::{Checkpoint, renew_checkpoint};
 use super::push_result::{Outcome, PushResult};
 use super::store::{StoredByteCounter, read_versions, write_versions};
 use super::{lock_account, notify_change};
@@ -24,12 +25,18 @@ pub const MAX_PUSH_BODY_BYTES: usize = 8 * 1024 * 1024;
 pub struct PushRequest {
     #[schema(value_type = Vec<PushChange>, max_items = 1000)]
     changes: Vec<RawChange>,
+    /// The `checkpoint` of the device's latest push or pull.
+    #[schema(value_type = Option<String>)]
+    checkpoint: Option<Checkpoint>,
 }
 
 #[derive(Serialize, ToSchema)]
 pub struct PushResponse {
     /// One result per change, in the same order.
     results: Vec<PushResult>,
+    /// An opaque token. Store it with this response, and send it with the next push or pull.
+    #[schema(value_type = String)]
+    checkpoint: Checkpoint,
 }
 
 /// Applies a device's changes in order, in one transaction.
@@ -43,13 +50,17 @@ pub struct PushResponse {
         (status = 200, description = "The results, which are committed.", body = PushResponse),
         (status = 400, description = "`invalid_request`", body = ErrorResponse),
         (status = 401, description = "`unauthorized`", body = ErrorResponse),
+        (status = 409, description = "`history_lost`", body = ErrorResponse),
         (status = 413, description = "`payload_too_large`", body = ErrorResponse),
     ),
 )]
 pub async fn push_changes(
     State(state): State<AppState>,
     session: Session,
-    Json(PushRequest { changes }): Json<PushRequest>,
+    Json(PushRequest {
+        changes,
+        checkpoint,
+    }): Json<PushRequest>,
 ) -> ApiResult<Json<PushResponse>> {
     if changes.len() > MAX_CHANGE_COUNT {
         return Err(ApiError::PayloadTooLarge(format!(
@@ -62,6 +73,7 @@ pub async fn push_changes(
 
     let mut transaction = state.pool.begin().await?;
     let outcomes = apply_changes(&mut transaction, session, changes).await?;
+    let checkpoint = renew_checkpoint(&mut transaction, session, checkpoint).await?;
     transaction.commit().await?;
     notify_change(state.pool, session.account_id);
 
@@ -70,7 +82,10 @@ pub async fn push_changes(
         .zip(outcomes)
         .map(|(change_id, outcome)| PushResult::new(change_id, outcome))
         .collect();
-    Ok(Json(PushResponse { results }))
+    Ok(Json(PushResponse {
+        results,
+        checkpoint,
+    }))
 }
 
 async fn apply_changes(

@@ -17,7 +17,8 @@ use crate::records::RecordTable;
 const MAX_STORED_BYTES: usize = 32 * 1024 * 1024;
 
 /// Reads the stored version of each changed record and of its unit. For each unit that a change
-/// deletes, it also reads the latest of the remaining children that another session wrote.
+/// deletes, it also reads the latest of the remaining children that another session wrote, for
+/// each `original_cursor`.
 pub async fn read_versions(
     connection: &mut PgConnection,
     session: Session,
@@ -39,15 +40,16 @@ pub async fn read_versions(
         VersionRow,
         r#"SELECT stored.id, record_table AS "record_table: _", unit_id, deleted, digest,
                content AS "content: _", server_updated_at AS "server_updated_at: _", session_id,
+               original_cursor AS "original_cursor: _",
                get_receipt_time(account_id, digest) AS digest_received_at
            FROM (
                SELECT unnest($2::uuid[]) AS id
                UNION ALL (
-                   SELECT DISTINCT ON (unit_id) id FROM records
+                   SELECT DISTINCT ON (unit_id, original_cursor) id FROM records
                    WHERE cardinality($3::uuid[]) > 0 AND account_id = $1 AND unit_id = ANY($3)
                        AND server_updated_at > $4 AND session_id IS DISTINCT FROM $5 AND NOT deleted
                        AND id <> ALL($2)
-                   ORDER BY unit_id, server_updated_at DESC
+                   ORDER BY unit_id, original_cursor, server_updated_at DESC
                )
            ) AS requested
            CROSS JOIN LATERAL (
@@ -106,26 +108,27 @@ pub async fn write_versions(
                  unnest($4::uuid[]) AS unit_id, unnest($5::boolean[]) AS deleted,
                  unnest($6::text[]) AS digest, unnest($7::text[]) AS json_text,
                  unnest($8::timestamptz[]) AS server_updated_at, unnest($9::uuid[]) AS session_id,
-                 unnest($10::boolean[]) AS may_exist
+                 unnest($10::timestamptz[]) AS original_cursor, unnest($11::boolean[]) AS may_exist
          ), account AS (
              UPDATE accounts SET cursor = $8[cardinality($8)] WHERE id = $1
          ), inserted AS (
              INSERT INTO records (account_id, id, record_table, unit_id, deleted, digest, content,
-                 content_length, server_updated_at, session_id)
+                 content_length, server_updated_at, session_id, original_cursor)
              SELECT $1, id, record_table, unit_id, deleted, digest, json_text::jsonb,
-                 octet_length(json_text), server_updated_at, session_id
+                 octet_length(json_text), server_updated_at, session_id, original_cursor
              FROM versions WHERE NOT may_exist
          )
          INSERT INTO records (account_id, id, record_table, unit_id, deleted, digest, content,
-             content_length, server_updated_at, session_id)
+             content_length, server_updated_at, session_id, original_cursor)
          SELECT $1, id, record_table, unit_id, deleted, digest, json_text::jsonb,
-             octet_length(json_text), server_updated_at, session_id
+             octet_length(json_text), server_updated_at, session_id, original_cursor
          FROM versions WHERE may_exist
          ON CONFLICT (account_id, id) DO UPDATE
          SET record_table = excluded.record_table, unit_id = excluded.unit_id,
              deleted = excluded.deleted, digest = excluded.digest, content = excluded.content,
              content_length = excluded.content_length,
-             server_updated_at = excluded.server_updated_at, session_id = excluded.session_id
+             server_updated_at = excluded.server_updated_at, session_id = excluded.session_id,
+             original_cursor = excluded.original_cursor
          WHERE excluded.session_id IS NOT NULL OR excluded.record_table = 'burns'
              OR records.content IS NULL",
         account_id,
@@ -137,6 +140,7 @@ pub async fn write_versions(
         collect_column(versions, |version| version.record.get_json_text()) as _,
         collect_column(versions, |version| version.server_updated_at) as _,
         collect_column(versions, |version| version.session_id) as _,
+        collect_column(versions, |version| version.original_cursor) as _,
         &collect_column(versions, may_exist),
     )
     .execute(connection)

@@ -18,6 +18,8 @@ pub struct StoredVersion {
     pub server_updated_at: Cursor,
     /// `None` if the server wrote the version.
     pub session_id: Option<Uuid>,
+    /// The `original_cursor` of the change that resent the version.
+    pub original_cursor: Option<Cursor>,
     pub digest_received_at: Option<DateTime<Utc>>,
 }
 
@@ -31,6 +33,7 @@ pub struct VersionRow {
     pub content: Option<RawJson>,
     pub server_updated_at: Cursor,
     pub session_id: Option<Uuid>,
+    pub original_cursor: Option<Cursor>,
     pub digest_received_at: Option<DateTime<Utc>>,
 }
 
@@ -47,6 +50,7 @@ impl From<VersionRow> for StoredVersion {
             },
             server_updated_at: row.server_updated_at,
             session_id: row.session_id,
+            original_cursor: row.original_cursor,
             digest_received_at: row.digest_received_at,
         }
     }

@@ -51,6 +51,7 @@ async fn deletion_leaves_no_row_or_file() {
     for table in [
         "accounts",
         "sessions",
+        "checkpoints",
         "sign_in_codes",
         "records",
         "digest_receipts",

@@ -164,3 +164,46 @@ async fn upload_must_match_the_sha256_of_its_record() {
     );
     phone.upload_photo(PHOTO_ID, jpeg).await.assert_status_ok();
 }
+
+async fn assert_listed_ids(device: &TestDevice<'_>, expected_ids: &[Uuid]) {
+    let response = device.get("/sync/photos").await;
+    response.assert_json(&json!({ "ids": expected_ids }));
+}
+
+#[tokio::test]
+async fn list_has_only_the_photos_of_the_account() {
+    let app = TestApp::spawn().await;
+    let (phone, other) = (app.sign_in(EMAIL).await, app.sign_in(OTHER_EMAIL).await);
+
+    phone.upload_photo(PHOTO_ID, create_jpeg(8, 8)).await;
+
+    assert_listed_ids(&phone, &[PHOTO_ID]).await;
+    assert_listed_ids(&other, &[]).await;
+}
+
+#[tokio::test]
+async fn list_omits_a_photo_whose_file_is_lost() {
+    let app = TestApp::spawn().await;
+    let phone = app.sign_in(EMAIL).await;
+    phone.upload_photo(PHOTO_ID, create_jpeg(8, 8)).await;
+
+    let relative_path = format!("{}/{PHOTO_ID}.jpg", phone.account_id);
+    std::fs::remove_file(app.state.config.photo_directory.join(relative_path)).unwrap();
+
+    assert_listed_ids(&phone, &[]).await;
+}
+
+#[tokio::test]
+async fn list_omits_a_photo_whose_row_is_lost() {
+    let app = TestApp::spawn().await;
+    let phone = app.sign_in(EMAIL).await;
+    let backup = app.create_backup().await;
+    phone
+        .upload_photo(PHOTO_ID, create_jpeg(8, 8))
+        .await
+        .assert_status_ok();
+
+    app.restore_backup(&backup).await;
+
+    assert_listed_ids(&phone, &[]).await;
+}

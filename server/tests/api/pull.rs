@@ -30,10 +30,9 @@ async fn empty_page_keeps_the_cursor() {
 
     let page = phone.pull_page(10).await;
 
-    assert_eq!(
-        page,
-        json!({ "changes": [], "cursor": cursor, "hasMore": false })
-    );
+    assert_eq!(page["changes"], json!([]));
+    assert_eq!(page["cursor"], json!(cursor));
+    assert_eq!(page["hasMore"], false);
 }
 
 #[tokio::test]

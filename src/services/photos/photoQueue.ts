@@ -1,10 +1,17 @@
 import { HttpStatusCode, isAxiosError } from 'axios';
 import { sql } from 'kysely';
+import { fetchPhotoIds } from '../api/endpoints/photos.api';
 import { getHttpStatus } from '../api/httpStatus';
 import { writeInSession, type SyncContext } from '../sync/syncContext';
 import { PHOTO_DIRECTORY } from './importPhoto';
 import { downloadPhoto, uploadPhoto } from './photoFiles';
-import { selectPhotosToDownload, selectPhotosToUpload, updatePhotoFile } from './photos.repository';
+import {
+  markPhotosPending,
+  selectPhotosToDownload,
+  selectPhotosToUpload,
+  selectUploadedPhotos,
+  updatePhotoFile,
+} from './photos.repository';
 
 /** After one of these, or after no response, the next photo would fail too. */
 const SERVER_WIDE_STATUSES = [
@@ -92,6 +99,18 @@ export async function transferPhotos(sync: SyncContext, failedIds: Set<string>):
     const photos = missingPhotos.splice(0, DOWNLOADS_PER_ROUND);
     await transferEachPhoto(sync, photos, failedIds, photo => downloadPhoto(sync, photo));
   } while (missingPhotos.length > 0);
+}
+
+/** Schedules another upload of each uploaded file that the server no longer has. */
+export async function enqueueLostPhotos(sync: SyncContext): Promise<void> {
+  const serverIds = new Set(await fetchPhotoIds(sync.apiClient, sync.signal));
+  const photos = await selectUploadedPhotos(sync.store.database, sync.accountId)
+    .select('id')
+    .execute();
+  const lostIds = photos.map(photo => photo.id).filter(id => !serverIds.has(id));
+  if (lostIds.length > 0) {
+    await writeInSession(sync, context => markPhotosPending(context, 'id', lostIds));
+  }
 }
 
 /** Rejects unless this device ends up with every file that the server has. */

@@ -17,6 +17,10 @@ export function selectPhotosToUpload(database: Database, accountId: string): Pho
     .where('id', 'not in', database.selectFrom('syncQueue').select('recordId'));
 }
 
+export function selectUploadedPhotos(database: Database, accountId: string): PhotoQuery {
+  return selectAccountPhotos(database, accountId).where('uploadState', '=', 'uploaded');
+}
+
 export function selectPhotosToDownload(database: Database, accountId: string): PhotoQuery {
   return selectAccountPhotos(database, accountId).where('localUri', 'is', null);
 }

@@ -1,9 +1,9 @@
 import { selectIds } from '../database/bulkQueries';
 import { runWithLockOverride } from '../database/lockOverride';
 import type { AccountRow } from '../database/tables';
-import { RECORD_TABLES, selectOwnedUnits, type WriteContext } from '../records';
+import { RECORD_TABLES, selectOwnedUnits, type Database, type WriteContext } from '../records';
 import { removeUnits } from './removeRecords';
-import { enqueueWholeUnits } from './restoreUnit';
+import { enqueueUnitRecords, enqueueWholeUnits } from './restoreUnit';
 import { countPendingItems } from './syncSummary';
 import { DIGEST_TABLES } from './wireRecord';
 
@@ -15,18 +15,30 @@ function markAllTablesChanged({ changedTables }: WriteContext): void {
   changedTables.add('accounts').add('syncQueue');
 }
 
+export function getAccount(database: Database, accountId: string): Promise<AccountRow> {
+  return database
+    .selectFrom('accounts')
+    .selectAll()
+    .where('id', '=', accountId)
+    .executeTakeFirstOrThrow();
+}
+
+async function listUnitIds(database: Database, accountId: string): Promise<string[]> {
+  const units = await database
+    .selectFrom('units')
+    .select('id')
+    .where('ownerId', '=', accountId)
+    .execute();
+  return units.map(unit => unit.id);
+}
+
 /** Deletes the account's own row, and returns the ids of its units. */
 async function deleteAccountRow(context: WriteContext, accountId: string): Promise<string[]> {
   const { transaction } = context;
   await transaction.deleteFrom('accounts').where('id', '=', accountId).execute();
   await transaction.deleteFrom('syncQueue').where('ownerId', '=', accountId).execute();
   markAllTablesChanged(context);
-  const units = await transaction
-    .selectFrom('units')
-    .select('id')
-    .where('ownerId', '=', accountId)
-    .execute();
-  return units.map(unit => unit.id);
+  return listUnitIds(transaction, accountId);
 }
 
 /** Erases the account and its records from this device. Returns the ids of its photos. */
@@ -36,16 +48,9 @@ export async function removeAccount(context: WriteContext, accountId: string): P
   return removeUnits(context, await deleteAccountRow(context, accountId));
 }
 
-/** Makes the records of a deleted account local-only and pending, as if they had never synced. */
-export async function detachAccount(context: WriteContext, accountId: string): Promise<void> {
-  const { transaction } = context;
-  const unitIds = await deleteAccountRow(context, accountId);
+/** Clears the times at which the server received the digests and deletions in `unitIds`. */
+async function clearReceipts(transaction: Database, unitIds: string[]): Promise<void> {
   const unitIdList = selectIds(unitIds);
-  await transaction
-    .updateTable('units')
-    .set({ ownerId: null })
-    .where('id', 'in', unitIdList)
-    .execute();
   await transaction.deleteFrom('serverDeletions').where('unitId', 'in', unitIdList).execute();
   await runWithLockOverride(transaction, async () => {
     for (const table of DIGEST_TABLES) {
@@ -56,7 +61,42 @@ export async function detachAccount(context: WriteContext, accountId: string): P
         .execute();
     }
   });
-  await enqueueWholeUnits(context, unitIds);
+}
+
+/** Makes the records of a deleted account local-only and pending, without receipts. */
+export async function detachAccount(
+  context: WriteContext,
+  accountId: string,
+  originalCheckpoint: string | null = null,
+): Promise<void> {
+  const { transaction } = context;
+  const unitIds = await deleteAccountRow(context, accountId);
+  await transaction
+    .updateTable('units')
+    .set({ ownerId: null })
+    .where('id', 'in', selectIds(unitIds))
+    .execute();
+  await clearReceipts(transaction, unitIds);
+  await enqueueWholeUnits(context, unitIds, originalCheckpoint);
+}
+
+/**
+ * Enqueues every record of the account, and makes the next pull start from the beginning. That pull
+ * brings back the receipts that the server has.
+ */
+export async function startResend(context: WriteContext, accountId: string): Promise<void> {
+  const { transaction } = context;
+  const { checkpoint } = await getAccount(transaction, accountId);
+  const unitIds = await listUnitIds(transaction, accountId);
+  await clearReceipts(transaction, unitIds);
+  await enqueueUnitRecords(context, unitIds, checkpoint);
+  await transaction
+    .updateTable('accounts')
+    .set({ checkpoint: null, needsResend: false })
+    .set({ cursor: null, isRestoring: true, pulledCount: 0, lastSyncedAt: null })
+    .where('id', '=', accountId)
+    .execute();
+  markAllTablesChanged(context);
 }
 
 async function hideCurrentAccount(context: WriteContext): Promise<void> {
@@ -71,9 +111,9 @@ async function hideCurrentAccount(context: WriteContext): Promise<void> {
 export async function deactivateAccount(
   context: WriteContext,
   accountId: string,
-  existsOnServer: boolean,
+  hasServerCopy: boolean,
 ): Promise<string[]> {
-  if (existsOnServer && (await countPendingItems(context.transaction, accountId)) === 0) {
+  if (hasServerCopy && (await countPendingItems(context.transaction, accountId)) === 0) {
     return removeAccount(context, accountId);
   }
   await hideCurrentAccount(context);
@@ -100,15 +140,15 @@ export async function activateAccount(
   { id, email }: Account,
 ): Promise<void> {
   const { transaction } = context;
-  // The address has a new id after its account was deleted. The old id can never sign in again.
+  // The address has a new id if its account was deleted, or was missing from a restored backup.
   const deletedAccount = await transaction
     .selectFrom('accounts')
-    .select('id')
+    .select(['id', 'checkpoint'])
     .where('email', '=', email)
     .where('id', '!=', id)
     .executeTakeFirst();
   if (deletedAccount) {
-    await detachAccount(context, deletedAccount.id);
+    await detachAccount(context, deletedAccount.id, deletedAccount.checkpoint);
   }
 
   await hideCurrentAccount(context);

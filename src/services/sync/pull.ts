@@ -1,6 +1,6 @@
 import { fetchChanges, type PullPage } from '../api/endpoints/sync.api';
-import { getCurrentAccount, type TableName, type WriteContext } from '../records';
-import { attachQueueItems } from './accounts.repository';
+import type { TableName, WriteContext } from '../records';
+import { attachQueueItems, getAccount } from './accounts.repository';
 import { storeServerVersions } from './serverVersions';
 import { writeInSession, type SyncContext } from './syncContext';
 
@@ -10,14 +10,14 @@ const REFRESH_INTERVAL_MS = 2_000;
 async function saveProgress(
   { transaction, now, changedTables }: WriteContext,
   accountId: string,
-  { changes, cursor, hasMore }: PullPage,
+  { changes, cursor, checkpoint, hasMore }: PullPage,
 ): Promise<void> {
   await transaction
     .updateTable('accounts')
     .set(builder =>
       hasMore
-        ? { cursor, pulledCount: builder('pulledCount', '+', changes.length) }
-        : { cursor, pulledCount: 0, isRestoring: false, lastSyncedAt: now },
+        ? { cursor, checkpoint, pulledCount: builder('pulledCount', '+', changes.length) }
+        : { cursor, checkpoint, pulledCount: 0, isRestoring: false, lastSyncedAt: now },
     )
     .where('id', '=', accountId)
     .execute();
@@ -57,11 +57,11 @@ export async function pullChanges(sync: SyncContext): Promise<void> {
     }
   }
 
-  const account = await getCurrentAccount(store.database);
-  let page = await fetchChanges(apiClient, account?.cursor ?? null, signal);
+  const account = await getAccount(store.database, sync.accountId);
+  let page = await fetchChanges(apiClient, account, signal);
   try {
     while (page.hasMore) {
-      const nextPage = fetchChanges(apiClient, page.cursor, signal);
+      const nextPage = fetchChanges(apiClient, page, signal);
       // The failure is thrown below, after the current page is stored.
       nextPage.catch(() => {});
       await storePage(sync, page, deferredTables);

@@ -1,17 +1,18 @@
 import { HttpStatusCode } from 'axios';
 import { sendChanges, type PushChange, type PushResult } from '../api/endpoints/sync.api';
 import { getHttpStatus } from '../api/httpStatus';
+import { getAccount } from './accounts.repository';
 import { readBatch, type BatchItem } from './pushBatch';
 import { applyPushResults } from './pushResults';
 import { writeInSession, type SyncContext } from './syncContext';
 
 /** Halves a request that the server or a proxy finds too large, down to a single change. */
 async function sendChangesWithinLimit(
-  sync: SyncContext,
+  sendRequest: (changes: PushChange[]) => Promise<PushResult[]>,
   changes: PushChange[],
 ): Promise<PushResult[]> {
   try {
-    return await sendChanges(sync.apiClient, changes, sync.signal);
+    return await sendRequest(changes);
   } catch (error) {
     if (getHttpStatus(error) !== HttpStatusCode.PayloadTooLarge) {
       throw error;
@@ -23,8 +24,8 @@ async function sendChangesWithinLimit(
   }
   const middleIndex = Math.ceil(changes.length / 2);
   return [
-    ...(await sendChangesWithinLimit(sync, changes.slice(0, middleIndex))),
-    ...(await sendChangesWithinLimit(sync, changes.slice(middleIndex))),
+    ...(await sendChangesWithinLimit(sendRequest, changes.slice(0, middleIndex))),
+    ...(await sendChangesWithinLimit(sendRequest, changes.slice(middleIndex))),
   ];
 }
 
@@ -33,8 +34,16 @@ async function sendChangesWithinLimit(
  * saved and the next batch is read.
  */
 export async function pushChanges(sync: SyncContext, includesRejected: boolean): Promise<void> {
-  const { store, accountId } = sync;
+  const { store, apiClient, accountId, signal } = sync;
+  let { checkpoint } = await getAccount(store.database, accountId);
   let pendingSave = Promise.resolve();
+
+  async function sendRequest(changes: PushChange[]): Promise<PushResult[]> {
+    const response = await sendChanges(apiClient, { changes, checkpoint }, signal);
+    // A server that was rolled back to release 1.0 sends none. It checks this one after its upgrade.
+    checkpoint = response.checkpoint ?? checkpoint;
+    return response.results;
+  }
 
   async function readNextBatch(previousBatch: BatchItem[]): Promise<BatchItem[]> {
     await pendingSave;
@@ -47,16 +56,21 @@ export async function pushChanges(sync: SyncContext, includesRejected: boolean):
   }
 
   function saveResults(sentBatch: BatchItem[], results: PushResult[]): Promise<void> {
-    return writeInSession(sync, context =>
-      applyPushResults(context, accountId, sentBatch, results),
-    );
+    return writeInSession(sync, async context => {
+      await applyPushResults(context, accountId, sentBatch, results);
+      await context.transaction
+        .updateTable('accounts')
+        .set({ checkpoint })
+        .where('id', '=', accountId)
+        .execute();
+    });
   }
 
   let batch = await readNextBatch([]);
   while (batch.length > 0) {
     const changes = batch.map(item => item.change);
     const [results, nextBatch] = await Promise.all([
-      sendChangesWithinLimit(sync, changes),
+      sendChangesWithinLimit(sendRequest, changes),
       readNextBatch(batch),
     ]);
     pendingSave = saveResults(batch, results);

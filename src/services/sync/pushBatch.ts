@@ -46,7 +46,8 @@ export async function readBatch(
   { afterSequenceNumber, includesRejected }: BatchOptions,
 ): Promise<BatchItem[]> {
   const items = await selectQueueItems(transaction, accountId)
-    .select(['sequenceNumber', 'id', 'recordTable', 'recordId', 'unitId', 'op', 'baseCursor'])
+    .select(['sequenceNumber', 'id', 'recordTable', 'recordId', 'unitId', 'op'])
+    .select(['baseCursor', 'originalCheckpoint'])
     .where('sequenceNumber', '>', afterSequenceNumber)
     .$if(!includesRejected, query => query.where('lastError', 'is', null))
     .orderBy('sequenceNumber')
@@ -56,9 +57,9 @@ export async function readBatch(
 
   const batch: BatchItem[] = [];
   let textLength = 0;
-  for (const { sequenceNumber, id, recordTable, recordId, unitId, op, baseCursor } of items) {
+  for (const { sequenceNumber, id, recordTable, recordId, unitId, ...members } of items) {
     const record = recordsById.get(recordId);
-    const change = { changeId: id, table: recordTable, op, baseCursor, record } as PushChange;
+    const change = { changeId: id, table: recordTable, ...members, record } as PushChange;
     batch.push({ sequenceNumber, unitId, change });
     textLength += JSON.stringify(change).length;
     if (textLength >= MAX_BATCH_TEXT_LENGTH) {

@@ -27,9 +27,10 @@ async function saveConflictNotice(
   winner: PulledChange,
 ): Promise<void> {
   const { recordId } = winner;
+  const isNewDeletion = change.op === 'delete' && !change.originalCheckpoint;
   if (change.table === 'burns' && change.record.status === 'complete') {
     await saveNotice(context, { kind: 'completion_superseded', recordId, unitId });
-  } else if (change.table === 'units' && change.op === 'delete' && winner.op === 'upsert') {
+  } else if (change.table === 'units' && isNewDeletion && winner.op === 'upsert') {
     await saveNotice(context, { kind: 'deletion_cancelled', recordId, unitId });
   }
 }

@@ -4,12 +4,22 @@ import { markPhotosPending } from '../photos/photos.repository';
 import { RECORD_TABLES, updateRecord, type RecordTable, type WriteContext } from '../records';
 import { getUnitIdColumn } from './removeRecords';
 
-const QUEUE_COLUMNS = ['id', 'ownerId', 'recordTable', 'recordId', 'unitId', 'op', 'baseCursor'];
+const QUEUE_COLUMNS = [
+  'id',
+  'ownerId',
+  'recordTable',
+  'recordId',
+  'unitId',
+  'op',
+  'baseCursor',
+  'originalCheckpoint',
+];
 
 async function enqueueTable(
   { transaction }: WriteContext,
   recordTable: RecordTable,
   unitIds: string[],
+  originalCheckpoint: string | null,
 ): Promise<void> {
   const rows = await transaction
     .selectFrom(transaction.dynamic.table(recordTable).as('record'))
@@ -23,7 +33,8 @@ async function enqueueTable(
     .leftJoin('accounts', 'accounts.id', 'units.ownerId')
     .leftJoin('syncQueue', 'syncQueue.recordId', 'record.id')
     .select(['record.id as recordId', 'record.deleted', 'units.id as unitId', 'units.ownerId'])
-    .select(['accounts.cursor', 'syncQueue.id as itemId', 'syncQueue.baseCursor'])
+    .select(['accounts.cursor', 'syncQueue.id as itemId'])
+    .select(['syncQueue.baseCursor', 'syncQueue.originalCheckpoint'])
     .where('units.id', 'in', selectIds(unitIds))
     .execute();
   const items = rows.map(row => ({
@@ -32,16 +43,21 @@ async function enqueueTable(
     recordTable,
     op: row.deleted ? 'delete' : 'upsert',
     baseCursor: row.itemId ? row.baseCursor : row.cursor,
+    originalCheckpoint: row.itemId ? row.originalCheckpoint : originalCheckpoint,
   }));
   const recordIds = selectIds(rows.map(row => row.recordId));
   await transaction.deleteFrom('syncQueue').where('recordId', 'in', recordIds).execute();
   await upsertRows(transaction, 'syncQueue', QUEUE_COLUMNS, items);
 }
 
-/** Enqueues the units, then all of their records and photo files, for a server that may lack them. */
-export async function enqueueWholeUnits(context: WriteContext, unitIds: string[]): Promise<void> {
+/** Enqueues the units, then their records. Those that were not queued get `originalCheckpoint`. */
+export async function enqueueUnitRecords(
+  context: WriteContext,
+  unitIds: string[],
+  originalCheckpoint: string | null,
+): Promise<void> {
   for (const table of RECORD_TABLES) {
-    await enqueueTable(context, table, unitIds);
+    await enqueueTable(context, table, unitIds, originalCheckpoint);
   }
   // The server refuses the records of a deleted unit, so a deletion goes last.
   const deletedUnits = await context.transaction
@@ -54,9 +70,19 @@ export async function enqueueWholeUnits(context: WriteContext, unitIds: string[]
     context,
     'units',
     deletedUnits.map(unit => unit.id),
+    originalCheckpoint,
   );
-  await markPhotosPending(context, 'unitId', unitIds);
   context.changedTables.add('syncQueue');
+}
+
+/** Enqueues the units with all of their records and photo files, for a server that may lack them. */
+export async function enqueueWholeUnits(
+  context: WriteContext,
+  unitIds: string[],
+  originalCheckpoint: string | null = null,
+): Promise<void> {
+  await enqueueUnitRecords(context, unitIds, originalCheckpoint);
+  await markPhotosPending(context, 'unitId', unitIds);
 }
 
 /** Reverses a unit's deletion, even if the server has purged the unit meanwhile. */

@@ -12,8 +12,8 @@ import {
   detachAccount,
   removeAccount,
 } from './accounts.repository';
-import { pullChanges } from './pull';
-import { pushChanges } from './push';
+import { exchangeRecords } from './exchangeRecords';
+import { confirmServerCopy } from './serverCopy';
 import type { SyncDependencies } from './syncContext';
 import { SyncSession, type SessionCredentials, type SyncActivity } from './syncSession';
 
@@ -89,15 +89,17 @@ export class SyncEngine {
     });
   }
 
-  /** Works offline too. Only a response proves that the server still has the account's records. */
+  /** Works offline too. It erases the records only if the server confirms that it has them. */
   signOut(): Promise<void> {
     return this.changeAccount(async () => {
-      const isConfirmed = await revokeToken(this.dependencies.apiClient).then(
+      const hasServerCopy =
+        this.session !== null && (await confirmServerCopy(this.session.createDetachedContext()));
+      const isRevoked = await revokeToken(this.dependencies.apiClient).then(
         () => true,
         () => false,
       );
       await this.clearCurrentAccount((context, accountId) =>
-        deactivateAccount(context, accountId, isConfirmed),
+        deactivateAccount(context, accountId, hasServerCopy && isRevoked),
       );
     });
   }
@@ -108,10 +110,9 @@ export class SyncEngine {
       await this.changeAccount(async () => {
         if (keepsLocalData) {
           await session.waitUntilIdle();
-          const context = { ...session.context, signal: new AbortController().signal };
+          const context = session.createDetachedContext();
           // The push creates the conflict copies of plans that the pull would skip.
-          await pushChanges(context, false);
-          await pullChanges(context);
+          await exchangeRecords(context, { includesRejected: false });
           await downloadAllPhotos(context);
         }
         await deleteRemoteAccount(this.dependencies.apiClient);

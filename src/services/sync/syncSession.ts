@@ -1,15 +1,13 @@
 import { HttpStatusCode, isAxiosError } from 'axios';
 import { getHttpStatus } from '../api/httpStatus';
-import { transferPhotos } from '../photos/photoQueue';
+import { enqueueLostPhotos, transferPhotos } from '../photos/photoQueue';
 import { getCurrentAccount } from '../records';
 import { ChangeSocket } from './changeSocket';
+import { exchangeRecords } from './exchangeRecords';
 import { watchLocalWrites } from './localWrites';
-import { pullChanges } from './pull';
-import { pushChanges } from './push';
 import { hasUnsentChanges } from './queue';
 import { RetryingTask } from './retryingTask';
 import type { SyncContext, SyncDependencies } from './syncContext';
-import { applyTombstones } from './tombstones';
 
 /** `failed` lasts until the next attempt, and `unauthorized` until the next sign-in. */
 export type SyncActivity = 'idle' | 'syncing' | 'failed' | 'unauthorized';
@@ -27,6 +25,8 @@ export class SyncSession {
   private readonly photoTask: RetryingTask;
   private readonly changeSocket: ChangeSocket;
   private readonly failedPhotoIds = new Set<string>();
+  private needsLostPhotoCheck = false;
+  private announcedCursor: string | null = null;
 
   constructor(
     dependencies: SyncDependencies,
@@ -62,6 +62,7 @@ export class SyncSession {
   /** Reconnects and retries everything. Resolves, before the photos, to whether the records synced. */
   async syncNow(): Promise<boolean> {
     this.changeSocket.connect();
+    this.needsLostPhotoCheck = true;
     this.failedPhotoIds.clear();
     this.photoTask.resetSchedule();
     this.recordTask.resetSchedule();
@@ -75,6 +76,11 @@ export class SyncSession {
 
   stop(): void {
     this.abortController.abort();
+  }
+
+  /** Returns a context for the requests of an account change, which run after `stop`. */
+  createDetachedContext(): SyncContext {
+    return { ...this.context, signal: new AbortController().signal };
   }
 
   expireIfUnauthorized(error: unknown): void {
@@ -111,11 +117,15 @@ export class SyncSession {
     }
   }
 
-  /** The server also announces this device's own pushes, which the running sync pulls anyway. */
+  /**
+   * The server also announces this device's own pushes, which the running sync pulls anyway. After a
+   * restore from a backup, its latest cursor may be older than the device's.
+   */
   private async pullToCursor(cursor: string): Promise<void> {
+    this.announcedCursor = cursor;
     await this.recordTask.waitUntilIdle();
     const account = await getCurrentAccount(this.context.store.database);
-    if (cursor > (account?.cursor ?? '')) {
+    if (this.announcedCursor !== account?.cursor) {
       await this.recordTask.run();
     }
   }
@@ -123,9 +133,10 @@ export class SyncSession {
   private async syncRecords(isRetry: boolean): Promise<boolean> {
     this.reportActivity('syncing');
     const hasSucceeded = await this.attemptOperation(async () => {
-      await pushChanges(this.context, isRetry);
-      await pullChanges(this.context);
-      await applyTombstones(this.context);
+      await exchangeRecords(this.context, {
+        includesRejected: isRetry,
+        onHistoryLost: () => (this.needsLostPhotoCheck = true),
+      });
       this.photoTask.run();
     });
     this.reportActivity(hasSucceeded ? 'idle' : 'failed');
@@ -136,9 +147,18 @@ export class SyncSession {
     if (isRetry) {
       this.failedPhotoIds.clear();
     }
+    const hasCheckedFiles = !this.needsLostPhotoCheck || (await this.checkForLostPhotos());
     const hasFinished = await this.attemptOperation(() =>
       transferPhotos(this.context, this.failedPhotoIds),
     );
-    return hasFinished && this.failedPhotoIds.size === 0;
+    return hasCheckedFiles && hasFinished && this.failedPhotoIds.size === 0;
+  }
+
+  /** Returns whether it succeeded. The flag is cleared first, so a request during the check counts. */
+  private async checkForLostPhotos(): Promise<boolean> {
+    this.needsLostPhotoCheck = false;
+    const hasSucceeded = await this.attemptOperation(() => enqueueLostPhotos(this.context));
+    this.needsLostPhotoCheck ||= !hasSucceeded;
+    return hasSucceeded;
   }
 }

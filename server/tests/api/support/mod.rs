@@ -13,6 +13,7 @@ use image::codecs::jpeg::JpegEncoder;
 use serde_json::Value;
 
 pub use test_app::TestApp;
+pub use test_database::TestDatabase;
 pub use test_device::TestDevice;
 
 pub const WAIT_TIMEOUT: Duration = Duration::from_secs(20);

@@ -94,6 +94,25 @@ impl TestApp {
         )
     }
 
+    pub async fn create_backup(&self) -> TestDatabase {
+        let backup = self.database.create_copy().await;
+        self.discard_idle_connections();
+        backup
+    }
+
+    /// Replaces the database while the server keeps running.
+    pub async fn restore_backup(&self, backup: &TestDatabase) {
+        self.database.replace_with(backup).await;
+        self.discard_idle_connections();
+    }
+
+    /// The pool does not test a connection that was used within the last second.
+    fn discard_idle_connections(&self) {
+        while let Some(connection) = self.state.pool.try_acquire() {
+            drop(connection.detach());
+        }
+    }
+
     /// Runs `statement` in a transaction that holds its locks until it is dropped.
     pub async fn hold_lock(&self, statement: &'static str) -> PgTransaction<'static> {
         let mut transaction = self.state.pool.begin().await.unwrap();

@@ -9,8 +9,12 @@ pub struct TestDatabase {
 
 impl TestDatabase {
     pub async fn create() -> Self {
+        Self::create_from_template("template1").await
+    }
+
+    async fn create_from_template(template_name: &str) -> Self {
         let name = format!("emberlog_test_{}", Uuid::new_v4().simple());
-        execute_admin_statement(format!("CREATE DATABASE {name}")).await;
+        execute_admin_statement(format!("CREATE DATABASE {name} TEMPLATE {template_name}")).await;
         Self { name }
     }
 
@@ -28,6 +32,22 @@ impl TestDatabase {
             "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = '{name}'"
         ))
         .await;
+    }
+
+    /// Terminates the open connections.
+    pub async fn create_copy(&self) -> Self {
+        let name = &self.name;
+        self.start_outage().await;
+        let copy = Self::create_from_template(name).await;
+        execute_admin_statement(format!("ALTER DATABASE {name} ALLOW_CONNECTIONS true")).await;
+        copy
+    }
+
+    /// Terminates the open connections.
+    pub async fn replace_with(&self, copy: &Self) {
+        let name = &self.name;
+        execute_admin_statement(format!("DROP DATABASE {name} WITH (FORCE)")).await;
+        execute_admin_statement(format!("CREATE DATABASE {name} TEMPLATE {}", copy.name)).await;
     }
 }
 

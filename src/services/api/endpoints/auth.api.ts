@@ -3,8 +3,8 @@ import type { components } from '../schema';
 
 export type Credentials = components['schemas']['VerifyCodeResponse'];
 
-/** The user waits for this request, and signing out succeeds without it. */
-const SIGN_OUT_TIMEOUT_MS = 5_000;
+/** The user waits for the requests of a sign-out, which succeeds without them. */
+export const SIGN_OUT_TIMEOUT_MS = 5_000;
 
 export async function requestCode(client: ApiClient, email: string): Promise<void> {
   await client.post('/auth/request-code', { email });

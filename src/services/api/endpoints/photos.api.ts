@@ -2,9 +2,15 @@ import type { UploadPart } from '../../../shared/platform/platformServices';
 import type { ApiClient } from '../client';
 import type { components } from '../schema';
 
+type PhotoListResponse = components['schemas']['PhotoListResponse'];
 type PhotoUploadResponse = components['schemas']['PhotoUploadResponse'];
 
 const TRANSFER_TIMEOUT_MS = 120_000;
+
+/** Returns the ids of the account's photos whose files the server has. */
+export async function fetchPhotoIds(client: ApiClient, signal: AbortSignal): Promise<string[]> {
+  return (await client.get<PhotoListResponse>('/sync/photos', { signal })).data.ids;
+}
 
 export async function sendPhotoFile(
   client: ApiClient,

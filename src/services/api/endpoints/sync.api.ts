@@ -1,9 +1,11 @@
 import type { ApiClient } from '../client';
 import type { components } from '../schema';
+import { SIGN_OUT_TIMEOUT_MS } from './auth.api';
 
 type Schemas = components['schemas'];
 export type PushChange = Schemas['PushChange'];
 export type PushResult = Schemas['PushResult'];
+type PushResponse = Schemas['PushResponse'];
 export type PulledChange = Schemas['PulledChange'];
 export type PullPage = Schemas['PullResponse'];
 
@@ -12,21 +14,28 @@ const TRANSFER_TIMEOUT_MS = 90_000;
 
 export async function sendChanges(
   client: ApiClient,
-  changes: PushChange[],
+  request: Schemas['PushRequest'],
   signal: AbortSignal,
-): Promise<PushResult[]> {
+): Promise<PushResponse> {
   const options = { signal, timeout: TRANSFER_TIMEOUT_MS };
-  const response = await client.post<Schemas['PushResponse']>('/sync/push', { changes }, options);
-  return response.data.results;
+  return (await client.post<PushResponse>('/sync/push', request, options)).data;
 }
 
 export async function fetchChanges(
   client: ApiClient,
-  since: string | null,
+  { cursor, checkpoint }: { cursor: string | null; checkpoint: string | null },
   signal: AbortSignal,
 ): Promise<PullPage> {
-  const options = { params: { since }, signal, timeout: TRANSFER_TIMEOUT_MS };
+  const options = { params: { since: cursor, checkpoint }, signal, timeout: TRANSFER_TIMEOUT_MS };
   return (await client.get<PullPage>('/sync/pull', options)).data;
+}
+
+/** Rejects unless the server still has the history that `checkpoint` covers. */
+export async function verifyCheckpoint(client: ApiClient, checkpoint: string): Promise<void> {
+  await client.get('/sync/pull', {
+    params: { checkpoint, limit: 1 },
+    timeout: SIGN_OUT_TIMEOUT_MS,
+  });
 }
 
 export function getChangeEventsUrl(client: ApiClient): string {
