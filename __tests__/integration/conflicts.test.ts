@@ -1,11 +1,15 @@
+import { screen } from '@testing-library/react-native';
 import { millisecondsInHour } from 'date-fns/constants';
 import { findPlanByDigest } from '../../src/features/plans';
 import { listRejectedRecords } from '../../src/features/settings/settings.repository';
 import { markChangeConcurrent } from '../../src/services/sync';
 import { addTestEntry, completeTestBurn, createTestBurn } from '../../test/burnHelpers';
+import { openBurnLog } from '../../test/burnSteps';
+import { exportPdf } from '../../test/exportHelpers';
 import { createFakeClock } from '../../test/fakeClock';
 import { readAllRecords, setUpRealServer } from '../../test/integrationHelpers';
 import { createFilledTestDraft, finalizeTestDraft, updateTestDraft } from '../../test/planHelpers';
+import { tapControl } from '../../test/renderApp';
 import { createTestTree } from '../../test/stewardshipHelpers';
 import {
   deleteTestRecord,
@@ -97,23 +101,54 @@ describe.each([
     await expectConvergence();
   });
 
-  test('B’s burn keeps B’s version of a plan that both finalized', async () => {
-    await finalizeTestDraft(deviceA, draft);
-    await finalizeTestDraft(
-      deviceB,
-      await updateTestDraft(deviceB, draft.id, { title: 'Signed on B' }),
-    );
-    const burn = await createTestBurn(deviceB, unit.id, { planId: draft.id });
+  describe('B’s burn under a plan that both finalized', () => {
+    let planA;
+    let planB;
+    let burn;
 
-    await syncBothDevices();
+    async function finalizeWithTitle(device, title) {
+      return finalizeTestDraft(device, await updateTestDraft(device, draft.id, { title }));
+    }
 
-    const plan = await findPlanByDigest(deviceB.store.database, unit.id, burn.planDigest);
-    expect(plan).toMatchObject({
-      title: 'Signed on B',
-      status: 'final',
-      digestReceivedAt: expect.any(String),
+    beforeEach(async () => {
+      planA = await finalizeWithTitle(deviceA, 'Signed on A');
+      planB = await finalizeWithTitle(deviceB, 'Signed on B');
+      burn = await createTestBurn(deviceB, unit.id, { planId: draft.id });
+      await completeTestBurn(deviceB, burn.id);
+      await syncBothDevices();
     });
-    await expectConvergence();
+
+    test('keeps B’s version, with a receipt', async () => {
+      const plan = await findPlanByDigest(deviceB.store.database, unit.id, burn.planDigest);
+
+      expect(plan).toMatchObject({
+        title: 'Signed on B',
+        status: 'final',
+        digestReceivedAt: expect.any(String),
+      });
+      await expectConvergence();
+    });
+
+    test('shows B’s version', async () => {
+      await openBurnLog(deviceB);
+
+      await tapControl('Burn details');
+
+      expect(await screen.findByText(/^Signed on B/)).toBeVisible();
+      expect(screen.queryByText(/^Signed on A/)).toBeNull();
+    });
+
+    test('prints B’s version on both devices', async () => {
+      for (const device of [deviceA, deviceB]) {
+        const { text } = await exportPdf(device, { kind: 'burn', burnId: burn.id });
+
+        expect(text).toContain('Signed on B');
+        expect(text).toContain(planB.digest);
+        expect(text).not.toContain('Signed on A');
+        expect(text).not.toContain(planA.digest);
+        expect(text).not.toContain('Fingerprint mismatch');
+      }
+    });
   });
 
   test('A’s edit survives B’s later deletion of the Draft', async () => {
