@@ -175,12 +175,14 @@ describe('duplicating', () => {
         name: 'Creek Bottom',
         acres: 62,
         county: 'Lee',
+        clientName: unit.clientName,
       });
       draft = await duplicateTestPlan(plan, otherUnit.id);
     });
 
     test('prefills the values of the target unit', () => {
       expect(draft.fields).toMatchObject({
+        owner_name: 'Cedar Hill Farm',
         county: 'Lee',
         planned_acres: 62,
         objectives: 'Test objectives',
@@ -188,7 +190,9 @@ describe('duplicating', () => {
     });
 
     test('omits the identity of the source unit', () => {
-      expect(Object.keys(draft.fields).filter(key => /^owner|^legal/.test(key))).toEqual([]);
+      expect(
+        Object.keys(draft.fields).filter(key => /^owner_(address|phone)|^legal/.test(key)),
+      ).toEqual([]);
       expect(draft.title).toBeNull();
     });
 

@@ -1,5 +1,3 @@
-import { MAX_NAME_LENGTH } from '../../config/limits';
-import { i18n } from '../../i18n';
 import {
   serializeDigestContent,
   type Plan,
@@ -8,17 +6,9 @@ import {
   type Unit,
 } from '../../services/records';
 import { formatCoordinates } from '../../shared/utils/coordinates.utils';
-import { countCodePoints, toComparisonKey } from '../../shared/utils/text.utils';
-import { belongsToClient, formatUnitLocation } from '../units';
-import { getListRows, getPhotoId, getTextValue, isValueFilled } from './fieldValues';
-import { getPlanContent, type PlanContent } from './plans.digest';
-import { formatPlanTitle } from './plans.format';
-import {
-  getPlanTemplate,
-  listTemplateFields,
-  type PlanTemplate,
-  type PrefillSource,
-} from './templates';
+import { formatUnitLocation } from '../units';
+import { isValueFilled } from './fieldValues';
+import { listTemplateFields, type PlanTemplate, type PrefillSource } from './templates';
 
 /** A null value clears the field. */
 export type FieldChanges = Record<string, PlanFieldValue | null>;
@@ -80,58 +70,4 @@ export function createInitialFields(template: PlanTemplate, unit: Unit): Plan['f
     field.type === 'list' && field.defaultRows ? [[field.key, field.defaultRows]] : [],
   );
   return { ...Object.fromEntries(defaultEntries), ...getPrefilledFields(template, unit) };
-}
-
-function containsAnyName(value: PlanFieldValue, names: Array<string | null | undefined>): boolean {
-  const texts = [getTextValue(value), ...getListRows(value).flatMap(row => Object.values(row))];
-  const searchedText = toComparisonKey(texts.join(' '));
-  return names.some(name => name && searchedText.includes(toComparisonKey(name)));
-}
-
-/** Units without a client are the user's own land. */
-function hasSameClient({ clientName }: Unit, otherUnit: Unit): boolean {
-  return clientName === null
-    ? otherUnit.clientName === null
-    : belongsToClient(otherUnit, clientName);
-}
-
-/** Omits every photo, because photos are purged with their unit, and every field outside the template. */
-function getReusableFields(plan: Plan, sourceUnit: Unit, targetUnit: Unit): Plan['fields'] {
-  const isSameClient = hasSameClient(sourceUnit, targetUnit);
-  const clientNames = [sourceUnit.clientName, plan.unitSnapshot?.clientName];
-  const entries = listTemplateFields(getPlanTemplate(plan)).flatMap(field => {
-    const value = plan.fields[field.key];
-    if (value === undefined || field.isUnitSpecific || getPhotoId(value) !== null) {
-      return [];
-    }
-    const isPrivate = field.isClientSpecific || containsAnyName(value, clientNames);
-    return isPrivate && !isSameClient ? [] : [[field.key, value]];
-  });
-  return Object.fromEntries(entries);
-}
-
-/** Returns the content of a duplicate of `plan`, without the values that do not apply to `targetUnit`. */
-export function createDuplicateContent(
-  plan: Plan,
-  sourceUnit: Unit,
-  targetUnit: Unit,
-): PlanContent {
-  const content = getPlanContent(plan);
-  const title = formatPlanTitle(plan);
-  if (targetUnit.id === sourceUnit.id) {
-    const copyTitle = i18n.t('plans:copyTitle', { title });
-    return { ...content, title: countCodePoints(copyTitle) > MAX_NAME_LENGTH ? title : copyTitle };
-  }
-  const keepsTitle =
-    hasSameClient(sourceUnit, targetUnit) &&
-    !containsAnyName(title, [sourceUnit.name, plan.unitSnapshot?.name]);
-  return {
-    ...content,
-    unitId: targetUnit.id,
-    title: keepsTitle ? plan.title : null,
-    fields: {
-      ...getReusableFields(plan, sourceUnit, targetUnit),
-      ...getPrefilledFields(getPlanTemplate(plan), targetUnit),
-    },
-  };
 }

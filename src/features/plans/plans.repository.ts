@@ -17,12 +17,8 @@ import {
 } from '../../services/records';
 import { UserFacingError } from '../../shared/utils/errors';
 import { createUnitSnapshot } from '../units';
-import {
-  applyDraftChanges,
-  createDuplicateContent,
-  createInitialFields,
-  type DraftChanges,
-} from './draft.rules';
+import { applyDraftChanges, createInitialFields, type DraftChanges } from './draft.rules';
+import { createDuplicateContent } from './duplication.rules';
 import { getPlanPhotoIds } from './fieldValues';
 import { getPlanContent, getPlanDigestContent } from './plans.digest';
 import { assertDraft, assertFinalizable } from './plans.rules';

@@ -122,7 +122,8 @@ export const plans = {
     sameUnit: 'For this unit',
     sameUnitHint: 'Copies everything but the signatures',
     otherUnit: 'For another unit',
-    otherUnitHint: 'Leaves out the site details and map, and the contacts if the client differs',
+    otherUnitHint:
+      'Leaves out the site details and map, and all notes and lists if the client differs',
     chooseUnit: 'Choose a unit',
     search: 'Search name, county or client',
     noUnitsTitle: 'No other units',
