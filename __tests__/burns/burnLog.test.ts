@@ -26,6 +26,14 @@ beforeEach(async () => {
   }));
 });
 
+test('the header does not call a burn with a spot fire unlit', async () => {
+  await addTestEntry(device, burn.id, { kind: 'spot' });
+
+  await openBurnLog(device);
+
+  expect(screen.getByText('No ignition logged')).toBeVisible();
+});
+
 test('logging ignition replaces the prompt with the time since ignition', async () => {
   await openBurnLog(device);
 

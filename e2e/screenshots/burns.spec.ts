@@ -42,7 +42,7 @@ test('burn start', async ({ phone }) => {
   await phone.expectText('Timeline');
   await captureScreen(phone, 'burn-cancelled');
   await phone.tapControl('Reopen burn');
-  await phone.expectText('Not lit yet');
+  await phone.expectText('No ignition logged');
   await captureScreen(phone, 'burn-before-ignition');
   await phone.tapControl('Call list');
   await phone.tapControl('Log outcome for Highway Patrol');

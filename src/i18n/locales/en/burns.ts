@@ -37,7 +37,7 @@ export const burns = {
   log: {
     status: 'Burn status',
     sinceIgnition: '{{duration}} since ignition',
-    notIgnited: 'Not lit yet',
+    notIgnited: 'No ignition logged',
     logIgnition: 'Log ignition start',
     timeline: 'Timeline',
     chart: 'Chart',
