@@ -62,6 +62,18 @@ describe('the summary page', () => {
     expect(text).toContain(expectedText);
   });
 
+  test('prints a stored ignition end that precedes its start', async () => {
+    const burn = await createTestBurn(device, unit.id);
+    await addTestEntry(device, burn.id, { kind: 'ignition_start' });
+    const ignitionEnd = await addTestEntry(device, burn.id, { kind: 'ignition_end' });
+    await overwriteRow(device, 'logEntries', ignitionEnd.id, { at: '2026-01-09T16:00:00.000Z' });
+
+    const [{ text }] = (await exportBurn(burn)).pages;
+
+    expect(text).toContain('Ignition start Jan 9, 2027, 10:00 AM CST');
+    expect(text).toContain('Ignition end Jan 9, 2026, 10:00 AM CST');
+  });
+
   test('does not list a recorded item as missing', async () => {
     const burn = await createPlannedBurn({ permitNumber: 'MO-2027-14' });
     await completeTestBurn(device, burn.id);

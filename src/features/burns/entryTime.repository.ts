@@ -9,12 +9,11 @@ import {
   type TimedEntry,
 } from './entryTime.rules';
 import { listCurrentEntries, listLogEntries } from './timeline.repository';
+import { getCurrentEntries } from './timeline.rules';
 
 /** Returns `startedAt`, or the time of the first uncorrected entry if that is earlier. */
 async function getLogStartTime(database: Database, { id, startedAt }: Burn): Promise<string> {
-  const entries = await listLogEntries(database, id);
-  const correctedIds = new Set(entries.map(entry => entry.correctsEntryId));
-  const firstEntry = entries.find(entry => !correctedIds.has(entry.id));
+  const [firstEntry] = getCurrentEntries(await listLogEntries(database, id));
   return firstEntry && firstEntry.at < startedAt ? firstEntry.at : startedAt;
 }
 

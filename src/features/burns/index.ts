@@ -23,7 +23,7 @@ export {
 } from './logEntries.format';
 export { addLogEntry, correctLogEntry, recordLiveReading } from './logEntries.repository';
 export { formatReadingCheck } from './readings.format';
-export { getReadingStatus } from './readings.rules';
+export { getReadingStatus, isOutOfRx } from './readings.rules';
 export { getPhotoSha256ById, hasCurrentEntry, listLogEntries } from './timeline.repository';
 export { buildTimeline, type TimelineItem } from './timeline.rules';
 export { buildWeatherChart, type ChartPanel } from './weatherChart';

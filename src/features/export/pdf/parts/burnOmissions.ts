@@ -1,15 +1,16 @@
 import { i18n } from '../../../../i18n';
 import type { LogEntry } from '../../../../services/records';
+import { isOutOfRx } from '../../../burns';
 import { formatSignatureRole, listSignatureBlocks } from '../../../plans';
 import type { PhotoStatus } from '../../export.types';
-import { formatEntryCount, isOutOfPrescription } from './burnSummary';
+import { formatEntryCount } from './burnSummary';
 import type { NumberedBurn } from './burnTimeline';
 import type { PartContext } from './partContext';
 
 const t = i18n.getFixedT(null, 'pdf', 'burn.omissions');
 
 const PREPARATION_KINDS = ['checklist', 'notification', 'forecast', 'weather'] as const;
-const FIRE_KINDS = ['ignition_start', 'ignition_end', 'mopup', 'smoke'] as const;
+const OPERATION_KINDS = ['ignition_start', 'ignition_end', 'mopup', 'smoke'] as const;
 
 type OptionalText = string | false;
 
@@ -35,7 +36,10 @@ function listRecordOmissions(numberedBurn: NumberedBurn): OptionalText[] {
 
 function listAbsentKinds({ burn, currentEntries }: NumberedBurn): string[] {
   const loggedKinds = new Set(currentEntries.map(entry => entry.kind));
-  const expectedKinds = [...PREPARATION_KINDS, ...(burn.status === 'cancelled' ? [] : FIRE_KINDS)];
+  const expectedKinds = [
+    ...PREPARATION_KINDS,
+    ...(burn.status === 'cancelled' ? [] : OPERATION_KINDS),
+  ];
   return expectedKinds.filter(kind => !loggedKinds.has(kind)).map(kind => t(`kinds.${kind}`));
 }
 
@@ -50,9 +54,7 @@ function listEntryOmissions({ records }: PartContext, numberedBurn: NumberedBurn
   const lastNoteAt = currentEntries.filter(entry => entry.kind === 'note').at(-1)?.at ?? '';
   const affectedEntries = {
     unansweredChecklists: currentEntries.filter(hasUnansweredQuestion),
-    readingsWithoutNote: currentEntries
-      .filter(isOutOfPrescription)
-      .filter(({ at }) => at > lastNoteAt),
+    readingsWithoutNote: currentEntries.filter(isOutOfRx).filter(({ at }) => at > lastNoteAt),
     missingPhotos: listByPhotoStatus('missing'),
     alteredPhotos: listByPhotoStatus('mismatch'),
   };

@@ -3,7 +3,7 @@ import type { LogEntry, LogEntryKind } from '../../../../services/records';
 import { formatDateTime } from '../../../../shared/utils/date.utils';
 import { formatNumber } from '../../../../shared/utils/number.utils';
 import { joinDetails } from '../../../../shared/utils/text.utils';
-import { formatEntryTitle } from '../../../burns';
+import { formatEntryTitle, isOutOfRx } from '../../../burns';
 import { formatPlanTitle } from '../../../plans';
 import { formatAuditResult, joinLines } from '../../export.format';
 import { createFactGrid } from '../blocks/factGrid';
@@ -19,10 +19,6 @@ const t = i18n.getFixedT(null, 'pdf', 'burn.summary');
 const MAX_LISTED_ENTRY_COUNT = 6;
 /** Leaves room for a 64-digit fingerprint on one line. */
 const LABEL_WIDTH = 124;
-
-export function isOutOfPrescription({ rxViolations }: LogEntry): boolean {
-  return rxViolations !== null && rxViolations.length > 0;
-}
 
 /** Formats as "2 (entries 4, 9)", or "None". */
 export function formatEntryCount(numberedBurn: NumberedBurn, entries: LogEntry[]): string {
@@ -72,9 +68,9 @@ function formatOutOfRxCount(numberedBurn: NumberedBurn): string {
   const correctedReadings = timeline
     .filter(item => item.isCorrected)
     .map(item => item.entry)
-    .filter(isOutOfPrescription);
+    .filter(isOutOfRx);
   return joinLines([
-    formatEntryCount(numberedBurn, currentEntries.filter(isOutOfPrescription)),
+    formatEntryCount(numberedBurn, currentEntries.filter(isOutOfRx)),
     correctedReadings.length > 0 &&
       t('correctedOutOfRx', { entries: formatEntryCount(numberedBurn, correctedReadings) }),
   ]);
