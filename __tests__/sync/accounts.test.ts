@@ -102,6 +102,34 @@ describe('signing out', () => {
     expect(await listRows(device, 'units')).toHaveLength(1);
   });
 
+  describe('during a restore that has stored records but not their unit', () => {
+    beforeEach(async () => {
+      await updateTestRecord(device, 'units', unit.id, { notes: 'Pulled last' });
+      await syncDevicesInOrder(device);
+      await device.engine.signOut();
+      server.pageSize = 3;
+      device.interceptRequest = ({ params }) => (params?.since ? { status: 503 } : null);
+      await signIn(TEST_EMAIL);
+      device.interceptRequest = () => null;
+    });
+
+    test('removes those records', async () => {
+      expect(await listRows(device, 'audits')).toHaveLength(1);
+
+      await device.engine.signOut();
+
+      await expectNoAccountData();
+    });
+
+    test('keeps them if they belong to a hidden account', async () => {
+      await signIn(OTHER_EMAIL);
+
+      await device.engine.signOut();
+
+      expect(await listRows(device, 'audits')).toHaveLength(1);
+    });
+  });
+
   test('drops a page that arrives afterwards', async () => {
     await addRemotePhoto();
     runBeforeResponse(device, '/sync/pull', () => device.engine.signOut());

@@ -41,11 +41,32 @@ async function deleteAccountRow(context: WriteContext, accountId: string): Promi
   return listUnitIds(transaction, accountId);
 }
 
+/** Returns the units that an unfinished pull has not reached, although it has stored their records. */
+async function listMissingUnitIds(database: Database): Promise<string[]> {
+  const unitIds: string[] = [];
+  for (const table of RECORD_TABLES.filter(name => name !== 'units')) {
+    const rows = await database
+      .selectFrom(table)
+      .select('unitId')
+      .distinct()
+      .where('unitId', 'not in', database.selectFrom('units').select('units.id'))
+      .where('unitId', 'not in', database.selectFrom('syncQueue').select('syncQueue.unitId'))
+      .execute();
+    unitIds.push(...rows.map(row => row.unitId));
+  }
+  return unitIds;
+}
+
 /** Erases the account and its records from this device. Returns the ids of its photos. */
 export async function removeAccount(context: WriteContext, accountId: string): Promise<string[]> {
+  const { transaction } = context;
   // The keys of cached weather are the coordinates of units.
-  await context.transaction.deleteFrom('weatherCache').execute();
-  return removeUnits(context, await deleteAccountRow(context, accountId));
+  await transaction.deleteFrom('weatherCache').execute();
+  const unitIds = await deleteAccountRow(context, accountId);
+  // A record without its unit has no owner, so it may belong to a hidden account.
+  const hiddenAccount = await transaction.selectFrom('accounts').select('id').executeTakeFirst();
+  const missingUnitIds = hiddenAccount ? [] : await listMissingUnitIds(transaction);
+  return removeUnits(context, [...unitIds, ...missingUnitIds]);
 }
 
 /** Clears the times at which the server received the digests and deletions in `unitIds`. */
