@@ -116,6 +116,16 @@ test('after signing out, no screen shows the account’s records', async () => {
   expect(screen.queryByText('North Pasture', { includeHiddenElements: true })).toBeNull();
 });
 
+test('signing out warns if the server cannot confirm that it has the records', async () => {
+  failingPath = '/sync/pull';
+  await openSettings();
+
+  await tapControl('Sign out');
+  await tapControl('Sign out');
+
+  expect(await screen.findByText(/Your backup couldn’t be confirmed/)).toBeVisible();
+});
+
 test('deleting the account can keep the data on this phone', async () => {
   await deleteAccount('Keep my data');
 

@@ -101,13 +101,17 @@ export async function transferPhotos(sync: SyncContext, failedIds: Set<string>):
   } while (missingPhotos.length > 0);
 }
 
-/** Schedules another upload of each uploaded file that the server no longer has. */
-export async function enqueueLostPhotos(sync: SyncContext): Promise<void> {
+/** Returns the uploaded photos whose files the server no longer has. */
+export async function listLostPhotoIds(sync: SyncContext): Promise<string[]> {
   const serverIds = new Set(await fetchPhotoIds(sync.apiClient, sync.signal));
   const photos = await selectUploadedPhotos(sync.store.database, sync.accountId)
     .select('id')
     .execute();
-  const lostIds = photos.map(photo => photo.id).filter(id => !serverIds.has(id));
+  return photos.map(photo => photo.id).filter(id => !serverIds.has(id));
+}
+
+export async function enqueueLostPhotos(sync: SyncContext): Promise<void> {
+  const lostIds = await listLostPhotoIds(sync);
   if (lostIds.length > 0) {
     await writeInSession(sync, context => markPhotosPending(context, 'id', lostIds));
   }

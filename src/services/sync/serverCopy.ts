@@ -1,12 +1,9 @@
 import { verifyCheckpoint } from '../api/endpoints/sync.api';
-import { enqueueLostPhotos } from '../photos/photoQueue';
+import { listLostPhotoIds } from '../photos/photoQueue';
 import { getCurrentAccount } from '../records';
 import type { SyncContext } from './syncContext';
 
-/**
- * Resolves to whether the server confirms that it has every record and photo of this device that is
- * not pending. A photo whose file the server has lost becomes pending.
- */
+/** Resolves to whether the server confirms that it has every record and photo that is not pending. */
 export async function confirmServerCopy(sync: SyncContext): Promise<boolean> {
   const account = await getCurrentAccount(sync.store.database);
   if (!account?.checkpoint || account.needsResend) {
@@ -14,8 +11,7 @@ export async function confirmServerCopy(sync: SyncContext): Promise<boolean> {
   }
   try {
     await verifyCheckpoint(sync.apiClient, account.checkpoint);
-    await enqueueLostPhotos(sync);
-    return true;
+    return (await listLostPhotoIds(sync)).length === 0;
   } catch {
     return false;
   }

@@ -89,8 +89,11 @@ export class SyncEngine {
     });
   }
 
-  /** Works offline too. It erases the records only if the server confirms that it has them. */
-  signOut(): Promise<void> {
+  /**
+   * Works offline too. Resolves to whether the server confirmed that it has the synced records.
+   * Without that confirmation, nothing is erased.
+   */
+  signOut(): Promise<boolean> {
     return this.changeAccount(async () => {
       const hasServerCopy =
         this.session !== null && (await confirmServerCopy(this.session.createDetachedContext()));
@@ -101,6 +104,7 @@ export class SyncEngine {
       await this.clearCurrentAccount((context, accountId) =>
         deactivateAccount(context, accountId, hasServerCopy && isRevoked),
       );
+      return hasServerCopy;
     });
   }
 
@@ -146,12 +150,12 @@ export class SyncEngine {
   }
 
   /** Runs `operation` with sync stopped. If it fails before the account changes, sync resumes. */
-  private changeAccount(operation: () => Promise<void>): Promise<void> {
+  private changeAccount<Result>(operation: () => Promise<Result>): Promise<Result> {
     return this.accountMutex.runExclusive(async () => {
       const previousSession = this.session;
       previousSession?.stop();
       try {
-        await operation();
+        return await operation();
       } finally {
         if (previousSession && this.session === previousSession) {
           this.openSession(previousSession.credentials);

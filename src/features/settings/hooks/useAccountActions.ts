@@ -19,9 +19,9 @@ export function useAccountActions(): AccountActions {
   const { confirmAction, showToast } = useFeedback();
   const pendingCount = useSyncSummaryQuery().data?.pendingCount ?? 0;
 
-  function navigateToHome(message: string): void {
+  function navigateToHome(message: string, isError = false): void {
     navigation.reset({ routes: [{ name: 'Home' }] });
-    showToast({ message });
+    showToast({ message, isError });
   }
 
   function throwDeletionError(error: unknown): never {
@@ -41,8 +41,10 @@ export function useAccountActions(): AccountActions {
         isDestructive: pendingCount > 0,
       });
       if (isConfirmed) {
-        await engine.signOut();
-        navigateToHome(t('signOut.done'));
+        const hasServerCopy = await engine.signOut();
+        // With pending changes, the dialog has already given this warning.
+        const needsWarning = !hasServerCopy && pendingCount === 0;
+        navigateToHome(t(needsWarning ? 'signOut.unconfirmed' : 'signOut.done'), needsWarning);
       }
     },
     async deleteAccount(keepsLocalData) {

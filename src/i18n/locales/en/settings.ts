@@ -52,6 +52,8 @@ export const settings = {
     message_other:
       'If you sign out, they stay hidden on this phone and sync when you sign in here again. Removing the app would erase them.',
     done: 'Signed out',
+    unconfirmed:
+      'Signed out. Your backup couldn’t be confirmed, so your records stay hidden on this phone. Sign in again before you remove the app.',
   },
   deleteAccount: {
     action: 'Delete account',
