@@ -104,6 +104,8 @@ module.exports = {
           'error',
           ...PROPERTIES_ABSENT_IN_HERMES.map(entry => ({ ...entry, message: HERMES_MESSAGE })),
         ],
+        // A browser accepts a string outside a text component, and a phone does not.
+        'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
       },
     },
     {

@@ -41,7 +41,6 @@ function FailureView({ failure, unitId, onRetry }: FailureViewProps): ReactEleme
     : { label: t('common:tryAgain'), icon: 'refresh', onPress: onRetry };
   return (
     <ScrollBody>
-      {' '}
       <EmptyState
         icon={needsPosition ? 'map' : 'cloud-offline'}
         title={t(`windows.failures.${failure}.title`)}
