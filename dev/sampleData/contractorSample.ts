@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { subWeeks } from 'date-fns/subWeeks';
 import { v4 as createUuid } from 'uuid';
 import { createAudit } from '../../src/features/audits';
 import { changeBurnStatus, completeBurn, startBurn } from '../../src/features/burns';
@@ -71,6 +72,8 @@ async function addTract(
     county: COUNTIES[unitIndex % COUNTIES.length],
     state: 'MO',
     acres: 40 + ((unitIndex * 37) % 300),
+    lat: 38.5 + unitIndex / 1000,
+    lon: -92.3,
     notes: '',
   });
   await createAudit(context, {
@@ -108,7 +111,10 @@ export async function loadContractorSample(
     await addDraft(context, firstPlan.unitId, 'Fall burn');
     await addBurn(context, firstPlan, activeEntryCount);
   });
-  for (let unitIndex = 1; unitIndex < unitCount; unitIndex += 1) {
-    await writeInPast({ weeks: unitIndex }, context => addTract(context, unitIndex, entryCount));
-  }
+  await writeInPast({}, async context => {
+    for (let unitIndex = 1; unitIndex < unitCount; unitIndex += 1) {
+      const now = subWeeks(context.now, unitIndex).toISOString();
+      await addTract({ ...context, now }, unitIndex, entryCount);
+    }
+  });
 }
