@@ -14,10 +14,12 @@ import { useRecordQuery, useRecordStore } from '../../../services/records';
 import type { Coordinates } from '../../../shared/platform/platformServices';
 import { usePlatform } from '../../../shared/platform/usePlatform';
 import { useClock } from '../../../shared/utils/clock';
-import { roundForecast, roundObservation, type WeatherFailure } from '../weather.rules';
+import { getAgeMs, roundForecast, roundObservation, type WeatherFailure } from '../weather.rules';
 import { findCacheEntry, saveCacheEntry, type CacheEntry } from '../weatherCache.repository';
 
 const RETRY_INTERVAL_MS = millisecondsInMinute;
+/** A screen that opens within this time of a response reuses it. */
+const MAX_REUSE_AGE_MS = millisecondsInMinute;
 
 interface WeatherResource<Data> {
   name: string;
@@ -99,6 +101,8 @@ export function useWeatherResource<Data>(
     queryFn: coordinates ? () => requestEntry(coordinates) : skipToken,
     // Each result must be a new object, because that schedules the next request.
     structuralSharing: false,
+    refetchOnMount: ({ state: { data } }) =>
+      !data?.entry || Math.abs(getAgeMs(data.entry.fetchedAt, clock.now())) > MAX_REUSE_AGE_MS,
   });
 
   useEffect(() => {
