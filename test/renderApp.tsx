@@ -2,10 +2,16 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../App';
 import { FAKE_VIEWS } from './fakeViews';
 
+/** A screen renders its body in its second frame. */
+async function waitForNextFrame() {
+  await act(() => new Promise(requestAnimationFrame));
+}
+
 /** Launches the whole app on `device`. Unmount it and call this again to simulate a restart. */
 export async function renderApp({ services, apiClient, clock }) {
   render(<App services={{ ...FAKE_VIEWS, ...services }} apiClient={apiClient} clock={clock} />);
   await screen.findAllByRole('heading');
+  await waitForNextFrame();
 }
 
 /** Waits for the control, presses it, and lets the resulting database work finish. */
@@ -14,6 +20,7 @@ export async function tapControl(name, role = 'button') {
   await act(async () => {
     fireEvent.press(control);
   });
+  await waitForNextFrame();
 }
 
 /** Replaces the text of the field with this label. */

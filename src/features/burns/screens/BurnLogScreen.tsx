@@ -18,12 +18,12 @@ import { useEntryFeedback } from '../hooks/useEntryFeedback';
 import { createProgressQuery } from '../hooks/useTimeline';
 import { recordLiveReading } from '../logEntries.repository';
 
-interface BurnLogProps {
+interface BurnLogBodyProps {
   burn: BurnRow;
   progress: BurnProgress;
 }
 
-function BurnLog({ burn, progress }: BurnLogProps): ReactElement {
+function BurnLogBody({ burn, progress }: BurnLogBodyProps): ReactElement {
   const navigation = useAppNavigation();
   const store = useRecordStore();
   const confirmEntry = useEntryFeedback();
@@ -47,28 +47,25 @@ function BurnLog({ burn, progress }: BurnLogProps): ReactElement {
   }
 
   return (
-    <Screen>
-      <BurnHero burn={burn} progress={progress} />
-      <DeferredBody>
-        <Timeline burn={burn} progress={progress}>
-          {isOpen && <RedFlagNotice coordinates={coordinates} />}
-          <EntryDraftNotices burnId={burn.id} />
-          <BurnStatusCard burn={burn} progress={progress} />
-          {isOpen && (
-            <WeatherPanel
-              weather={weather}
-              prescription={burn.prescriptionSnapshot}
-              timeZone={burn.timeZone ?? undefined}
-              ignitedAt={progress.ignitedAt}
-              lastRecordedAt={progress.lastReadingAt}
-              onSetPosition={() => navigation.navigate('UnitEditor', { unitId: burn.unitId })}
-              onEnterManually={openReadingForm}
-            />
-          )}
-        </Timeline>
-      </DeferredBody>
+    <>
+      <Timeline burn={burn} progress={progress}>
+        {isOpen && <RedFlagNotice coordinates={coordinates} />}
+        <EntryDraftNotices burnId={burn.id} />
+        <BurnStatusCard burn={burn} progress={progress} />
+        {isOpen && (
+          <WeatherPanel
+            weather={weather}
+            prescription={burn.prescriptionSnapshot}
+            timeZone={burn.timeZone ?? undefined}
+            ignitedAt={progress.ignitedAt}
+            lastRecordedAt={progress.lastReadingAt}
+            onSetPosition={() => navigation.navigate('UnitEditor', { unitId: burn.unitId })}
+            onEnterManually={openReadingForm}
+          />
+        )}
+      </Timeline>
       <BurnActionBar burn={burn} progress={progress} onRecordWeather={recordWeather} />
-    </Screen>
+    </>
   );
 }
 
@@ -80,7 +77,14 @@ export function BurnLogScreen({ route }: ScreenProps<'BurnLog'>): ReactElement {
     <QueryScreen query={progressQuery} title={t('title')}>
       {progress => (
         <QueryScreen query={burnQuery} title={t('title')}>
-          {burn => <BurnLog burn={burn} progress={progress} />}
+          {burn => (
+            <Screen>
+              <BurnHero burn={burn} progress={progress} />
+              <DeferredBody>
+                <BurnLogBody burn={burn} progress={progress} />
+              </DeferredBody>
+            </Screen>
+          )}
         </QueryScreen>
       )}
     </QueryScreen>

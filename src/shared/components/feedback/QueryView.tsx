@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredBody } from '../layout/DeferredBody';
 import { Screen } from '../layout/Screen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { ScrollBody } from '../layout/ScrollBody';
@@ -16,7 +17,11 @@ interface QueryViewProps<Data> {
 function QueryFallback({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation();
   if (query.isPending) {
-    return <Skeleton />;
+    return (
+      <DeferredBody>
+        <Skeleton />
+      </DeferredBody>
+    );
   }
   return (
     <ScrollBody>

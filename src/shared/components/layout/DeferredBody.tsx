@@ -1,6 +1,5 @@
 import {
   createContext,
-  startTransition,
   useContext,
   useEffect,
   useState,
@@ -14,8 +13,11 @@ const IsFirstFrameContext = createContext(false);
 /** Wraps one screen of the stack, for each `DeferredBody` inside it. */
 export function FirstFrameProvider({ children }: { children: ReactNode }): ReactElement {
   const [isFirstFrame, setIsFirstFrame] = useState(true);
-  // With `useDeferredValue`, a nested one would skip its own initial value.
-  useEffect(() => startTransition(() => setIsFirstFrame(false)), []);
+  useEffect(() => {
+    // A React transition would start again with each query result that arrives meanwhile.
+    const frameId = requestAnimationFrame(() => setIsFirstFrame(false));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
   return <IsFirstFrameContext value={isFirstFrame}>{children}</IsFirstFrameContext>;
 }
 
