@@ -15,6 +15,7 @@ export { FIRE_KINDS, isBurnOpen } from './burns.rules';
 export type { LogEntryInput } from './burns.types';
 export { BurnsTab } from './components/BurnsTab';
 export { useBurnLink } from './hooks/useBurnLink';
+export { createBurnListQuery } from './hooks/useBurns';
 export {
   formatEntryDetails,
   formatEntrySummary,

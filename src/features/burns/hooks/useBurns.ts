@@ -17,13 +17,17 @@ export interface LinkedBurn {
   plan: PlanRow | null;
 }
 
-/** Returns the unit's burns, newest first. */
-export function useBurns(unitId: string): UseQueryResult<BurnRow[]> {
-  return useRecordQuery({
+export function createBurnListQuery(unitId: string): RecordQuery<BurnRow[]> {
+  return {
     queryKey: ['burns', unitId],
     tables: ['burns'],
     read: database => listBurns(database, unitId),
-  });
+  };
+}
+
+/** Returns the unit's burns, newest first. */
+export function useBurns(unitId: string): UseQueryResult<BurnRow[]> {
+  return useRecordQuery(createBurnListQuery(unitId));
 }
 
 export function createBurnQuery(burnId: string): RecordQuery<BurnRow | null> {

@@ -1,9 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { useRecordPrefetch } from '../../../services/records';
 import type { UnitTabParams } from '../../../shared/navigation/routes';
 import { AuditsTab } from '../../audits';
-import { BurnsTab } from '../../burns';
+import { BurnsTab, createBurnListQuery } from '../../burns';
 import { PlansTab } from '../../plans';
 import { StewardshipTab } from '../../stewardship';
 import { UnitWeather } from '../../weather';
@@ -23,6 +24,8 @@ function renderTabLayout({ children }: { children: ReactElement }): ReactElement
 }
 
 export const UnitTabs = memo(({ unitId }: { unitId: string }): ReactElement => {
+  const prefetchQuery = useRecordPrefetch();
+  useEffect(() => prefetchQuery(createBurnListQuery(unitId)), [prefetchQuery, unitId]);
   return (
     <Tab.Navigator
       backBehavior="none"
