@@ -61,7 +61,7 @@ export function createWebpackConfig(mode: 'development' | 'production'): Configu
       { module: /reanimatedWrapper/, message: /react-native-(reanimated|worklets)/ },
     ],
     // The preview is served on this computer only, so build time matters and size does not.
-    optimization: { minimize: false, concatenateModules: false },
+    optimization: { minimize: false, concatenateModules: false, moduleIds: 'named' },
     performance: false,
     stats: 'errors-warnings',
     infrastructureLogging: { level: 'error' },
