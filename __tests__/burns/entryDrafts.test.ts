@@ -1,12 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { AppState } from 'react-native';
 import { listEntryDrafts, saveEntryDraft } from '../../src/features/burns/entryDrafts.repository';
 import { getEntryFormInput } from '../../src/features/burns/logEntries.form';
+import { listPhotoFileIds } from '../../src/services/photos/photoFiles';
 import { updateRecord } from '../../src/services/records';
 import { saveSetting } from '../../src/services/settings/settings.repository';
 import { activateAccount, removeAccount } from '../../src/services/sync/accounts.repository';
+import { purgeExpiredData } from '../../src/services/sync/purge';
 import { AUTOSAVE_DELAY_MS } from '../../src/shared/forms';
-import { addTestEntry, createBurnFixture, US_UNITS } from '../../test/burnHelpers';
+import { addTestEntry, createBurnFixture, importTestPhoto, US_UNITS } from '../../test/burnHelpers';
 import { openBurnLog } from '../../test/burnSteps';
 import { TEST_START_TIME } from '../../test/fakeClock';
 import { fillField, openUnitTab, pickDateTime, renderApp, tapControl } from '../../test/renderApp';
@@ -180,9 +183,9 @@ test('a resumed correction corrects its original', async () => {
 describe('a draft', () => {
   const DRAFT_ID = '7b1c2f0e-3d4a-4b5c-8d6e-9f0a1b2c3d4e';
 
-  function saveDraft() {
+  function saveDraft(photo = null) {
     const keys = { id: DRAFT_ID, burnId: burn.id, correctsEntryId: null };
-    const values = getEntryFormInput({ kind: 'spot' }, US_UNITS, device.clock.now());
+    const values = { ...getEntryFormInput({ kind: 'spot' }, US_UNITS, device.clock.now()), photo };
     return device.store.write(context =>
       saveEntryDraft(context, keys, { values, units: US_UNITS }),
     );
@@ -200,6 +203,27 @@ describe('a draft', () => {
     await saveDraft();
 
     expect(await listRows(device, 'syncQueue')).toEqual(expectedItems);
+  });
+
+  test('keeps its photo file past the retention period', async () => {
+    const photo = await importTestPhoto(device);
+    await saveDraft(photo);
+    await purgeExpiredData(device, [photo.id]);
+
+    device.clock.advanceTime(31 * millisecondsInDay);
+    await purgeExpiredData(device, [photo.id]);
+
+    expect(await listPhotoFileIds(device.services.files)).toContain(photo.id);
+  });
+
+  test('has its photo listed for deletion with its account', async () => {
+    const photo = await importTestPhoto(device);
+    await switchAccount('first');
+    await saveDraft(photo);
+
+    const photoIds = await device.store.write(context => removeAccount(context, 'first'));
+
+    expect(photoIds).toContain(photo.id);
   });
 
   test('is not stored after its entry', async () => {

@@ -50,7 +50,7 @@ export async function markPhotosPending(
   changedTables.add('photos');
 }
 
-/** Returns the photos that any record shows, deleted records included, in one unit or in all. */
+/** Returns the photos that any record, deleted or not, or entry draft shows, in one unit or in all. */
 export async function listReferencedPhotoIds(
   database: Database,
   unitId?: string,
@@ -58,6 +58,7 @@ export async function listReferencedPhotoIds(
   const isInScope = unitId ? sql`unit_id = ${unitId}` : sql`TRUE`;
   const { rows } = await sql<{ photoId: string }>`
     SELECT photo_id FROM log_entries WHERE photo_id IS NOT NULL AND ${isInScope}
+    UNION SELECT photo_id FROM entry_drafts WHERE photo_id IS NOT NULL AND ${isInScope}
     UNION SELECT photo_id FROM species_entries WHERE photo_id IS NOT NULL AND ${isInScope}
     UNION SELECT field.value ->> 'photoId' FROM plans, json_each(plans.fields) AS field
       WHERE field.type = 'object' AND ${isInScope}`.execute(database);

@@ -47,10 +47,17 @@ export async function removeRecords(
  * ids of their photos, whose files the caller deletes after the commit.
  */
 export async function removeUnits(context: WriteContext, unitIds: string[]): Promise<string[]> {
+  const draftPhotos = context.transaction
+    .selectFrom('entryDrafts')
+    .select('photoId as id')
+    .where('unitId', 'in', selectIds(unitIds))
+    .where('photoId', 'is not', null)
+    .$narrowType<{ id: string }>();
   const photos = await context.transaction
     .selectFrom('photos')
     .select('id')
     .where('unitId', 'in', selectIds(unitIds))
+    .union(draftPhotos)
     .execute();
   for (const table of [...RECORD_TABLES, ...METADATA_TABLES]) {
     await deleteRows(context, table, getUnitIdColumn(table), unitIds);
