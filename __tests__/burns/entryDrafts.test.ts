@@ -63,6 +63,16 @@ describe('an open entry form', () => {
     expect(await screen.findByText(/^Spot fire.*10:00 AM CST$/)).toBeVisible();
   });
 
+  test('can be resumed from the unit list after a restart', async () => {
+    await fillField('Notes', 'East line');
+    await killApp();
+    await renderApp(device);
+
+    await tapControl('Continue');
+
+    expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('East line');
+  });
+
   test('is stored without delay when the app leaves the foreground', async () => {
     await fillField('Notes', 'East line');
 

@@ -14,6 +14,7 @@ export { changeBurnStatus, completeBurn, listBurns, startBurn } from './burns.re
 export { FIRE_KINDS, isBurnOpen } from './burns.rules';
 export type { LogEntryInput } from './burns.types';
 export { BurnsTab } from './components/BurnsTab';
+export { EntryDraftNotices } from './components/EntryDraftNotices';
 export { useBurnLink } from './hooks/useBurnLink';
 export { createBurnListQuery } from './hooks/useBurns';
 export {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList, SearchField, type EmptyStateProps } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { SyncBanners, useIsRestoring } from '../../auth';
+import { EntryDraftNotices } from '../../burns';
 import type { OpenBurn, UnitSummary } from '../home.types';
 import { useUnitFilter } from '../hooks/useUnitFilter';
 import { ClientChips } from './ClientChips';
@@ -49,6 +50,7 @@ export function UnitList({ units, openBurns }: UnitListProps): ReactElement {
           {openBurns.map(burn => (
             <OpenBurnBanner key={burn.id} burn={burn} />
           ))}
+          <EntryDraftNotices />
           <SyncBanners />
           {units.length > 0 && (
             <SearchField
