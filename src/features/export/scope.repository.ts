@@ -1,3 +1,6 @@
+import type { SelectQueryBuilder } from 'kysely';
+import { selectIds } from '../../services/database/bulkQueries';
+import type { Tables } from '../../services/database/tables';
 import {
   findRecord,
   type AuditRow,
@@ -25,6 +28,12 @@ const SCOPE_TABLES: Record<ExportScope['kind'], readonly ExportTable[]> = {
   unit: [...BURN_FILE_TABLES, ...STEWARDSHIP_TABLES],
   client: [...BURN_FILE_TABLES, ...STEWARDSHIP_TABLES],
 };
+
+interface TableCounts {
+  table: ExportTable;
+  rowCount: number;
+  lockedCount: number;
+}
 
 export interface ExportSummary {
   scope: ExportScope;
@@ -102,27 +111,28 @@ export async function resolveScope(
   }
 }
 
-/** Counts the selected rows of `table` in which `column` is not null. */
-async function countRows(
+function selectCounts(
   database: Database,
   { units, recordIds, excludedRecords }: ExportSelection,
   table: ExportTable,
-  column: 'id' | 'digest',
-): Promise<number> {
+): SelectQueryBuilder<Tables, ExportTable, TableCounts> {
   const unitIds = units.map(unit => unit.id);
   const excludedIds = excludedRecords.map(record => record.id);
-  const recordIdColumn = table === 'logEntries' ? 'burnId' : 'id';
-  const { rowCount } = await database
+  const recordIdColumn = database.dynamic.ref(table === 'logEntries' ? 'burnId' : 'id');
+  const isLockable = Object.values<ExportTable>(LOCKABLE_TABLES).includes(table);
+  return database
     .selectFrom(table)
-    .select(({ fn }) => fn.count<number>(database.dynamic.ref(column)).as('rowCount'))
-    .where('unitId', 'in', unitIds)
+    .select(({ fn, lit, val }) => [
+      val(table).as('table'),
+      fn.countAll<number>().as('rowCount'),
+      (isLockable ? fn.count<number>(database.dynamic.ref('digest')) : lit<number>(0)).as(
+        'lockedCount',
+      ),
+    ])
+    .where('unitId', 'in', selectIds(unitIds))
     .where('deleted', '=', false)
-    .where(database.dynamic.ref(recordIdColumn), 'not in', excludedIds)
-    .$if(recordIds !== null, query =>
-      query.where(database.dynamic.ref(recordIdColumn), 'in', recordIds),
-    )
-    .executeTakeFirstOrThrow();
-  return rowCount;
+    .where(recordIdColumn, 'not in', selectIds(excludedIds))
+    .$if(recordIds !== null, query => query.where(recordIdColumn, 'in', recordIds));
 }
 
 /** Counts the scope's records without reading them. Returns null as `resolveScope` does. */
@@ -134,22 +144,15 @@ export async function summarizeScope(
   if (!selection) {
     return null;
   }
-  const rowCounts = await Promise.all(
-    selection.tables.map(async table => ({
-      table,
-      rowCount: await countRows(database, selection, table, 'id'),
-    })),
-  );
-  const lockedCounts = await Promise.all(
-    Object.values(LOCKABLE_TABLES)
-      .filter(table => selection.tables.includes(table))
-      .map(table => countRows(database, selection, table, 'digest')),
-  );
+  const counts = await selection.tables
+    .map(table => selectCounts(database, selection, table))
+    .reduce((union, query) => union.unionAll(query))
+    .execute();
   return {
     scope,
     units: selection.units,
-    rowCounts: rowCounts.filter(({ rowCount }) => rowCount > 0),
-    lockedRecordCount: sumNumbers(lockedCounts),
+    rowCounts: counts.flatMap(({ table, rowCount }) => (rowCount > 0 ? [{ table, rowCount }] : [])),
+    lockedRecordCount: sumNumbers(counts.map(count => count.lockedCount)),
     excludedRecordCount: selection.excludedRecords.length,
   };
 }
