@@ -35,6 +35,11 @@ async function chooseRecord({ device, choice }, table, status = null) {
   return records[choice % records.length];
 }
 
+/** A device whose clock is a year behind the burn's start must confirm the date of its first entry. */
+function addConfirmedNote({ device, marker }, burn) {
+  return addTestEntry(device, burn.id, { kind: 'note', text: marker, isDateConfirmed: true });
+}
+
 /** `run` receives the record that `target` selects. Its result is kept under the action's name. */
 const ACTIONS = {
   renameUnit: {
@@ -93,12 +98,15 @@ const ACTIONS = {
   logEntry: {
     weight: 6,
     target: ['burns'],
-    run: ({ device, marker }, { id }) => addTestEntry(device, id, { kind: 'note', text: marker }),
+    run: addConfirmedNote,
   },
   completeBurn: {
     weight: 2,
     target: ['burns', 'active'],
-    run: ({ device }, { id }) => completeTestBurn(device, id),
+    async run(step, burn) {
+      await addConfirmedNote(step, burn);
+      return completeTestBurn(step.device, burn.id);
+    },
   },
   sync: { weight: 6, run: ({ device }) => syncDevicesInOrder(device) },
   // The following steps run while its requests are in flight.
