@@ -28,3 +28,17 @@ test('burn windows from the server stay readable after an offline restart', asyn
   await phone.expectText('Red Flag Warning');
   await phone.expectText('Longest window');
 });
+
+test('the tapped hour stays above its details on a small phone', async ({ phone, server }) => {
+  await phone.page.setViewportSize({ width: 320, height: 640 });
+  await phone.launchApp({ sample: 'standard', apiUrl: server.url });
+  await phone.openUnitTab('Plans', 'Longleaf Block 4');
+  await phone.tapControl(/^Next burn window/);
+  await phone.expectText('Longest window');
+  const lastHour = phone.page.getByRole('radio').last();
+
+  await phone.tapElement(lastHour);
+
+  await phone.expectText('Transport wind');
+  await expect(lastHour).toBeInViewport({ ratio: 0.9 });
+});

@@ -20,6 +20,8 @@ import type { HourSelection } from '../hooks/useHourSelection';
 /** With large text, the values scroll instead of covering the grid. */
 const MAX_HEIGHT_FRACTION = 0.3;
 
+const TEXT_PROPS = { maxFontSizeMultiplier: maxFontScale.chrome };
+
 const STATUS_TONES: Record<HourStatus, Tone> = {
   in_rx: 'green',
   one_out: 'yellow',
@@ -87,7 +89,7 @@ export function HourDetails({
         </Row>
         <Row accessible style={styles.conditions}>
           {formatHourConditions(hour, windHeight, units).map(condition => (
-            <AppText key={condition} variant="detail">
+            <AppText key={condition} variant="detail" {...TEXT_PROPS}>
               {condition}
             </AppText>
           ))}
@@ -95,10 +97,12 @@ export function HourDetails({
         <Row isSpread>
           {formatSmokeValues(hour, units).map(({ label, text }) => (
             <View key={label} accessible>
-              <AppText variant="caption" color="textSecondary">
+              <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
                 {label}
               </AppText>
-              <AppText variant="detailStrong">{text}</AppText>
+              <AppText variant="detailStrong" {...TEXT_PROPS}>
+                {text}
+              </AppText>
             </View>
           ))}
         </Row>
@@ -114,7 +118,7 @@ export function HourDetails({
           role="heading"
           variant="subheading"
           isCentered
-          maxFontSizeMultiplier={maxFontScale.chrome}
+          {...TEXT_PROPS}
           style={styles.title}
         >
           {title}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Row, SegmentedControl } from '../../../shared/components';
@@ -31,8 +31,13 @@ function Legend({ rows }: { rows: GridRow[] }): ReactElement {
   );
 }
 
+interface HourGridProps {
+  selection: HourSelection;
+  selectedRowRef: Ref<View>;
+}
+
 /** The week's day or night hours, one row per date. */
-export function HourGrid({ selection }: { selection: HourSelection }): ReactElement {
+export function HourGrid({ selection, selectedRowRef }: HourGridProps): ReactElement {
   const { t } = useTranslation('weather');
   const { period, rows, selectedRow, selectedHour } = selection;
   const columnLabels = useMemo(() => formatColumnLabels(period), [period]);
@@ -66,6 +71,7 @@ export function HourGrid({ selection }: { selection: HourSelection }): ReactElem
         {rows.map(row => (
           <HourGridRow
             key={row.date}
+            ref={row === selectedRow ? selectedRowRef : undefined}
             row={row}
             columnLabels={columnLabels}
             selectedStartsAt={row === selectedRow ? selectedHour?.startsAt : undefined}
@@ -84,7 +90,7 @@ export function HourGrid({ selection }: { selection: HourSelection }): ReactElem
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   axis: { flexDirection: 'row', marginLeft: DAY_LABEL_WIDTH, marginRight: HOUR_COUNT_WIDTH },
-  axisLabel: { flex: 1, paddingLeft: 1.5 },
+  axisLabel: { flex: 1, marginLeft: 1.5, marginRight: spacing.xs },
   legend: { columnGap: spacing.md },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   legendSwatch: { width: 16, height: 16 },

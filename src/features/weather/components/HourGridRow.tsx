@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Touchable } from '../../../shared/components';
@@ -19,6 +19,7 @@ export const GRID_TEXT_PROPS = {
 };
 
 interface HourGridRowProps {
+  ref?: Ref<View>;
   row: GridRow;
   columnLabels: string[];
   /** Undefined if the selected hour is in another row. */
@@ -27,7 +28,7 @@ interface HourGridRowProps {
 }
 
 export const HourGridRow = memo(
-  ({ row, columnLabels, selectedStartsAt, onSelectHour }: HourGridRowProps): ReactElement => {
+  ({ ref, row, columnLabels, selectedStartsAt, onSelectHour }: HourGridRowProps): ReactElement => {
     const { t } = useTranslation('weather');
     const styles = useStyles();
     const units = useUnitPreferences();
@@ -35,7 +36,7 @@ export const HourGridRow = memo(
     const day = `${weekday}, ${formatRowDate(row.date, 'monthDay')}`;
     const count = row.columns.flat().filter(hour => hour.status === 'in_rx').length;
     return (
-      <View style={styles.row}>
+      <View ref={ref} style={styles.row}>
         <View
           accessible
           role="heading"

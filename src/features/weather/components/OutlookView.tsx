@@ -8,6 +8,7 @@ import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
 import { useTheme } from '../../../theme';
 import { buildBurnOutlook, type OutlookInput } from '../burnWindows.rules';
 import { useHourSelection } from '../hooks/useHourSelection';
+import { useScrollToRow } from '../hooks/useScrollToRow';
 import { formatDayAndTime, formatIssueTime } from '../weather.format';
 import { HourDetails } from './HourDetails';
 import { HourGrid } from './HourGrid';
@@ -35,10 +36,12 @@ export function OutlookView({
   const { runAction, isRunning } = useAsyncAction(onRefresh);
   const outlook = useMemo(() => buildBurnOutlook(prescription, forecast), [prescription, forecast]);
   const selection = useHourSelection(outlook, forecast.timeZone);
-  const { selectedHour } = selection;
+  const { selectedHour, selectedRow } = selection;
+  const { rowRef, scrollProps } = useScrollToRow(selectedRow?.date);
   return (
     <>
       <ScrollBody
+        {...scrollProps}
         refreshControl={
           <RefreshControl
             refreshing={isRunning}
@@ -50,7 +53,7 @@ export function OutlookView({
       >
         {children}
         <LongestWindowCard outlook={outlook} timeZone={forecast.timeZone} now={now} />
-        <HourGrid selection={selection} />
+        <HourGrid selection={selection} selectedRowRef={rowRef} />
         <Footnote>{t('forecast.source', { time: formatIssueTime(forecast) })}</Footnote>
       </ScrollBody>
       {selectedHour && (
