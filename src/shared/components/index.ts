@@ -3,6 +3,7 @@ export * from './feedback/EmptyState';
 export * from './feedback/FeedbackProvider';
 export * from './feedback/QueryView';
 export * from './feedback/Skeleton';
+export * from './feedback/ToastOutlet';
 export * from './feedback/useFeedback';
 export * from './form/ChoiceField';
 export * from './form/DateTimeField';

@@ -4,9 +4,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRecordStore } from '../../../services/records';
 import { saveSetting } from '../../../services/settings/settings.repository';
-import { AppText, BrandMark, Button, HeroHeader, ItemSummary } from '../../../shared/components';
+import {
+  AppText,
+  BrandMark,
+  Button,
+  HeroHeader,
+  ItemSummary,
+  Screen,
+} from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { createThemedStyles, lightTheme, radius, spacing } from '../../../theme';
+import { createThemedStyles, lightTheme, maxFontScale, radius, spacing } from '../../../theme';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
@@ -20,32 +27,38 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   }
 
   return (
-    <ScrollView bounces={false} contentContainerStyle={styles.content}>
-      <HeroHeader style={styles.hero}>
-        <View style={styles.mark}>
-          <BrandMark size={46} color={lightTheme.colors.primary} />
+    <Screen>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <HeroHeader style={styles.hero}>
+          <View style={styles.mark}>
+            <BrandMark size={46} color={lightTheme.colors.primary} />
+          </View>
+          <AppText role="heading" variant="wordmark" color="onHero" allowFontScaling={false}>
+            {t('common:appName')}
+          </AppText>
+          <AppText
+            color="onHeroSecondary"
+            maxFontSizeMultiplier={maxFontScale.chrome}
+            style={styles.tagline}
+          >
+            {t('welcome.tagline')}
+          </AppText>
+        </HeroHeader>
+        <View style={[styles.panel, styles.features]}>
+          <ItemSummary icon="document-text" title={t('welcome.formats')} />
+          <ItemSummary icon="cloud-offline" title={t('welcome.offline')} />
+          <ItemSummary icon="lock-closed" title={t('welcome.locked')} />
         </View>
-        <AppText role="heading" variant="wordmark" color="onHero" allowFontScaling={false}>
-          {t('common:appName')}
-        </AppText>
-        <AppText color="onHeroSecondary" style={styles.tagline}>
-          {t('welcome.tagline')}
-        </AppText>
-      </HeroHeader>
+      </ScrollView>
       <View style={[styles.panel, { paddingBottom }]}>
-        <ItemSummary icon="document-text" title={t('welcome.formats')} />
-        <ItemSummary icon="cloud-offline" title={t('welcome.offline')} />
-        <ItemSummary icon="lock-closed" title={t('welcome.locked')} />
-        <View style={styles.buttons}>
-          <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
-          <Button
-            variant="secondary"
-            label={t('welcome.continueWithoutAccount')}
-            onPress={continueWithoutAccount}
-          />
-        </View>
+        <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
+        <Button
+          variant="secondary"
+          label={t('welcome.continueWithoutAccount')}
+          onPress={continueWithoutAccount}
+        />
       </View>
-    </ScrollView>
+    </Screen>
   );
 }
 
@@ -64,6 +77,6 @@ const useStyles = createThemedStyles(({ colors }) =>
     },
     tagline: { fontSize: 17, lineHeight: 25 },
     panel: { gap: spacing.md, padding: spacing.xl, backgroundColor: colors.surface },
-    buttons: { gap: spacing.md, marginTop: spacing.lg },
+    features: { paddingBottom: spacing.sm },
   }),
 );

@@ -1,16 +1,15 @@
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Dialog, type DialogProps } from './Dialog';
 import { Menu } from './Menu';
-import { Toast } from './Toast';
 import {
   FeedbackContext,
   type ConfirmationOptions,
   type DialogOptions,
   type Feedback,
   type MenuOptions,
-  type ToastOptions,
 } from './useFeedback';
+import { ToastContext, useToast } from './useToast';
 
 function toDialogOptions(options: ConfirmationOptions): DialogOptions<'confirm'> {
   const { confirmLabel, isDestructive, ...content } = options;
@@ -25,8 +24,7 @@ function toDialogOptions(options: ConfirmationOptions): DialogOptions<'confirm'>
 export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
   const [dialogQueue, setDialogQueue] = useState<DialogProps[]>([]);
   const [menu, setMenu] = useState<MenuOptions | null>(null);
-  const [toast, setToast] = useState<ToastOptions | null>(null);
-  const closeToast = useCallback(() => setToast(null), []);
+  const { activeToast, showToast } = useToast();
 
   const feedback = useMemo((): Feedback => {
     function showDialog<Choice extends string>(
@@ -52,18 +50,17 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
         Keyboard.dismiss();
         setMenu(options);
       },
-      showToast: setToast,
+      showToast,
     };
-  }, []);
+  }, [showToast]);
 
   const [dialog] = dialogQueue;
   return (
     <FeedbackContext value={feedback}>
       {/* A flattened view would be recreated when aria-hidden changes, and the screens with it. */}
       <View collapsable={false} aria-hidden={Boolean(dialog ?? menu)} style={styles.content}>
-        {children}
+        <ToastContext value={activeToast}>{children}</ToastContext>
       </View>
-      {toast && <Toast toast={toast} onClose={closeToast} />}
       {menu && <Menu {...menu} onClose={() => setMenu(null)} />}
       {dialog && <Dialog {...dialog} />}
     </FeedbackContext>

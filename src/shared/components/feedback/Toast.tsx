@@ -1,45 +1,47 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radius, spacing, touchTarget } from '../../../theme';
+import { createThemedStyles, maxFontScale, spacing, touchTarget } from '../../../theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useClock } from '../../utils/clock';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
-import type { ToastOptions } from './useFeedback';
+import type { ActiveToast } from './useToast';
 
-const SHORT_DURATION_MS = 2000;
-const LONG_DURATION_MS = 8000;
-/** Clears the header's buttons. The bottom of the screen belongs to the keyboard and the main action. */
-const TOP_OFFSET = 64;
+interface ToastProps {
+  toast: ActiveToast;
+  /** Extends the toast behind the home indicator. */
+  isAtBottomEdge?: boolean;
+}
 
-export function Toast({ toast, onClose }: { toast: ToastOptions; onClose(): void }): ReactElement {
+export function Toast({ toast, isAtBottomEdge }: ToastProps): ReactElement {
   const styles = useStyles();
-  const clock = useClock();
-  const top = useSafeAreaInsets().top + TOP_OFFSET;
+  const insets = useSafeAreaInsets();
+  const paddingBottom = isAtBottomEdge ? insets.bottom : 0;
   const { runAction } = useAsyncAction(() => {
-    onClose();
+    toast.closeToast();
     return toast.action?.onPress();
   });
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    return clock.setTimer(onClose, durationMs);
-  }, [clock, toast, onClose]);
-
   return (
-    <View role="status" style={[styles.toast, toast.isError && styles.error, { top }]}>
-      <Touchable onPress={onClose} style={styles.content}>
+    <View role="status" style={[styles.toast, toast.isError && styles.error, { paddingBottom }]}>
+      <Touchable onPress={toast.closeToast} style={styles.content}>
         <Icon name={toast.isError ? 'alert-circle' : 'checkmark-circle'} color="onHero" />
-        <AppText variant="detailStrong" color="onHero" style={styles.message}>
+        <AppText
+          variant="detailStrong"
+          color="onHero"
+          maxFontSizeMultiplier={maxFontScale.chrome}
+          style={styles.message}
+        >
           {toast.message}
         </AppText>
       </Touchable>
       {toast.action && (
         <Touchable aria-label={toast.action.label} onPress={runAction} style={styles.action}>
-          <AppText variant="bodyStrong" color="onHeroSecondary">
+          <AppText
+            variant="bodyStrong"
+            color="onHeroSecondary"
+            maxFontSizeMultiplier={maxFontScale.chrome}
+          >
             {toast.action.label}
           </AppText>
         </Touchable>
@@ -50,26 +52,18 @@ export function Toast({ toast, onClose }: { toast: ToastOptions; onClose(): void
 
 const useStyles = createThemedStyles(({ colors, tones }) =>
   StyleSheet.create({
-    toast: {
-      position: 'absolute',
-      left: spacing.lg,
-      right: spacing.lg,
-      flexDirection: 'row',
-      minHeight: touchTarget.large,
-      borderRadius: radius.card,
-      backgroundColor: colors.toast,
-      boxShadow: `0 6px 18px ${colors.shadow}`,
-    },
+    toast: { flexDirection: 'row', backgroundColor: colors.toast },
     error: { backgroundColor: tones.alert.fill },
     content: {
       flex: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
+      minHeight: touchTarget.large,
       paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.md,
+      paddingVertical: spacing.sm,
     },
     message: { flex: 1 },
-    action: { justifyContent: 'center', paddingHorizontal: spacing.lg },
+    action: { justifyContent: 'center', minWidth: touchTarget.large, paddingRight: spacing.lg },
   }),
 );

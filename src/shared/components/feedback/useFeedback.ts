@@ -37,7 +37,7 @@ export interface ToastOptions {
   action?: ButtonAction;
 }
 
-/** Dialogs, menus and toasts, drawn above every screen. */
+/** Dialogs and menus, drawn above every screen, and toasts, drawn in a `ToastOutlet`. */
 export interface Feedback {
   /** Resolves to the chosen value, or to null if the user cancels. */
   showDialog<Choice extends string>(options: DialogOptions<Choice>): Promise<Choice | null>;

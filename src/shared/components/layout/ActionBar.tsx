@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../../theme';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
+import { ToastOutlet } from '../feedback/ToastOutlet';
 import { Button } from '../ui/Button';
 
 interface ActionBarProps {
@@ -18,14 +20,21 @@ export function ActionBar({ primary, secondary, children }: ActionBarProps): Rea
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   const paddingBottom = isKeyboardVisible ? spacing.md : Math.max(insets.bottom, spacing.md);
+  // With large text, the labels fit in one row only without the icons.
+  const iconOverride = useIsTextLarge() && { icon: undefined };
   return (
-    <View style={[styles.bar, { paddingBottom }]}>
-      {!isKeyboardVisible && children}
-      <View style={styles.buttons}>
-        {secondary && <Button variant="secondary" {...secondary} style={styles.secondary} />}
-        <Button {...primary} style={styles.primary} />
+    <>
+      <ToastOutlet />
+      <View style={[styles.bar, { paddingBottom }]}>
+        {!isKeyboardVisible && children}
+        <View style={styles.buttons}>
+          {secondary && (
+            <Button variant="secondary" {...secondary} {...iconOverride} style={styles.secondary} />
+          )}
+          <Button {...primary} {...iconOverride} style={styles.primary} />
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 
