@@ -17,5 +17,8 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Largest system text scale. `chrome` is for bars that do not scroll and would cover the content. */
-export const maxFontScale = { content: 2, chrome: 1.3 } as const;
+/**
+ * Largest system text scale. `chrome` is for bars that do not scroll and would cover the content.
+ * `overlayTitle` keeps the title of a dialog or sheet as large as its body text.
+ */
+export const maxFontScale = { content: 2, overlayTitle: 1.6, chrome: 1.3 } as const;

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AuditFactors } from '../../../services/records';
 import { AppText, ProgressBar } from '../../../shared/components';
-import { maxFontScale, spacing } from '../../../theme';
+import { useIsTextLarge } from '../../../shared/hooks/useIsTextLarge';
+import { spacing } from '../../../theme';
 import { calculateFactorPoints, FACTOR_LEVELS, type AuditFactor } from '../audits.rules';
 import { LEVEL_TONES } from './ratingAppearance';
 
@@ -14,6 +15,7 @@ interface FactorRowProps {
 
 export function FactorRow({ factors, factor }: FactorRowProps): ReactElement {
   const { t } = useTranslation('audits');
+  const isStacked = useIsTextLarge();
   const level = factors[factor];
   const factorName = t(`factors.${factor}.name`);
   const levelName = t(`levels.level${level}`);
@@ -23,12 +25,10 @@ export function FactorRow({ factors, factor }: FactorRowProps): ReactElement {
       accessible
       role="group"
       aria-label={t('factorSummary', { factor: factorName, level: levelName, points })}
-      style={styles.row}
+      style={[styles.row, isStacked && styles.stackedRow]}
     >
-      <AppText maxFontSizeMultiplier={maxFontScale.chrome} style={styles.name}>
-        {factorName}
-      </AppText>
-      <View aria-hidden style={styles.meter}>
+      <AppText style={isStacked ? styles.stackedName : styles.name}>{factorName}</AppText>
+      <View aria-hidden style={isStacked ? styles.stackedMeter : styles.meter}>
         <ProgressBar
           accessibilityLabel={levelName}
           value={level}
@@ -40,16 +40,11 @@ export function FactorRow({ factors, factor }: FactorRowProps): ReactElement {
       <AppText
         variant="detail"
         color="textSecondary"
-        maxFontSizeMultiplier={maxFontScale.chrome}
-        style={styles.level}
+        style={isStacked ? styles.stackedLevel : styles.level}
       >
         {levelName}
       </AppText>
-      <AppText
-        variant="bodyStrong"
-        maxFontSizeMultiplier={maxFontScale.chrome}
-        style={styles.points}
-      >
+      <AppText variant="bodyStrong" style={styles.points}>
         {points}
       </AppText>
     </View>
@@ -62,4 +57,8 @@ const styles = StyleSheet.create({
   meter: { flex: 1 },
   level: { minWidth: 66 },
   points: { minWidth: 28, textAlign: 'right' },
+  stackedRow: { flexWrap: 'wrap', rowGap: 0 },
+  stackedName: { width: '100%' },
+  stackedMeter: { width: 48 },
+  stackedLevel: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconTile, type IconName } from '../../../shared/components';
-import { spacing } from '../../../theme';
+import { maxFontScale, spacing } from '../../../theme';
 
 interface SignInIntroProps {
   icon: IconName;
@@ -15,11 +15,18 @@ export function SignInIntro({ icon, title, message }: SignInIntroProps): ReactEl
     <View style={styles.intro}>
       <View style={styles.titleRow}>
         <IconTile icon={icon} />
-        <AppText role="heading" variant="heading" style={styles.title}>
+        <AppText
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={maxFontScale.chrome}
+          style={styles.title}
+        >
           {title}
         </AppText>
       </View>
-      <AppText color="textSecondary">{message}</AppText>
+      <AppText color="textSecondary" maxFontSizeMultiplier={maxFontScale.chrome}>
+        {message}
+      </AppText>
     </View>
   );
 }

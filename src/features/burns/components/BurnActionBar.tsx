@@ -105,6 +105,7 @@ const useStyles = createThemedStyles(({ tones }) =>
       justifyContent: 'center',
       gap: 2,
       minHeight: touchTarget.large,
+      paddingHorizontal: 3,
       paddingVertical: 6,
       borderRadius: radius.control,
       backgroundColor: tones.neutral.fill,

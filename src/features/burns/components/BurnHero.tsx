@@ -120,6 +120,7 @@ const useStyles = createThemedStyles(({ colors, tones }) =>
       alignItems: 'center',
       justifyContent: 'center',
       minHeight: touchTarget.large,
+      paddingHorizontal: spacing.xs,
       borderRadius: radius.control,
       backgroundColor: tones.onHero.fill,
     },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch, type FieldPath } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import {
   FIRE_TYPES,
   FLAME_LENGTHS,
@@ -20,6 +21,7 @@ interface QuickChoiceProps extends KindFieldsProps {
   name: FieldPath<EntryFormInput>;
   label: string;
   options: Array<ChoiceOption<unknown>>;
+  chipStyle?: StyleProp<ViewStyle>;
 }
 
 function QuickChoice({ control, name, ...choiceProps }: QuickChoiceProps): ReactElement {
@@ -65,6 +67,7 @@ export function SmokeFields({ control }: KindFieldsProps): ReactElement {
         name="smoke.direction"
         label={t('direction')}
         options={COMPASS_DIRECTIONS.map(value => ({ value, label: value }))}
+        chipStyle={styles.directionChip}
       />
       <QuickChoice
         control={control}
@@ -124,3 +127,8 @@ export function NotificationFields({ control }: KindFieldsProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two rows of four.
+  directionChip: { flexGrow: 1, flexBasis: '21%', paddingHorizontal: 0 },
+});

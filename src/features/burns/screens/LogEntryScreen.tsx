@@ -15,6 +15,7 @@ import {
   ScreenHeader,
   ScrollBody,
 } from '../../../shared/components';
+import { useIsTextLarge } from '../../../shared/hooks/useIsTextLarge';
 import { useAppNavigation, type ScreenProps } from '../../../shared/navigation/routes';
 import { useUnitPreferences } from '../../../shared/preferences/unitPreferences';
 import { formatDateTime } from '../../../shared/utils/date.utils';
@@ -78,6 +79,7 @@ function CorrectionLinks({ item }: { item: TimelineItem }): ReactElement | null 
 function EntryValues({ burn, item: { entry } }: BurnTimelineItem): ReactElement {
   const { t } = useTranslation('logEntries');
   const details = formatEntryDetails(entry, burn, useUnitPreferences());
+  const isSingleColumn = useIsTextLarge() || entry.kind === 'checklist';
   return (
     <Card>
       <ItemSummary
@@ -92,10 +94,7 @@ function EntryValues({ burn, item: { entry } }: BurnTimelineItem): ReactElement 
       {details.length > 0 && (
         <Row style={styles.values}>
           {details.map(detail => (
-            <View
-              key={detail.label}
-              style={entry.kind === 'checklist' ? styles.fullWidth : styles.halfWidth}
-            >
+            <View key={detail.label} style={isSingleColumn ? styles.fullWidth : styles.halfWidth}>
               <LabeledValue {...detail} />
             </View>
           ))}

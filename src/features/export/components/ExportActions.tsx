@@ -29,9 +29,12 @@ export function ExportActions({
             onPress: startExport,
           }}
         >
-          {isEmpty && <Notice icon="leaf" title={t('empty.title')} message={t('empty.message')} />}
+          {isEmpty && (
+            <Notice isFixed icon="leaf" title={t('empty.title')} message={t('empty.message')} />
+          )}
           {summary.excludedRecordCount > 0 && (
             <Notice
+              isFixed
               icon="people"
               title={t('excluded.title', { count: summary.excludedRecordCount })}
               message={t('excluded.message', { count: summary.excludedRecordCount })}

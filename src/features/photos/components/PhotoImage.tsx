@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { findRecord, useRecordQuery } from '../../../services/records';
-import { Footnote, Icon } from '../../../shared/components';
+import { AppText, Icon } from '../../../shared/components';
 import { usePlatform } from '../../../shared/platform/usePlatform';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, maxFontScale, radius, spacing } from '../../../theme';
 
 /** A stored photo by its id, or an `ImportedPhoto` that has no record yet. */
 export interface PhotoSource {
@@ -55,7 +55,16 @@ export function PhotoImage({
         />
       ) : null}
       {isMissing && <Icon name="cloud-download-outline" size={24} color="textSecondary" />}
-      {isMissing && !thumbnailSize && <Footnote>{t('notDownloaded')}</Footnote>}
+      {isMissing && !thumbnailSize && (
+        <AppText
+          variant="detail"
+          color="textSecondary"
+          isCentered
+          maxFontSizeMultiplier={maxFontScale.chrome}
+        >
+          {t('notDownloaded')}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -14,7 +14,7 @@ import {
   useFeedback,
 } from '../../../shared/components';
 import { joinDetails } from '../../../shared/utils/text.utils';
-import { spacing } from '../../../theme';
+import { maxFontScale, spacing } from '../../../theme';
 import { isRowFilled } from '../fieldValues';
 import type { ListKind, ListTemplateField } from '../templates';
 import { AutosaveTextField } from './AutosaveTextField';
@@ -65,7 +65,11 @@ const RowEditor = memo(({ field, row, rowIndex, actions }: RowEditorProps): Reac
   return (
     <Card style={styles.row}>
       <View style={styles.rowHeader}>
-        <AppText variant="bodyStrong" style={styles.rowTitle}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={maxFontScale.chrome}
+          style={styles.rowTitle}
+        >
           {rowTitle}
         </AppText>
         {rowIndex > 0 && (

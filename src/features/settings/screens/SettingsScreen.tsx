@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { RETENTION_DAYS, useSyncSummaryQuery } from '../../../services/sync';
 import {
   Button,
@@ -11,6 +12,7 @@ import {
   SectionCaption,
 } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routes';
+import { spacing } from '../../../theme';
 import { AccountSection, LocalOnlySection } from '../components/AccountSection';
 import { UnitPreferencesCard } from '../components/UnitPreferencesCard';
 import { useAccountActions } from '../hooks/useAccountActions';
@@ -44,6 +46,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
               icon="log-out-outline"
               label={t('signOut.action')}
               onPress={signOut}
+              style={styles.signOutButton}
             />
             <Button
               variant="destructiveLink"
@@ -57,3 +60,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  signOutButton: { marginTop: spacing.lg },
+});

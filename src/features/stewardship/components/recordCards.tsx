@@ -10,6 +10,7 @@ import {
   Row,
   type IconName,
 } from '../../../shared/components';
+import { useIsTextLarge } from '../../../shared/hooks/useIsTextLarge';
 import { formatCoordinates, type OptionalPoint } from '../../../shared/utils/coordinates.utils';
 import { formatInstant } from '../../../shared/utils/date.utils';
 import { formatNumber } from '../../../shared/utils/number.utils';
@@ -106,8 +107,9 @@ export function WaterCardContent({ record }: { record: WaterObservation }): Reac
 
 export function SpeciesCardContent({ record }: { record: SpeciesEntry }): ReactElement {
   const confidence = getConfirmedConfidence(record);
+  const isStacked = useIsTextLarge();
   return (
-    <View style={styles.speciesRow}>
+    <View style={isStacked ? styles.speciesColumn : styles.speciesRow}>
       {record.photoId ? (
         <PhotoImage photo={{ id: record.photoId }} thumbnailSize={THUMBNAIL_SIZE} />
       ) : (
@@ -130,5 +132,6 @@ export function SpeciesCardContent({ record }: { record: SpeciesEntry }): ReactE
 
 const styles = StyleSheet.create({
   speciesRow: { flexDirection: 'row', gap: spacing.md },
-  speciesDetails: { flex: 1, gap: spacing.xs },
+  speciesColumn: { gap: spacing.sm },
+  speciesDetails: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Prescription } from '../../../services/records';
 import { AppText, Button, Card } from '../../../shared/components';
+import { useIsTextLarge } from '../../../shared/hooks/useIsTextLarge';
 import { useNow } from '../../../shared/hooks/useNow';
 import { createThemedStyles, spacing, touchTarget, useTheme } from '../../../theme';
 import type { LiveWeather } from '../hooks/useLiveWeather';
@@ -33,7 +34,9 @@ function LoadingView(): ReactElement {
   return (
     <View accessible role="progressbar" aria-label={t('panel.loading')} style={styles.loading}>
       <ActivityIndicator aria-hidden color={colors.primary} />
-      <AppText color="textSecondary">{t('panel.loading')}</AppText>
+      <AppText color="textSecondary" isCentered>
+        {t('panel.loading')}
+      </AppText>
     </View>
   );
 }
@@ -51,6 +54,7 @@ export function WeatherPanel({
   const { t } = useTranslation('weather');
   const styles = useStyles();
   const now = useNow();
+  const isTextLarge = useIsTextLarge();
   const recordedAgeMs = lastRecordedAt === null ? null : getAgeMs(lastRecordedAt, now);
   const intervalStart = lastRecordedAt ?? ignitedAt;
   const isOverdue = intervalStart ? getAgeMs(intervalStart, now) >= millisecondsInHour : false;
@@ -77,7 +81,9 @@ export function WeatherPanel({
       {isPositionFailure(failure) && (
         <Button variant="link" icon="location" label={t('setPosition')} onPress={onSetPosition} />
       )}
-      <View style={[styles.footer, isOverdue && styles.overdueFooter]}>
+      <View
+        style={[styles.footer, !isTextLarge && styles.footerRow, isOverdue && styles.overdueFooter]}
+      >
         <IconLine
           icon={isOverdue ? 'alarm' : 'time-outline'}
           tone={isOverdue ? 'yellow' : undefined}
@@ -101,15 +107,18 @@ const useStyles = createThemedStyles(({ colors, tones }) =>
     card: { gap: 0, padding: 0, overflow: 'hidden' },
     loading: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, minHeight: 200 },
     footer: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      paddingLeft: spacing.lg,
-      paddingRight: spacing.xs,
+      paddingHorizontal: spacing.lg,
       borderTopWidth: 1,
       borderTopColor: colors.border,
     },
+    footerRow: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      paddingRight: spacing.xs,
+    },
     overdueFooter: { backgroundColor: tones.yellow.fill },
-    lastRecorded: { flex: 1, paddingVertical: spacing.xs },
-    manualButton: { minHeight: touchTarget.large, maxWidth: '55%' },
+    lastRecorded: { flexShrink: 1, paddingVertical: spacing.xs },
+    manualButton: { minHeight: touchTarget.large },
   }),
 );

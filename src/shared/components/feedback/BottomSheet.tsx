@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, radius, spacing } from '../../../theme';
+import { createThemedStyles, maxFontScale, radius, spacing } from '../../../theme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { Overlay } from './Overlay';
@@ -31,7 +31,13 @@ export function BottomSheet({
     <Overlay accessibilityLabel={title} placement="bottom" isInline={isInline} onClose={onClose}>
       <View style={styles.sheet}>
         <View style={styles.header}>
-          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScale.overlayTitle}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton icon="close" label={t('close')} color="textSecondary" onPress={onClose} />

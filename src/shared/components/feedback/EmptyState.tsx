@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, spacing, useTheme, type Tone } from '../../../theme';
 import { AppText } from '../ui/AppText';
 import { Button, type ButtonAction } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
+
+/** At the default text size. In a shorter window, the rings would push the action out of view. */
+const MIN_HEIGHT_FOR_RINGS = 700;
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -25,13 +28,18 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { fill, border } = useTheme().tones[tone];
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <View style={[styles.ring, { borderColor: fill }]}>
-        <View style={[styles.ring, { borderColor: border }]}>
-          <IconTile icon={icon} tone={tone} size={64} isRound />
+      {height / fontScale < MIN_HEIGHT_FOR_RINGS ? (
+        <IconTile icon={icon} tone={tone} size={56} isRound />
+      ) : (
+        <View style={[styles.ring, { borderColor: fill }]}>
+          <View style={[styles.ring, { borderColor: border }]}>
+            <IconTile icon={icon} tone={tone} size={64} isRound />
+          </View>
         </View>
-      </View>
+      )}
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -50,7 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.sm,
   },
   ring: { padding: 10, borderWidth: 1, borderRadius: radius.round },
   title: { marginTop: spacing.sm },

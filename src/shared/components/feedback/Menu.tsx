@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme';
+import { spacing, touchTarget } from '../../../theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ItemSummary } from '../ui/ItemSummary';
 import { Touchable } from '../ui/Touchable';
@@ -37,5 +37,5 @@ export function Menu({ title, items, onClose }: MenuOptions & { onClose(): void 
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.sm },
+  row: { justifyContent: 'center', minHeight: touchTarget.large, paddingVertical: spacing.sm },
 });

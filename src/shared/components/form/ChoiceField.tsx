@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Row } from '../layout/Row';
 import { Chip } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
@@ -17,6 +18,7 @@ interface ChoiceFieldProps<Value> extends FieldProps {
   /** If set, tapping the selected chip calls this. */
   onClear?(): void;
   isLarge?: boolean;
+  chipStyle?: StyleProp<ViewStyle>;
 }
 
 /** One choice among chips. */
@@ -26,6 +28,7 @@ export function ChoiceField<Value>({
   onChange,
   onClear,
   isLarge,
+  chipStyle,
   ...fieldProps
 }: ChoiceFieldProps<Value>): ReactElement {
   return (
@@ -39,6 +42,7 @@ export function ChoiceField<Value>({
             isLarge={isLarge}
             isSelected={option.value === value}
             onPress={() => (option.value === value ? onClear?.() : onChange(option.value))}
+            style={chipStyle}
           />
         ))}
       </Row>

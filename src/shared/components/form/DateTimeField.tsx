@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { usePlatform } from '../../platform/usePlatform';
 import { useClock } from '../../utils/clock';
 import { formatInstant } from '../../utils/date.utils';
 import { Row } from '../layout/Row';
 import { Button } from '../ui/Button';
 import { Field, type FieldProps } from './Field';
+
+/** In a narrower window, the date and the time share a row only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 interface DateTimeFieldProps extends FieldProps {
   value: Date | null;
@@ -27,6 +30,7 @@ export function DateTimeField({
   const clock = useClock();
   const { DateTimePicker } = usePlatform();
   const [picker, setPicker] = useState<{ mode: 'date' | 'time'; value: Date } | null>(null);
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS || !hasTime;
   const { label } = fieldProps;
   const dateText = value ? formatInstant(value, 'date', timeZone) : t('dateTime.chooseDate');
   const timeText = value && hasTime ? formatInstant(value, 'timeWithZone', timeZone) : null;
@@ -42,7 +46,7 @@ export function DateTimeField({
         <Button
           variant="secondary"
           isCompact
-          icon="calendar-outline"
+          icon={hasIcons ? 'calendar-outline' : undefined}
           label={dateText}
           accessibilityLabel={t('dateTime.changeDate', { label, value: dateText })}
           onPress={() => openPicker('date')}
@@ -52,7 +56,7 @@ export function DateTimeField({
           <Button
             variant="secondary"
             isCompact
-            icon="time-outline"
+            icon={hasIcons ? 'time-outline' : undefined}
             label={timeText}
             accessibilityLabel={t('dateTime.changeTime', { label, value: timeText })}
             onPress={() => openPicker('time')}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme';
+import { maxFontScale, spacing } from '../../../theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -26,12 +26,16 @@ export function Field({
   useAnnouncement(error);
   return (
     <View style={styles.field}>
-      <View style={styles.line}>
+      <View style={styles.labelLine}>
         <AppText variant="detailStrong" style={styles.text}>
           {label}
         </AppText>
         {isOptional && (
-          <AppText variant="detail" color="textSecondary">
+          <AppText
+            variant="detail"
+            color="textSecondary"
+            maxFontSizeMultiplier={maxFontScale.chrome}
+          >
             {t('optional')}
           </AppText>
         )}
@@ -56,6 +60,7 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  labelLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   line: { flexDirection: 'row', gap: spacing.xs },
   text: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { maxFontScale } from '../../../theme';
 import { IconButton } from '../ui/IconButton';
 import { InputBox } from './InputBox';
 
@@ -17,6 +18,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       role="searchbox"
       aria-label={props.placeholder}
       icon="search-outline"
+      maxFontSizeMultiplier={maxFontScale.chrome}
       autoCorrect={false}
       returnKeyType="search"
       trailing={

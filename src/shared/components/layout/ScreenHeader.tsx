@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, maxFontScale, spacing, touchTarget, useTheme } from '../../../theme';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { AppText } from '../ui/AppText';
 import { BackButton } from './BackButton';
 import { FocusedStatusBar } from './FocusedStatusBar';
@@ -26,7 +27,7 @@ export function ScreenHeader({
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const lineProps = {
     isCentered: true,
-    numberOfLines: 1,
+    numberOfLines: useIsTextLarge() ? 2 : 1,
     maxFontSizeMultiplier: maxFontScale.chrome,
   };
   return (

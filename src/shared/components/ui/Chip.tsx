@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { createThemedStyles, radius, spacing, touchTarget } from '../../../theme';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { createThemedStyles, spacing, touchTarget } from '../../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -12,6 +12,7 @@ interface ChipProps {
   isSelected?: boolean;
   isLarge?: boolean;
   onPress(): void;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -21,6 +22,7 @@ export function Chip({
   isSelected,
   isLarge,
   onPress,
+  style,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
@@ -30,7 +32,7 @@ export function Chip({
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, isLarge && styles.large, isSelected && styles.selected]}
+      style={[styles.chip, isLarge && styles.large, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText variant="detailStrong" color={color} numberOfLines={2} style={styles.label}>
@@ -51,9 +53,10 @@ const useStyles = createThemedStyles(({ colors }) =>
       maxWidth: 256,
       minHeight: touchTarget.standard,
       paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.xs,
       borderWidth: 1,
       borderColor: colors.controlBorder,
-      borderRadius: radius.round,
+      borderRadius: touchTarget.large / 2,
       backgroundColor: colors.surface,
     },
     large: { minHeight: touchTarget.large },

@@ -1,9 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, type ColorName, type Tone } from '../../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+
+/** At the default text size. The badge wraps if the text would otherwise be narrower. */
+const MIN_TEXT_WIDTH = 120;
+/** At the default text size. In a narrower window, icons on both sides would split long words. */
+const MIN_WIDTH_FOR_ICONS = 220;
 
 export interface ItemSummaryProps {
   title: string;
@@ -33,12 +38,15 @@ export function ItemSummary({
   trailing,
   hasChevron,
 }: ItemSummaryProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = MIN_TEXT_WIDTH * fontScale;
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ICONS;
   return (
     <View style={styles.row}>
       {leading}
-      {icon && <IconTile icon={icon} tone={iconTone} />}
+      {icon && !isNarrow && <IconTile icon={icon} tone={iconTone} />}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis }]}>
           <AppText variant="bodyStrong" color={titleColor}>
             {title}
           </AppText>
@@ -51,7 +59,9 @@ export function ItemSummary({
         {badge}
       </View>
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" size={18} color="placeholder" />}
+      {hasChevron && !(isNarrow && leading) && (
+        <Icon name="chevron-forward" size={18} color="placeholder" />
+      )}
     </View>
   );
 }
@@ -67,5 +77,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   // With flexShrink, Yoga would ignore the basis, and the badge would never wrap.
-  text: { flexGrow: 1, maxWidth: '100%', flexBasis: 120 },
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Tone } from '../../../theme';
+import { maxFontScale, spacing, type Tone } from '../../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Card } from './Card';
@@ -12,6 +12,8 @@ interface NoticeProps {
   title?: string;
   message?: string;
   action?: ButtonAction;
+  /** Limits the text size, for a notice in a bar that does not scroll. */
+  isFixed?: boolean;
   children?: ReactNode;
 }
 
@@ -22,21 +24,25 @@ export function Notice({
   title,
   message,
   action,
+  isFixed,
   children,
 }: NoticeProps): ReactElement {
-  const textTone = tone === 'alert' ? tone : undefined;
+  const textProps = {
+    tone: tone === 'alert' ? tone : undefined,
+    maxFontSizeMultiplier: isFixed ? maxFontScale.chrome : maxFontScale.content,
+  };
   return (
     <Card tone={tone}>
       <View accessible aria-live="polite" style={styles.row}>
         <Icon name={icon} size={22} tone={tone} />
         <View style={styles.text}>
           {title ? (
-            <AppText variant="bodyStrong" tone={textTone}>
+            <AppText variant="bodyStrong" {...textProps}>
               {title}
             </AppText>
           ) : null}
           {message ? (
-            <AppText variant={title ? 'detail' : 'body'} tone={textTone}>
+            <AppText variant={title ? 'detail' : 'body'} {...textProps}>
               {message}
             </AppText>
           ) : null}

@@ -32,7 +32,10 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 5,
+    // Gives every single digit the same width.
+    minWidth: 30,
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: 5,

@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    maxWidth: '100%',
     marginTop: spacing.sm,
   },
   title: { flexShrink: 1, textTransform: 'uppercase', letterSpacing: 0.6 },
