@@ -9,10 +9,12 @@ import { rasterizeSvg } from '../standIns/photos';
 import { loadContractorSample } from './contractorSample';
 import type { SampleContext } from './sampleContext';
 import { loadStandardSample } from './standardSample';
+import { loadSyncedSample } from './syncedSample';
 
 const SAMPLE_LOADERS: Record<string, (sample: SampleContext) => Promise<unknown>> = {
   empty: async () => {},
   standard: loadStandardSample,
+  synced: loadSyncedSample,
   contractor: sample =>
     loadContractorSample(sample, { unitCount: 62, entryCount: 4, activeEntryCount: 4 }),
   usual: sample =>

@@ -15,6 +15,7 @@ test('audit wizard', async ({ phone }) => {
     await phone.tapControl(/^(Next|See result)$/);
   }
   await captureScreen(phone, 'audit-result');
+  await captureScreen(phone, 'audit-factors', phone.getText('Contributing factors'));
 });
 
 test('audit history', async ({ phone }) => {

@@ -7,13 +7,13 @@ test('photo of a log entry', async ({ phone }) => {
   await phone.tapControl('Spot fire');
   await phone.tapControl('Take photo');
   await phone.expectText('Camera is off for Emberlog');
-  await captureScreen(phone, 'photo-camera-denied');
+  await captureScreen(phone, 'photo-camera-denied', phone.getText('Photo'));
   await phone.simulateConditions({ isCameraDenied: false });
   await phone.tapControl('Take photo');
   await captureScreen(phone, 'photo-camera');
   await phone.tapControl('Capture');
   await phone.expectText('Retake');
-  await captureScreen(phone, 'photo-attached');
+  await captureScreen(phone, 'photo-attached', phone.getText('Photo'));
   await phone.tapControl('View photo');
   await captureScreen(phone, 'photo-expanded');
 });

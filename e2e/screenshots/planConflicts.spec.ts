@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, keepToastsOpen } from '../support/captureScreen';
 import { createDraftPlan } from '../support/planSteps';
 import { test } from '../support/serverFixtures';
 import { addUnit, EMAIL } from '../support/syncSteps';
@@ -43,6 +43,7 @@ test('a Draft that two phones edit', async ({ phone, secondPhone, server, signIn
 
   await phone.tapControl(/^Objectives,/);
   await phone.expectText('Next section');
+  await keepToastsOpen(phone);
   await phone.simulateConditions({ failingTable: 'plans' });
   await typeObjectives(phone, 'Set back the fescue and the sericea.');
   await phone.expectText('Try again');

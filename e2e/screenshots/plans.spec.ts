@@ -1,13 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { createDraftPlan, drawSignature, fillDraftPlan } from '../support/planSteps';
-
-async function scrollToText(phone, text) {
-  await phone
-    .getText(text)
-    .first()
-    .evaluate(element => element.scrollIntoView());
-}
+import { addUnit } from '../support/syncSteps';
 
 async function openLongleafPlans(phone) {
   await phone.launchApp({ sample: 'standard' });
@@ -21,22 +15,37 @@ test('plan list and Final plan', async ({ phone }) => {
   await phone.tapControl(/^Dormant burn.*Final/);
   await phone.expectText('Final and locked');
   await captureScreen(phone, 'plan-final');
-  await scrollToText(phone, 'Objectives');
-  await captureScreen(phone, 'plan-final-contacts');
-  await scrollToText(phone, 'Ignition sequence');
-  await captureScreen(phone, 'plan-final-ignition');
-  await scrollToText(phone, 'Signatures');
-  await captureScreen(phone, 'plan-final-signatures');
+  await captureScreen(phone, 'plan-final-contacts', phone.getText('Objectives'));
+  await captureScreen(phone, 'plan-final-ignition', phone.getText('Ignition sequence'));
+  await captureScreen(phone, 'plan-final-signatures', phone.getText('Signatures'));
 });
 
 test('duplicating a plan', async ({ phone }) => {
   await openLongleafPlans(phone);
   await phone.tapControl(/^Dormant burn.*Archived/);
+  await phone.expectText('Archived and locked');
+  await captureScreen(phone, 'plan-archived');
   await phone.tapControl('Duplicate');
   await captureScreen(phone, 'plan-duplicate');
   await phone.tapControl('For another unit');
   await phone.expectText('Creek Bottom');
   await captureScreen(phone, 'plan-duplicate-units');
+  await phone.getControl(/Search/, 'searchbox').fill('prairie');
+  await phone.expectText('No matching units');
+  await captureScreen(phone, 'plan-duplicate-no-match');
+});
+
+test('duplicating a plan without another unit', async ({ phone }) => {
+  await phone.launchApp({ sample: 'empty' });
+  await addUnit(phone, 'North Pasture');
+  await phone.openUnitTab('Plans', 'North Pasture');
+  await createDraftPlan(phone);
+  await phone.tapControl('More actions');
+  await captureScreen(phone, 'plan-menu');
+  await phone.tapControl('Duplicate');
+  await phone.tapControl('For another unit');
+  await phone.expectText('No other units');
+  await captureScreen(phone, 'plan-duplicate-empty');
 });
 
 test('editing a Draft', async ({ phone }) => {
@@ -62,8 +71,7 @@ test('editing a Draft', async ({ phone }) => {
   await phone.fillField('Maximum gust', '250');
   await captureScreen(phone, 'plan-section-prescription');
   await phone.fillField('Maximum gust', '25');
-  await scrollToText(phone, 'Wind height');
-  await captureScreen(phone, 'plan-section-wind');
+  await captureScreen(phone, 'plan-section-wind', phone.getText('Wind height'));
   await phone.tapControl('Done');
   await phone.tapControl('Finalize');
   await phone.expectText('Fix 2 things to finalize');

@@ -1,6 +1,6 @@
 import { SPECIES_DRAWINGS } from '../../dev/sampleData/speciesDrawings';
 import { FAKE_SUGGESTIONS } from '../../test/fakeIdentification';
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, keepToastsOpen } from '../support/captureScreen';
 import type { Phone } from '../support/phone';
 import { test } from '../support/serverFixtures';
 
@@ -60,8 +60,22 @@ test('empty stewardship lists and a new tree', async ({ phone }) => {
   await captureState(phone, 'DBH is required', 'trees-errors');
   await phone.tapControl('Post oak');
   await phone.fillField('DBH', '14');
+  await keepToastsOpen(phone);
   await phone.tapControl('Save and add another');
   await captureState(phone, 'Post oak saved', 'trees-add-another');
+});
+
+test('new and deleted water observations', async ({ phone }) => {
+  await phone.launchApp({ sample: 'standard' });
+  await phone.openUnitTab('Stewardship', 'North Pasture');
+  await phone.tapControl('Water', 'radio');
+  await phone.tapControl('Add observation');
+  await captureState(phone, 'Observed', 'water-new');
+  await phone.tapControl('Close');
+  await phone.tapControl(/Pond/);
+  await keepToastsOpen(phone);
+  await phone.tapControl('Delete water observation');
+  await captureState(phone, 'Undo', 'water-deleted');
 });
 
 test('species entry without an account', async ({ phone }) => {
@@ -108,6 +122,5 @@ test('species identification', async ({ phone, server, signIn }) => {
   await captureState(phone, 'Looking for a match', 'species-identifying');
   sendReply({ json: { suggestions: FAKE_SUGGESTIONS.plant } });
   await captureState(phone, '87% match', 'species-suggestion');
-  await phone.getText(/wiregrass/).scrollIntoViewIfNeeded();
-  await captureState(phone, /wiregrass/, 'species-suggestion-scrolled');
+  await captureScreen(phone, 'stewardship-species-suggestion-scrolled', phone.getText(/wiregrass/));
 });

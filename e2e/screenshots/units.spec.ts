@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/captureScreen';
+import { captureScreen, keepToastsOpen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
 test('first launch', async ({ phone }) => {
@@ -43,8 +43,7 @@ test('unit editor', async ({ phone }) => {
   await phone.expectText('Acres must be greater than 0');
   await captureScreen(phone, 'unit-editor-errors');
   await phone.tapControl('My location');
-  await phone.getControl('Coordinates', 'textbox').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'unit-editor-location-denied');
+  await captureScreen(phone, 'unit-editor-location-denied', phone.getText('Center point'));
   await phone.tapControl('Place pin');
   await phone.tapControl('Map', 'img');
   await captureScreen(phone, 'unit-editor-map');
@@ -58,6 +57,7 @@ test('failed save', async ({ phone }) => {
   await phone.tapControl('New unit');
   await phone.fillField('Name', 'North Pasture');
   await phone.fillField('Acres', '40');
+  await keepToastsOpen(phone);
   await phone.simulateConditions({ failingTable: 'units' });
   await phone.tapControl('Save unit');
   await expect(phone.page.getByRole('status')).toBeVisible();
@@ -75,11 +75,24 @@ test('unit detail', async ({ phone }) => {
   await phone.tapControl('Delete unit');
   await phone.expectText('Delete Longleaf Block 4?');
   await captureScreen(phone, 'unit-delete');
+  await keepToastsOpen(phone);
   await phone.tapControl('Delete unit');
   await phone.expectText('Undo');
   await captureScreen(phone, 'unit-deleted');
-  await phone.tapControl('Undo');
+});
+
+test('80-character unit name', async ({ phone }) => {
+  await phone.launchApp({ sample: 'standard' });
+  await captureScreen(phone, 'home-long-name', phone.getControl(/^Upper Blackwater/));
   await phone.tapControl(/^Upper Blackwater/);
   await phone.expectText('12,480.5 acres');
   await captureScreen(phone, 'unit-long-name');
+  await phone.tapControl('More actions');
+  await phone.tapControl('Delete unit');
+  await phone.expectText(/^Delete Upper Blackwater/);
+  await captureScreen(phone, 'unit-long-name-delete');
+  await keepToastsOpen(phone);
+  await phone.tapControl('Delete unit');
+  await phone.expectText('Undo');
+  await captureScreen(phone, 'unit-long-name-deleted');
 });

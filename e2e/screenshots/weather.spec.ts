@@ -82,8 +82,7 @@ test('burn windows', async ({ phone, server }) => {
   await phone.tapControl('Previous hour');
   await captureState(phone, 'Transport wind', 'windows-hour');
   await phone.tapControl('Night', 'radio');
-  await phone.getText(/^National Weather Service/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'windows-night');
+  await captureScreen(phone, 'windows-night', phone.getText(/^National Weather Service/));
 
   await phone.launchApp({ isOffline: true });
   await openBurnWindows(phone, 'Longleaf Block 4');

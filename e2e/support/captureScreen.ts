@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
+import { resetTextScale, setTextScale, setWindowFontScale } from './fontScale';
 import type { Phone } from './phone';
 
 // The last variant is the default one, so a test continues in the state in which it began.
@@ -10,7 +11,10 @@ const VARIANTS = [
   { colorScheme: 'light', width: 390, height: 844 },
 ] as const;
 
+const LARGE_TEXT_VARIANT = { fontScale: 2, width: 320, height: 640 };
+
 const STABLE_FRAME_COUNT = 4;
+const MIN_TOAST_DURATION_MS = 2000;
 
 /** Waits until the markup has stopped changing, which also ends JavaScript animations. */
 async function waitForStableMarkup({ page }: Phone) {
@@ -36,15 +40,52 @@ async function listSeriousViolations({ page }: Phone) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)} ${nodes[0].failureSummary}`);
 }
 
-/** Saves the screen as screenshots/<scheme>-<width>/<name>.png, and checks it with axe-core. */
-export async function captureScreen(phone: Phone, name: string) {
+async function saveScreenshot({ page }: Phone, fileName: string, scrollTarget?: Locator) {
+  await scrollTarget?.first().evaluate(element => element.scrollIntoView());
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
+}
+
+async function captureLargeText(phone: Phone, name: string, scrollTarget?: Locator) {
+  const { page } = phone;
+  const originalViewport = page.viewportSize();
+  const { fontScale, width, height } = LARGE_TEXT_VARIANT;
+  await page.setViewportSize({ width, height });
+  await waitForStableMarkup(phone);
+  await setWindowFontScale(page, fontScale);
+  // A virtualized list mounts other rows when its row heights change.
+  do {
+    await waitForStableMarkup(phone);
+  } while ((await setTextScale(page, fontScale)) > 0);
+  await saveScreenshot(phone, `large-text-${width}/${name}`, scrollTarget);
+  await resetTextScale(page);
+  await page.setViewportSize(originalViewport);
+  await waitForStableMarkup(phone);
+}
+
+/**
+ * Saves the screen as screenshots/<variant>/<name>.png, and checks it with axe-core. In each variant,
+ * it first scrolls `scrollTarget` to the top.
+ */
+export async function captureScreen(phone: Phone, name: string, scrollTarget?: Locator) {
   for (const { colorScheme, width, height } of VARIANTS) {
     await phone.page.emulateMedia({ colorScheme });
     await phone.page.setViewportSize({ width, height });
     await waitForStableMarkup(phone);
-    await phone.page.screenshot({ path: `screenshots/${colorScheme}-${width}/${name}.png` });
+    await saveScreenshot(phone, `${colorScheme}-${width}/${name}`, scrollTarget);
     if (width === 390) {
       expect.soft(await listSeriousViolations(phone), `${name}, ${colorScheme}`).toEqual([]);
     }
   }
+  await captureLargeText(phone, name, scrollTarget);
+}
+
+/** Until the next launch, drops each new timer that could close a toast during its capture. */
+export async function keepToastsOpen({ page }: Phone) {
+  await page.evaluate(minDelayMs => {
+    const setTimer = window.setTimeout;
+    Object.assign(window, {
+      setTimeout: (callback: () => void, delayMs = 0) =>
+        delayMs < minDelayMs ? setTimer(callback, delayMs) : 0,
+    });
+  }, MIN_TOAST_DURATION_MS);
 }
