@@ -17,10 +17,14 @@ import {
 import { createTestUnit } from '../../test/testDevice';
 
 const SEEDS = [1, 2, 3, 4];
+const RESTORE_SEEDS = [3, 5, 7];
+/** In each cycle of steps, the server loses those between the backup and the restore. */
+const RESTORE_CYCLE = { stepCount: 100, backupIndex: 20, restoreIndex: 60 };
 const STEP_COUNT = 300;
 const START_TIMES = ['2027-01-09T16:00:00Z', '2028-01-09T16:00:00Z', '2027-01-06T09:00:00Z'];
 
 const fixture = setUpRealServer();
+let backup;
 
 /** Returns a record of a visible unit, chosen by the step's `choice`, if there is one. */
 async function chooseRecord({ device, choice }, table, status = null) {
@@ -153,10 +157,20 @@ async function addUnreliableDevice(startTime) {
   return device;
 }
 
+async function runRestoreCycle(stepIndex) {
+  const cycleIndex = stepIndex % RESTORE_CYCLE.stepCount;
+  if (cycleIndex === RESTORE_CYCLE.backupIndex) {
+    backup = await fixture.server.createBackup();
+  } else if (cycleIndex === RESTORE_CYCLE.restoreIndex) {
+    await fixture.server.restoreBackup(backup);
+  }
+}
+
 /** Returns the results of the steps, by action name. */
-async function runSteps(devices, seed) {
+async function runSteps(devices, seed, beforeStep) {
   const results = Object.fromEntries(Object.keys(ACTIONS).map(name => [name, []]));
   for (const [index, { name, deviceIndex, choice }] of generateSteps(seed).entries()) {
+    await beforeStep?.(index);
     const { target, run } = ACTIONS[name];
     const step = { device: devices[deviceIndex], choice, marker: `[${index}]` };
     step.device.clock.advanceTime(20);
@@ -168,13 +182,20 @@ async function runSteps(devices, seed) {
   return results;
 }
 
-test.each(SEEDS)('three devices converge and lose nothing, seed %d', async seed => {
+test.each([
+  ...SEEDS.map(seed => ({ seed, title: `seed ${seed}` })),
+  ...RESTORE_SEEDS.map(seed => ({
+    seed,
+    title: `seed ${seed} with server restores`,
+    beforeStep: runRestoreCycle,
+  })),
+])('three devices converge and lose nothing, $title', async ({ seed, beforeStep }) => {
   const devices = [];
   for (const startTime of START_TIMES) {
     devices.push(await addUnreliableDevice(startTime));
   }
 
-  const results = await runSteps(devices, seed);
+  const results = await runSteps(devices, seed, beforeStep);
   devices.forEach(device => (device.responsesUntilLoss = Infinity));
   await syncDevicesInOrder(...devices, ...devices);
 

@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { createTestAudit } from '../../test/auditHelpers';
 import { completeTestBurn, createTestBurn } from '../../test/burnHelpers';
 import { readAllRecords, setUpRealServer } from '../../test/integrationHelpers';
@@ -157,6 +158,17 @@ describe.each(['A', 'B'])('when %s syncs first after the restore', firstName => 
     const { plans } = await restoreAndSync();
 
     expect(plans.map(plan => plan.title).sort()).toEqual(['Lost', 'Pending']);
+  });
+
+  test('B’s losing edit survives although B did not pull its conflict copy', async () => {
+    await finalizeTestDraft(deviceA, draft);
+    await updateTestDraft(deviceB, draft.id, { title: 'Edited on B' });
+    jest.spyOn(deviceB.apiClient, 'get').mockRejectedValueOnce(new AxiosError('Network Error'));
+    await syncDevicesInOrder(deviceA, deviceB);
+
+    const { plans } = await restoreAndSync();
+
+    expect(plans.map(plan => plan.title).sort()).toEqual(['Edited on B', draft.title]);
   });
 
   test('A’s lost deletion of a unit stands against B’s outdated records', async () => {

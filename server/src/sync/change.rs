@@ -63,7 +63,8 @@ type RawMember = Option<Box<RawValue>>;
 
 pub struct ValidChange {
     pub base_cursor: Cursor,
-    /// The cursor of `originalCheckpoint`.
+    /// The cursor of `originalCheckpoint`, if the device had pulled up to it. Otherwise the device
+    /// may lack a lost conflict copy, so the change counts as an edit, which creates that copy again.
     pub original_cursor: Option<Cursor>,
     pub record: Record,
 }
@@ -97,13 +98,16 @@ fn validate_change(change: RawChange) -> Result<ValidChange, ValidationError> {
     let base_cursor: Option<Cursor> = parse_member("baseCursor", &change.base_cursor)?;
     let original_checkpoint: Option<Checkpoint> =
         parse_member("originalCheckpoint", &change.original_checkpoint)?;
-    let original_cursor = original_checkpoint.map(|checkpoint| checkpoint.cursor);
+    let base_cursor = base_cursor.unwrap_or(Cursor::START);
+    let original_cursor = original_checkpoint
+        .map(|checkpoint| checkpoint.cursor)
+        .filter(|&cursor| cursor == base_cursor);
     let record = validate_record(table, get_json_text(&change.record))?;
     if operation != Operation::for_record(&record) {
         return Err(ValidationError::new("op", "contradicts record.deleted"));
     }
     Ok(ValidChange {
-        base_cursor: original_cursor.or(base_cursor).unwrap_or(Cursor::START),
+        base_cursor,
         original_cursor,
         record,
     })

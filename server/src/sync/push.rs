@@ -10,6 +10,7 @@ use super::change::{PushChange, RawChange, ValidChange, validate_changes};
 use super::checkpoint::{Checkpoint, renew_checkpoint};
 use super::push_result::{Outcome, PushResult};
 use super::store::{StoredByteCounter, read_versions, write_versions};
+use super::version::{PulledChange, StoredVersion};
 use super::{lock_account, notify_change};
 use crate::auth::Session;
 use crate::error::{ApiError, ApiResult, ErrorResponse};
@@ -31,9 +32,13 @@ pub struct PushRequest {
 }
 
 #[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct PushResponse {
     /// One result per change, in the same order.
     results: Vec<PushResult>,
+    /// The conflict copies, merged burns and notes that preserve the losing versions.
+    #[serde(skip_serializing_if = "Vec::is_empty")]
+    generated_changes: Vec<PulledChange>,
     /// An opaque token. Store it with this response, and send it with the next push or pull.
     #[schema(value_type = String)]
     checkpoint: Checkpoint,
@@ -72,7 +77,7 @@ pub async fn push_changes(
     let changes = validate_changes(changes).await?;
 
     let mut transaction = state.pool.begin().await?;
-    let outcomes = apply_changes(&mut transaction, session, changes).await?;
+    let (outcomes, new_versions) = apply_changes(&mut transaction, session, changes).await?;
     let checkpoint = renew_checkpoint(&mut transaction, session, checkpoint).await?;
     transaction.commit().await?;
     notify_change(state.pool, session.account_id);
@@ -82,17 +87,24 @@ pub async fn push_changes(
         .zip(outcomes)
         .map(|(change_id, outcome)| PushResult::new(change_id, outcome))
         .collect();
+    let generated_changes = new_versions
+        .into_iter()
+        .filter(|version| version.session_id.is_none())
+        .map(PulledChange::from)
+        .collect();
     Ok(Json(PushResponse {
         results,
+        generated_changes,
         checkpoint,
     }))
 }
 
+/// Returns the outcome of each change, and the new versions.
 async fn apply_changes(
     connection: &mut PgConnection,
     session: Session,
     changes: Vec<Result<ValidChange, ValidationError>>,
-) -> ApiResult<Vec<Outcome>> {
+) -> ApiResult<(Vec<Outcome>, Vec<StoredVersion>)> {
     let account_id = session.account_id;
     let cursor = lock_account(connection, account_id)
         .await?
@@ -126,5 +138,5 @@ async fn apply_changes(
     if !new_versions.is_empty() {
         write_versions(connection, account_id, &new_versions, &stored_ids).await?;
     }
-    Ok(outcomes)
+    Ok((outcomes, new_versions))
 }

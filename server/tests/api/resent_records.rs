@@ -103,6 +103,21 @@ async fn edit_with_a_base_cursor_from_after_the_restore_keeps_the_resent_version
 }
 
 #[tokio::test]
+async fn version_from_a_device_that_had_not_pulled_to_its_checkpoint_is_concurrent() {
+    let app = TestApp::spawn().await;
+    let unit = create_unit();
+    app.sign_in(EMAIL).await.push_record("units", &unit).await;
+    let (phone, tablet) = sign_in_two_devices(&app).await;
+    let (earlier, later) = create_draft_versions(&unit);
+    tablet.resend_record("plans", &earlier).await;
+    phone.device.cursor.take();
+
+    phone.resend_record("plans", &later).await;
+
+    assert_eq!(phone.list_conflict_copy_titles().await, ["Earlier"]);
+}
+
+#[tokio::test]
 async fn resent_child_does_not_cancel_a_resent_deletion() {
     let app = TestApp::spawn().await;
     let (phone, tablet) = sign_in_two_devices(&app).await;

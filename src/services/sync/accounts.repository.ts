@@ -85,11 +85,7 @@ async function clearReceipts(transaction: Database, unitIds: string[]): Promise<
 }
 
 /** Makes the records of a deleted account local-only and pending, without receipts. */
-export async function detachAccount(
-  context: WriteContext,
-  accountId: string,
-  originalCheckpoint: string | null = null,
-): Promise<void> {
+export async function detachAccount(context: WriteContext, accountId: string): Promise<void> {
   const { transaction } = context;
   const unitIds = await deleteAccountRow(context, accountId);
   await transaction
@@ -98,7 +94,7 @@ export async function detachAccount(
     .where('id', 'in', selectIds(unitIds))
     .execute();
   await clearReceipts(transaction, unitIds);
-  await enqueueWholeUnits(context, unitIds, originalCheckpoint);
+  await enqueueWholeUnits(context, unitIds);
 }
 
 /**
@@ -164,12 +160,12 @@ export async function activateAccount(
   // The address has a new id if its account was deleted, or was missing from a restored backup.
   const deletedAccount = await transaction
     .selectFrom('accounts')
-    .select(['id', 'checkpoint'])
+    .select('id')
     .where('email', '=', email)
     .where('id', '!=', id)
     .executeTakeFirst();
   if (deletedAccount) {
-    await detachAccount(context, deletedAccount.id, deletedAccount.checkpoint);
+    await detachAccount(context, deletedAccount.id);
   }
 
   await hideCurrentAccount(context);

@@ -1,9 +1,14 @@
 import { HttpStatusCode } from 'axios';
-import { sendChanges, type PushChange, type PushResult } from '../api/endpoints/sync.api';
+import {
+  sendChanges,
+  type PulledChange,
+  type PushChange,
+  type PushResult,
+} from '../api/endpoints/sync.api';
 import { getHttpStatus } from '../api/httpStatus';
 import { getAccount } from './accounts.repository';
 import { readBatch, type BatchItem } from './pushBatch';
-import { applyPushResults } from './pushResults';
+import { applyPushResults, storeGeneratedChanges } from './pushResults';
 import { writeInSession, type SyncContext } from './syncContext';
 
 /** Halves a request that the server or a proxy finds too large, down to a single change. */
@@ -36,12 +41,15 @@ async function sendChangesWithinLimit(
 export async function pushChanges(sync: SyncContext, includesRejected: boolean): Promise<void> {
   const { store, apiClient, accountId, signal } = sync;
   let { checkpoint } = await getAccount(store.database, accountId);
+  // Stored with the results, so that a losing version is never on the server alone.
+  const unsavedGeneratedChanges: PulledChange[] = [];
   let pendingSave = Promise.resolve();
 
   async function sendRequest(changes: PushChange[]): Promise<PushResult[]> {
     const response = await sendChanges(apiClient, { changes, checkpoint }, signal);
     // A server that was rolled back to release 1.0 sends none. It checks this one after its upgrade.
     checkpoint = response.checkpoint ?? checkpoint;
+    unsavedGeneratedChanges.push(...(response.generatedChanges ?? []));
     return response.results;
   }
 
@@ -56,8 +64,10 @@ export async function pushChanges(sync: SyncContext, includesRejected: boolean):
   }
 
   function saveResults(sentBatch: BatchItem[], results: PushResult[]): Promise<void> {
+    const generatedChanges = unsavedGeneratedChanges.splice(0);
     return writeInSession(sync, async context => {
       await applyPushResults(context, accountId, sentBatch, results);
+      await storeGeneratedChanges(context, accountId, generatedChanges);
       await context.transaction
         .updateTable('accounts')
         .set({ checkpoint })

@@ -111,3 +111,16 @@ export async function applyPushResults(
   }
   context.changedTables.add('syncQueue');
 }
+
+/** Skips a conflict copy that this device has: the server repeats it without its later edits. */
+export async function storeGeneratedChanges(
+  context: WriteContext,
+  accountId: string,
+  changes: PulledChange[],
+): Promise<void> {
+  for (const change of changes) {
+    if (!(await findRecord(context.transaction, 'plans', change.recordId))) {
+      await storeServerVersions(context, accountId, [change]);
+    }
+  }
+}

@@ -76,12 +76,8 @@ export async function enqueueUnitRecords(
 }
 
 /** Enqueues the units with all of their records and photo files, for a server that may lack them. */
-export async function enqueueWholeUnits(
-  context: WriteContext,
-  unitIds: string[],
-  originalCheckpoint: string | null = null,
-): Promise<void> {
-  await enqueueUnitRecords(context, unitIds, originalCheckpoint);
+export async function enqueueWholeUnits(context: WriteContext, unitIds: string[]): Promise<void> {
+  await enqueueUnitRecords(context, unitIds, null);
   await markPhotosPending(context, 'unitId', unitIds);
 }
 
