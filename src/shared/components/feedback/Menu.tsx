@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, touchTarget } from '../../../theme';
+import { spacing } from '../../../theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { IconTile } from '../ui/IconTile';
 import { ItemSummary } from '../ui/ItemSummary';
 import { Touchable } from '../ui/Touchable';
 import { BottomSheet } from './BottomSheet';
@@ -15,8 +16,8 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose(): void }): ReactE
   return (
     <Touchable aria-label={item.label} onPress={runAction} style={styles.row}>
       <ItemSummary
-        icon={item.icon}
-        iconTone={item.tone ?? 'neutral'}
+        // Unlike `icon`, `leading` stays with large text, where it sets the rows apart from the title.
+        leading={<IconTile icon={item.icon} tone={item.tone ?? 'neutral'} />}
         title={item.label}
         subtitle={item.description}
       />
@@ -37,5 +38,5 @@ export function Menu({ title, items, onClose }: MenuOptions & { onClose(): void 
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', minHeight: touchTarget.large, paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.sm },
 });
