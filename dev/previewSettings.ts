@@ -4,6 +4,7 @@ export interface PreviewSettings {
   isWeatherFailing: boolean;
   isLocationDenied: boolean;
   isCameraDenied: boolean;
+  isCameraUnavailable: boolean;
   /** Makes queries on this SQL table never finish, to show loading states. */
   stalledTable: string | null;
   /** Makes queries on this SQL table fail, to show error states. */
@@ -19,6 +20,7 @@ const DEFAULT_SETTINGS: PreviewSettings = {
   isWeatherFailing: false,
   isLocationDenied: false,
   isCameraDenied: false,
+  isCameraUnavailable: false,
   stalledTable: null,
   failingTable: null,
   apiUrl: null,

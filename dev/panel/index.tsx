@@ -9,6 +9,7 @@ const TOGGLES = [
   { key: 'isWeatherFailing', label: 'Weather service fails' },
   { key: 'isLocationDenied', label: 'Location denied' },
   { key: 'isCameraDenied', label: 'Camera denied' },
+  { key: 'isCameraUnavailable', label: 'Camera unavailable' },
 ] as const;
 
 function Panel(): ReactElement {

@@ -8,7 +8,11 @@ test('photo of a log entry', async ({ phone }) => {
   await phone.tapControl('Take photo');
   await phone.expectText('Camera is off for Emberlog');
   await captureScreen(phone, 'photo-camera-denied', phone.getText('Photo'));
-  await phone.simulateConditions({ isCameraDenied: false });
+  await phone.simulateConditions({ isCameraDenied: false, isCameraUnavailable: true });
+  await phone.tapControl('Take photo');
+  await phone.expectText('The camera isn’t available');
+  await captureScreen(phone, 'photo-camera-unavailable', phone.getText('Photo'));
+  await phone.simulateConditions({ isCameraUnavailable: false });
   await phone.tapControl('Take photo');
   await captureScreen(phone, 'photo-camera');
   await phone.tapControl('Capture');

@@ -72,6 +72,11 @@ test('unit detail', async ({ phone }) => {
   await phone.tapControl('Close');
   await phone.tapControl('More actions');
   await captureScreen(phone, 'unit-menu');
+  await phone.tapControl('Edit unit');
+  await phone.expectText('Save unit');
+  await captureScreen(phone, 'unit-editor-filled');
+  await phone.tapControl('Close');
+  await phone.tapControl('More actions');
   await phone.tapControl('Delete unit');
   await phone.expectText('Delete Longleaf Block 4?');
   await captureScreen(phone, 'unit-delete');
