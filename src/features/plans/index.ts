@@ -32,7 +32,7 @@ export { RangeBar } from './prescription/RangeBar';
 export { WindRoseInput } from './prescription/WindRose';
 export type { DraftChanges } from './draft.rules';
 export { getPlanPhotoIds } from './fieldValues';
-export { createPlanListQuery, usePlan, usePlanList } from './hooks/usePlans';
+export { createPlanListQuery, createPlanQuery, usePlan, usePlanList } from './hooks/usePlans';
 export { getPlanDigestContent } from './plans.digest';
 export { formatPlanStatus, formatPlanTitle, formatSignatureRole } from './plans.format';
 export {

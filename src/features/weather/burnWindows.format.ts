@@ -43,6 +43,22 @@ export function formatHourFindings(hour: CheckedHour, units: UnitPreferences): s
   return findings.length > 0 ? findings : [t('windows.statuses.in_rx')];
 }
 
+export interface CellPosition {
+  period: DayPeriod;
+  weekday: string;
+  time: string;
+}
+
+/** Formats as "Wed 2 PM: In Rx", for a screen reader. */
+export function formatCellLabel(
+  { period, weekday, time }: CellPosition,
+  hour: CheckedHour,
+  units: UnitPreferences,
+): string {
+  const findings = formatHourFindings(hour, units).join(', ');
+  return t(`windows.cellLabels.${period}`, { weekday, time, findings });
+}
+
 function formatHourWind(
   { windMph, windDirDeg, check }: CheckedHour,
   windHeight: WindHeight | null,

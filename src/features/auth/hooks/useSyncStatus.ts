@@ -37,11 +37,15 @@ export function useCurrentAccount(): Account | null {
 }
 
 export function useIsRestoring(): boolean {
-  const { data: isRestoring = false } = useRecordQuery({
-    queryKey: ['isRestoring'],
-    tables: ['accounts'],
-    read: async database => (await getCurrentAccount(database))?.isRestoring ?? false,
-  });
+  const { data: isRestoring = false } = useRecordQuery(
+    {
+      queryKey: ['isRestoring'],
+      tables: ['accounts'],
+      read: async database => (await getCurrentAccount(database))?.isRestoring ?? false,
+    },
+    // The usual result then causes no second render of the unit list.
+    { placeholderData: false },
+  );
   return isRestoring;
 }
 

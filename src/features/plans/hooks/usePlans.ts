@@ -26,13 +26,17 @@ export function usePlanList(unitId: string): UseQueryResult<PlanListItem[]> {
   return useFocusedQuery(createPlanListQuery(unitId));
 }
 
-/** The data is null if the plan is missing or deleted. */
-export function usePlan(planId: string): UseQueryResult<PlanRow | null> {
-  return useRecordQuery({
+export function createPlanQuery(planId: string): RecordQuery<PlanRow | null> {
+  return {
     queryKey: ['plan', planId],
     tables: ['plans'],
     read: database => findPlan(database, planId),
-  });
+  };
+}
+
+/** The data is null if the plan is missing or deleted. */
+export function usePlan(planId: string): UseQueryResult<PlanRow | null> {
+  return useRecordQuery(createPlanQuery(planId));
 }
 
 export function createStoredPlanQuery(planId: string): RecordQuery<PlanRow | null> {
@@ -49,11 +53,7 @@ export function useStoredPlan(planId: string): UseQueryResult<PlanRow | null> {
 }
 
 export function createFocusedPlanQuery(planId: string): RecordQuery<PlanRow | null> {
-  return {
-    queryKey: ['focusedPlan', planId],
-    tables: ['plans'],
-    read: database => findPlan(database, planId),
-  };
+  return { ...createPlanQuery(planId), queryKey: ['focusedPlan', planId] };
 }
 
 /** Like `usePlan`, but current only while its screen is focused. */

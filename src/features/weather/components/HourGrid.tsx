@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type Ref } from 'react';
+import { memo, useMemo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Row, SegmentedControl } from '../../../shared/components';
@@ -14,7 +14,7 @@ const COLUMNS_PER_LABEL = 3;
 /** The legend lists any other status only if a row contains it. */
 const COMMON_STATUSES: HourStatus[] = ['in_rx', 'one_out', 'more_out'];
 
-function Legend({ rows }: { rows: GridRow[] }): ReactElement {
+const Legend = memo(({ rows }: { rows: GridRow[] }): ReactElement => {
   const { t } = useTranslation('weather');
   const rowStatuses = rows.flatMap(row => row.columns.flat()).map(hour => hour.status);
   return (
@@ -29,7 +29,7 @@ function Legend({ rows }: { rows: GridRow[] }): ReactElement {
       ))}
     </Row>
   );
-}
+});
 
 interface HourGridProps {
   selection: HourSelection;

@@ -1,12 +1,11 @@
 import { memo, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Touchable } from '../../../shared/components';
-import { useUnitPreferences } from '../../../shared/preferences/unitPreferences';
-import { createThemedStyles, maxFontScale, touchTarget } from '../../../theme';
-import { formatHourFindings, formatRowDate } from '../burnWindows.format';
+import { AppText } from '../../../shared/components';
+import { maxFontScale } from '../../../theme';
+import { formatRowDate } from '../burnWindows.format';
 import type { GridRow } from '../hourGrid.rules';
-import { StatusSwatch } from './StatusSwatch';
+import { HourCell } from './HourCell';
 
 export const DAY_LABEL_WIDTH = 38;
 export const HOUR_COUNT_WIDTH = 30;
@@ -30,8 +29,6 @@ interface HourGridRowProps {
 export const HourGridRow = memo(
   ({ ref, row, columnLabels, selectedStartsAt, onSelectHour }: HourGridRowProps): ReactElement => {
     const { t } = useTranslation('weather');
-    const styles = useStyles();
-    const units = useUnitPreferences();
     const weekday = formatRowDate(row.date, 'weekday');
     const day = `${weekday}, ${formatRowDate(row.date, 'monthDay')}`;
     const count = row.columns.flat().filter(hour => hour.status === 'in_rx').length;
@@ -53,21 +50,15 @@ export const HourGridRow = memo(
         {columnLabels.map((time, columnIndex) => (
           <View key={time} style={styles.column}>
             {row.columns[columnIndex]?.map(hour => (
-              <Touchable
+              <HourCell
                 key={hour.startsAt}
-                role="radio"
-                aria-checked={hour.startsAt === selectedStartsAt}
-                aria-label={t(`windows.cellLabels.${row.period}`, {
-                  weekday,
-                  time,
-                  findings: formatHourFindings(hour, units).join(', '),
-                })}
-                onPress={() => onSelectHour(hour.startsAt)}
-                style={styles.cell}
-              >
-                <StatusSwatch status={hour.status} style={styles.swatch} />
-                {hour.startsAt === selectedStartsAt && <View style={styles.selectionRing} />}
-              </Touchable>
+                hour={hour}
+                period={row.period}
+                weekday={weekday}
+                time={time}
+                isSelected={hour.startsAt === selectedStartsAt}
+                onSelect={onSelectHour}
+              />
             ))}
           </View>
         ))}
@@ -85,24 +76,9 @@ export const HourGridRow = memo(
   },
 );
 
-const useStyles = createThemedStyles(({ colors }) =>
-  StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center' },
-    dayLabel: { width: DAY_LABEL_WIDTH },
-    column: { flex: 1, flexDirection: 'row' },
-    // Padding instead of a gap: every point of the grid selects an hour.
-    cell: { flex: 1, height: touchTarget.standard, paddingHorizontal: 1.5, paddingVertical: 6 },
-    swatch: { flex: 1 },
-    selectionRing: {
-      position: 'absolute',
-      top: 2,
-      bottom: 2,
-      left: -1.5,
-      right: -1.5,
-      borderWidth: 2,
-      borderColor: colors.text,
-      borderRadius: 7,
-    },
-    hourCount: { width: HOUR_COUNT_WIDTH, textAlign: 'right' },
-  }),
-);
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  dayLabel: { width: DAY_LABEL_WIDTH },
+  column: { flex: 1, flexDirection: 'row' },
+  hourCount: { width: HOUR_COUNT_WIDTH, textAlign: 'right' },
+});

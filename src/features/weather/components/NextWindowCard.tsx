@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Plan } from '../../../services/records';
+import { useRecordPrefetch, type Plan } from '../../../services/records';
 import { Card, ItemSummary } from '../../../shared/components';
 import { useNow } from '../../../shared/hooks/useNow';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import type { Coordinates } from '../../../shared/platform/platformServices';
-import { formatPlanTitle } from '../../plans';
+import { createPlanQuery, formatPlanTitle } from '../../plans';
 import { findNextWindow } from '../burnWindows.rules';
 import { useOutlookInput } from '../hooks/useOutlookInput';
 import { formatIssueTime, formatPeriod } from '../weather.format';
@@ -24,6 +24,7 @@ export function NextWindowCard({
 }: NextWindowCardProps): ReactElement {
   const { t } = useTranslation('weather');
   const navigation = useAppNavigation();
+  const prefetchQuery = useRecordPrefetch();
   const now = useNow();
   const { forecast, failure, isOutdated } = useOutlookInput(coordinates, now);
   const nextWindow = useMemo(() => forecast && findNextWindow(plans, forecast), [plans, forecast]);
@@ -43,7 +44,11 @@ export function NextWindowCard({
   }
 
   return (
-    <Card tone={tone} onPress={() => navigation.navigate('BurnWindows', { planId })}>
+    <Card
+      tone={tone}
+      onPressIn={() => prefetchQuery(createPlanQuery(planId))}
+      onPress={() => navigation.navigate('BurnWindows', { planId })}
+    >
       <ItemSummary
         icon="partly-sunny"
         iconTone={tone}

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
 import type { WeatherForecast } from '../../../services/api/endpoints/weather.api';
@@ -38,6 +38,8 @@ export function OutlookView({
   const selection = useHourSelection(outlook, forecast.timeZone);
   const { selectedHour, selectedRow } = selection;
   const { rowRef, scrollProps } = useScrollToRow(selectedRow?.date);
+  // The grid has about 90 controls, so the longest window renders before it.
+  const showsGrid = useDeferredValue(true, false);
   return (
     <>
       <ScrollBody
@@ -53,8 +55,12 @@ export function OutlookView({
       >
         {children}
         <LongestWindowCard outlook={outlook} timeZone={forecast.timeZone} now={now} />
-        <HourGrid selection={selection} selectedRowRef={rowRef} />
-        <Footnote>{t('forecast.source', { time: formatIssueTime(forecast) })}</Footnote>
+        {showsGrid && (
+          <>
+            <HourGrid selection={selection} selectedRowRef={rowRef} />
+            <Footnote>{t('forecast.source', { time: formatIssueTime(forecast) })}</Footnote>
+          </>
+        )}
       </ScrollBody>
       {selectedHour && (
         <HourDetails

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { WeatherObservation } from '../../../services/api/endpoints/weather.api';
@@ -37,57 +37,53 @@ function getWindLineState(check: RxCheck | null): RxState {
 }
 
 /** A station reading checked against the prescription, with its source and age. */
-export function ReadingView({
-  reading,
-  prescription,
-  hasRefreshFailed,
-  now,
-  timeZone,
-}: ReadingViewProps): ReactElement {
-  const { t } = useTranslation('weather');
-  const { speed } = useUnitPreferences();
-  const check = prescription && checkPrescription(prescription, { source: 'live', ...reading });
-  const isStale = isObservationStale(reading, now);
-  const age = formatDuration(getAgeMs(reading.observedAt, now));
-  const height = check?.parameters.wind && formatWindHeight(prescription?.rxWindHeight ?? null);
-  const windDetails = formatWindDetails(reading, check, speed);
-  const windState = getWindLineState(check);
-  const tileProps = { check, isStale };
-  return (
-    <>
-      <RxBanner check={check} isStale={isStale} />
-      <View style={styles.tiles}>
-        <ReadingTile parameter="temperature" reportedValue={reading.tempF} {...tileProps} />
-        <ReadingTile parameter="rh" reportedValue={reading.rh} {...tileProps} />
-        <ReadingTile parameter="wind" reportedValue={reading.windMph} {...tileProps} />
-      </View>
-      <View style={styles.details}>
-        <Row isSpread>
-          <IconLine
-            {...WIND_LINE_APPEARANCE[windState]}
-            text={windDetails}
-            accessibilityLabel={`${windDetails}, ${t(`panel.states.${windState}`)}`}
-          />
-          {isStale || hasRefreshFailed ? (
-            <Pill icon="time-outline" label={t('panel.staleAge', { age })} />
-          ) : (
-            <AppText variant="detail" color="textSecondary">
-              {t('panel.liveAge', { age })}
+export const ReadingView = memo(
+  ({ reading, prescription, hasRefreshFailed, now, timeZone }: ReadingViewProps): ReactElement => {
+    const { t } = useTranslation('weather');
+    const { speed } = useUnitPreferences();
+    const check = prescription && checkPrescription(prescription, { source: 'live', ...reading });
+    const isStale = isObservationStale(reading, now);
+    const age = formatDuration(getAgeMs(reading.observedAt, now));
+    const height = check?.parameters.wind && formatWindHeight(prescription?.rxWindHeight ?? null);
+    const windDetails = formatWindDetails(reading, check, speed);
+    const windState = getWindLineState(check);
+    const tileProps = { check, isStale };
+    return (
+      <>
+        <RxBanner check={check} isStale={isStale} />
+        <View style={styles.tiles}>
+          <ReadingTile parameter="temperature" reportedValue={reading.tempF} {...tileProps} />
+          <ReadingTile parameter="rh" reportedValue={reading.rh} {...tileProps} />
+          <ReadingTile parameter="wind" reportedValue={reading.windMph} {...tileProps} />
+        </View>
+        <View style={styles.details}>
+          <Row isSpread>
+            <IconLine
+              {...WIND_LINE_APPEARANCE[windState]}
+              text={windDetails}
+              accessibilityLabel={`${windDetails}, ${t(`panel.states.${windState}`)}`}
+            />
+            {isStale || hasRefreshFailed ? (
+              <Pill icon="time-outline" label={t('panel.staleAge', { age })} />
+            ) : (
+              <AppText variant="detail" color="textSecondary">
+                {t('panel.liveAge', { age })}
+              </AppText>
+            )}
+          </Row>
+          {height ? (
+            <AppText variant="caption" color="textSecondary">
+              {t('panel.adjustedWind', { height, reported: formatReportedWind(reading, speed) })}
             </AppText>
-          )}
-        </Row>
-        {height ? (
+          ) : null}
           <AppText variant="caption" color="textSecondary">
-            {t('panel.adjustedWind', { height, reported: formatReportedWind(reading, speed) })}
+            {formatStation(reading, now, timeZone)}
           </AppText>
-        ) : null}
-        <AppText variant="caption" color="textSecondary">
-          {formatStation(reading, now, timeZone)}
-        </AppText>
-      </View>
-    </>
-  );
-}
+        </View>
+      </>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, padding: spacing.sm },

@@ -30,9 +30,10 @@ export function useHourSelection({ hours, windows }: BurnOutlook, timeZone: stri
   const selectedIndex = hours.findIndex(hour => hour.startsAt === selectedStartsAt);
   const selectedRow = findRow(allRows, hours[selectedIndex]);
   const period = selectedRow?.period ?? chosenPeriod;
+  const rows = useMemo(() => allRows.filter(row => row.period === period), [allRows, period]);
   return {
     period,
-    rows: allRows.filter(row => row.period === period),
+    rows,
     selectedRow,
     selectedHour: hours[selectedIndex],
     previousHour: hours[selectedIndex - 1],

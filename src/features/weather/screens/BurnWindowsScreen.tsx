@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Plan, Unit } from '../../../services/records';
 import {
+  DeferredBody,
   EmptyState,
   Notice,
   QueryView,
@@ -91,7 +92,9 @@ export function BurnWindowsScreen({ route }: ScreenProps<'BurnWindows'>): ReactE
   return (
     <Screen>
       <ScreenHeader title={t('windows.title')} subtitle={subtitle} />
-      <QueryView query={planQuery}>{plan => <UnitLoader plan={plan} />}</QueryView>
+      <DeferredBody>
+        <QueryView query={planQuery}>{plan => <UnitLoader plan={plan} />}</QueryView>
+      </DeferredBody>
     </Screen>
   );
 }
