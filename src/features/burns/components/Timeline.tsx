@@ -108,7 +108,7 @@ export function Timeline({ burn, progress, children }: TimelineProps): ReactElem
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   header: { gap: spacing.md },
-  toolbar: { gap: 0, marginRight: -spacing.sm },
+  toolbar: { justifyContent: 'flex-end', gap: 0, marginRight: -spacing.sm },
   caption: { flexGrow: 1, paddingBottom: spacing.sm },
   toolbarButton: { gap: spacing.xs, minHeight: touchTarget.large, paddingHorizontal: spacing.sm },
 });

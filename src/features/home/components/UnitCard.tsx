@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Row } from '../../../shared/components';
+import { useIsTextLarge } from '../../../shared/hooks/useIsTextLarge';
 import { formatInstant } from '../../../shared/utils/date.utils';
 import { formatNumber } from '../../../shared/utils/number.utils';
 import { spacing } from '../../../theme';
@@ -18,14 +19,15 @@ interface UnitCardProps {
 export const UnitCard = memo(({ unit, openBurnStatus }: UnitCardProps): ReactElement => {
   const { t } = useTranslation(['home', 'units']);
   const link = useUnitLink(unit.id);
+  const isStacked = useIsTextLarge();
   const subtitle = formatUnitLocation(unit) || unit.clientName;
   const burnHistory = unit.lastBurnedAt
     ? t('card.lastBurned', { date: formatInstant(unit.lastBurnedAt, 'monthYear') })
     : t('card.neverBurned');
   return (
     <Card {...link}>
-      <View style={styles.heading}>
-        <View style={styles.names}>
+      <View style={!isStacked && styles.heading}>
+        <View style={!isStacked && styles.names}>
           <AppText variant="subheading">{unit.name}</AppText>
           {subtitle ? (
             <AppText variant="detail" color="textSecondary">

@@ -11,6 +11,7 @@ import {
   Row,
   Touchable,
 } from '../../../shared/components';
+import { useIsTextLarge } from '../../../shared/hooks/useIsTextLarge';
 import { formatAcres } from '../../../shared/utils/format.utils';
 import { joinDetails } from '../../../shared/utils/text.utils';
 import { maxFontScale, spacing, touchTarget } from '../../../theme';
@@ -26,6 +27,7 @@ export function UnitHero({ unit }: { unit: Unit }): ReactElement {
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const subtitle = joinDetails([formatUnitLocation(unit), unit.clientName]);
   const infoLabel = t(unit.lat === null ? 'details' : 'common:location.map');
+  const titleVariant = useIsTextLarge() ? 'heading' : 'display';
   const textProps = { numberOfLines: 2, maxFontSizeMultiplier: maxFontScale.chrome };
   return (
     <HeroHeader style={styles.hero}>
@@ -40,7 +42,7 @@ export function UnitHero({ unit }: { unit: Unit }): ReactElement {
           onPress={showUnitMenu}
         />
       </View>
-      <AppText role="heading" variant="display" color="onHero" {...textProps}>
+      <AppText role="heading" variant={titleVariant} color="onHero" {...textProps}>
         {unit.name}
       </AppText>
       {subtitle ? (

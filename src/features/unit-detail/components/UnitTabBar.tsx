@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, Touchable } from '../../../shared/components';
+import { AppText, Icon, ToastOutlet, Touchable } from '../../../shared/components';
 import type { UnitTabParams } from '../../../shared/navigation/routes';
 import { createThemedStyles, maxFontScale, spacing } from '../../../theme';
 
@@ -18,34 +18,37 @@ export function UnitTabBar({ state, navigation, insets }: BottomTabBarProps): Re
   const { t } = useTranslation('unitDetail');
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routeNames.map((routeName, routeIndex) => {
-        const tabName = routeName as keyof UnitTabParams;
-        const isSelected = routeIndex === state.index;
-        const color = isSelected ? 'primary' : 'textSecondary';
-        const icon = TAB_ICONS[tabName];
-        return (
-          <Touchable
-            key={tabName}
-            role="tab"
-            aria-label={t(`tabs.${tabName}`)}
-            aria-selected={isSelected}
-            onPressIn={() => navigation.preload(tabName)}
-            onPress={() => navigation.navigate(tabName)}
-            style={styles.tab}
-          >
-            <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-            <AppText
-              variant="captionStrong"
-              color={color}
-              maxFontSizeMultiplier={maxFontScale.chrome}
+    <>
+      <ToastOutlet />
+      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        {state.routeNames.map((routeName, routeIndex) => {
+          const tabName = routeName as keyof UnitTabParams;
+          const isSelected = routeIndex === state.index;
+          const color = isSelected ? 'primary' : 'textSecondary';
+          const icon = TAB_ICONS[tabName];
+          return (
+            <Touchable
+              key={tabName}
+              role="tab"
+              aria-label={t(`tabs.${tabName}`)}
+              aria-selected={isSelected}
+              onPressIn={() => navigation.preload(tabName)}
+              onPress={() => navigation.navigate(tabName)}
+              style={styles.tab}
             >
-              {t(`tabs.${tabName}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
-    </View>
+              <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+              <AppText
+                variant="captionStrong"
+                color={color}
+                maxFontSizeMultiplier={maxFontScale.chrome}
+              >
+                {t(`tabs.${tabName}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
