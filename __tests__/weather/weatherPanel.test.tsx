@@ -117,6 +117,12 @@ describe('source and age', () => {
     await expectText(WIND_VIOLATION);
   });
 
+  it('shows no age in the first minute after a recorded reading', async () => {
+    await renderPanel({ lastRecordedAt: TEST_START_TIME });
+
+    await expectText('Recorded just now');
+  });
+
   it('asks for a reading one hour after the last recorded one', async () => {
     const device = await renderPanel({ lastRecordedAt: TEST_START_TIME });
     await advanceMinutes(device, 59);

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { i18n } from '../../i18n';
 import type { WeatherObservation } from '../../services/api/endpoints/weather.api';
 import { formatMeasurement, type DisplayUnit } from '../../shared/preferences/unitPreferences';
@@ -75,6 +76,9 @@ export function formatStation(reading: WeatherObservation, now: Date, timeZone?:
 export function formatLastRecorded(ageMs: number | null, isOverdue: boolean): string {
   if (ageMs === null) {
     return t(isOverdue ? 'panel.firstOverdue' : 'panel.neverRecorded');
+  }
+  if (ageMs < millisecondsInMinute) {
+    return t('panel.justRecorded');
   }
   const age = preventLineBreaks(formatDuration(ageMs));
   return t(isOverdue ? 'panel.overdue' : 'panel.lastRecorded', { age });

@@ -31,6 +31,7 @@ export const weather = {
     liveAge: 'Live · {{age}} ago',
     staleAge: '{{age}} old',
     station: '{{name}} · {{distance}} mi away · observed {{time}}',
+    justRecorded: 'Recorded just now',
     lastRecorded: 'Last recorded {{age}} ago',
     overdue: 'Reading due. Last one {{age}} ago',
     firstOverdue: 'Reading due. None recorded yet',
