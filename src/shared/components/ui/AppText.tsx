@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
+  createPaletteStyles,
+  createThemedStyles,
   maxFontScale,
   typography,
-  useTheme,
   type ColorName,
   type TextVariant,
   type Tone,
@@ -25,8 +26,8 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors, tones } = useTheme();
-  const colorStyle = { color: tone ? tones[tone].text : colors[color] };
+  const { colors, tones } = useColorStyles();
+  const colorStyle = tone ? tones[tone] : colors[color];
   return (
     <Text
       maxFontSizeMultiplier={maxFontScale.content}
@@ -35,6 +36,11 @@ export function AppText({
     />
   );
 }
+
+const useColorStyles = createThemedStyles(({ colors, tones }) => ({
+  colors: createPaletteStyles(colors, color => ({ color })),
+  tones: createPaletteStyles(tones, ({ text }) => ({ color: text })),
+}));
 
 const styles = StyleSheet.create({
   ...typography,

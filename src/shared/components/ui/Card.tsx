@@ -1,6 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, spacing, useTheme, type Tone } from '../../../theme';
+import {
+  createPaletteStyles,
+  createThemedStyles,
+  radius,
+  spacing,
+  type Tone,
+} from '../../../theme';
 import { Touchable } from './Touchable';
 
 interface CardProps {
@@ -21,8 +27,8 @@ export function Card({
   style,
   children,
 }: CardProps): ReactElement {
-  const { tint, border } = useTheme().tones[tone];
-  const cardStyle = [styles.card, { backgroundColor: tint, borderColor: border }, style];
+  const toneStyles = useToneStyles();
+  const cardStyle = [styles.card, toneStyles[tone], style];
   return onPress ? (
     <Touchable
       aria-label={accessibilityLabel}
@@ -36,6 +42,13 @@ export function Card({
     <View style={cardStyle}>{children}</View>
   );
 }
+
+const useToneStyles = createThemedStyles(({ tones }) =>
+  createPaletteStyles(tones, ({ tint, border }) => ({
+    backgroundColor: tint,
+    borderColor: border,
+  })),
+);
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.lg, borderWidth: 1, borderRadius: radius.card },

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { maxFontScale, radius, spacing, useTheme, type Tone } from '../../../theme';
+import {
+  createPaletteStyles,
+  createThemedStyles,
+  maxFontScale,
+  radius,
+  spacing,
+  type Tone,
+} from '../../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -12,9 +19,9 @@ interface PillProps {
 }
 
 export function Pill({ label, tone = 'neutral', icon, isLarge }: PillProps): ReactElement {
-  const { tones } = useTheme();
+  const toneStyles = useToneStyles();
   return (
-    <View style={[styles.pill, isLarge && styles.large, { backgroundColor: tones[tone].fill }]}>
+    <View style={[styles.pill, isLarge && styles.large, toneStyles[tone]]}>
       {icon && <Icon name={icon} size={isLarge ? 20 : 14} tone={tone} />}
       <AppText
         variant={isLarge ? 'subheading' : 'captionStrong'}
@@ -27,6 +34,10 @@ export function Pill({ label, tone = 'neutral', icon, isLarge }: PillProps): Rea
     </View>
   );
 }
+
+const useToneStyles = createThemedStyles(({ tones }) =>
+  createPaletteStyles(tones, ({ fill }) => ({ backgroundColor: fill })),
+);
 
 const styles = StyleSheet.create({
   pill: {
