@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { Chip } from '../../../shared/components';
 import { spacing } from '../../../theme';
-import type { UnitFilter } from '../hooks/useUnitFilter';
+import type { ClientFilter } from '../hooks/useUnitFilter';
 
-export function ClientChips({ filter }: { filter: UnitFilter }): ReactElement {
+export const ClientChips = memo((filter: ClientFilter): ReactElement => {
   const { t } = useTranslation('home');
   return (
     <FlatList
@@ -29,7 +29,7 @@ export function ClientChips({ filter }: { filter: UnitFilter }): ReactElement {
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.lg },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, SearchField, type EmptyStateProps } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
@@ -20,7 +20,18 @@ export function UnitList({ units, openBurns }: UnitListProps): ReactElement {
   const { t } = useTranslation(['home', 'auth']);
   const navigation = useAppNavigation();
   const isRestoring = useIsRestoring();
-  const filter = useUnitFilter(units);
+  const { matchingUnits, searchText, setSearchText, clearFilter, ...clientFilter } =
+    useUnitFilter(units);
+  const { clientNames, selectedClient } = clientFilter;
+  const renderUnit = useCallback(
+    (unit: UnitSummary) => (
+      <UnitCard
+        unit={unit}
+        openBurnStatus={openBurns.find(burn => burn.unitId === unit.id)?.status}
+      />
+    ),
+    [openBurns],
+  );
 
   const noUnitsState: EmptyStateProps = {
     icon: 'map',
@@ -32,19 +43,14 @@ export function UnitList({ units, openBurns }: UnitListProps): ReactElement {
     tone: 'neutral',
     title: t('noMatch.title'),
     message: t('noMatch.message'),
-    action: { label: t('noMatch.action'), onPress: filter.clearFilter },
+    action: { label: t('noMatch.action'), onPress: clearFilter },
   };
 
   return (
     <CardList
-      items={filter.matchingUnits}
+      items={matchingUnits}
       recyclesCards
-      renderItem={unit => (
-        <UnitCard
-          unit={unit}
-          openBurnStatus={openBurns.find(burn => burn.unitId === unit.id)?.status}
-        />
-      )}
+      renderItem={renderUnit}
       header={
         <>
           {openBurns.map(burn => (
@@ -55,12 +61,12 @@ export function UnitList({ units, openBurns }: UnitListProps): ReactElement {
           {units.length > 0 && (
             <SearchField
               placeholder={t('search')}
-              value={filter.searchText}
-              onChangeText={filter.setSearchText}
+              value={searchText}
+              onChangeText={setSearchText}
             />
           )}
-          {filter.clientNames.length > 0 && <ClientChips filter={filter} />}
-          {filter.selectedClient !== null && <ClientExportRow clientName={filter.selectedClient} />}
+          {clientNames.length > 0 && <ClientChips {...clientFilter} />}
+          {selectedClient !== null && <ClientExportRow clientName={selectedClient} />}
         </>
       }
       emptyState={units.length === 0 ? noUnitsState : noMatchState}

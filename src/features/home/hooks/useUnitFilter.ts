@@ -1,65 +1,70 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { belongsToClient, getClientNames } from '../../units';
-import { createUnitSearch, type UnitSearch } from '../home.rules';
+import { createUnitSearch } from '../home.rules';
 import type { UnitSummary } from '../home.types';
 
 /** Fills the screen below the search field. */
-const FIRST_RESULT_COUNT = 5;
+const FIRST_RESULT_COUNT = 4;
 
-interface Criteria {
-  searchText: string;
-  clientName: string | null;
-}
-
-const NO_CRITERIA: Criteria = { searchText: '', clientName: null };
-
-interface FilterResults {
+export interface ClientFilter {
   /** The clients that have a unit matching the search, and the selected client. */
   clientNames: string[];
   selectedClient: string | null;
-  matchingUnits: UnitSummary[];
+  selectClient(clientName: string | null): void;
 }
 
-export interface UnitFilter extends FilterResults {
+interface UnitFilter extends ClientFilter {
   searchText: string;
   setSearchText(text: string): void;
-  selectClient(clientName: string | null): void;
+  matchingUnits: UnitSummary[];
   clearFilter(): void;
 }
 
-function filterUnits(
-  units: UnitSummary[],
-  searchUnits: UnitSearch,
-  { searchText, clientName }: Criteria,
-): FilterResults {
-  // The selection lapses when the client's last unit is deleted or reassigned.
-  const selectedClient =
-    clientName && units.some(unit => belongsToClient(unit, clientName)) ? clientName : null;
-  const foundUnits = searchUnits(searchText);
-  return {
-    clientNames: getClientNames([{ clientName: selectedClient }, ...foundUnits]),
-    selectedClient,
-    matchingUnits: selectedClient
-      ? foundUnits.filter(unit => belongsToClient(unit, selectedClient))
-      : foundUnits,
-  };
+/** Returns the first of `units` at once. The others replace the previous ones in a later render. */
+function useFirstResults(units: UnitSummary[]): UnitSummary[] {
+  const previousUnits = useDeferredValue(units);
+  return useMemo(
+    () => [
+      ...units.slice(0, FIRST_RESULT_COUNT),
+      ...previousUnits.slice(FIRST_RESULT_COUNT, units.length),
+    ],
+    [units, previousUnits],
+  );
 }
 
 export function useUnitFilter(units: UnitSummary[]): UnitFilter {
-  const [criteria, setCriteria] = useState(NO_CRITERIA);
+  const [searchText, setSearchText] = useState('');
+  const [chosenClient, selectClient] = useState<string | null>(null);
+  // The selection lapses when the client's last unit is deleted or reassigned.
+  const selectedClient =
+    chosenClient && units.some(unit => belongsToClient(unit, chosenClient)) ? chosenClient : null;
+
   const searchUnits = useMemo(() => createUnitSearch(units), [units]);
-  const { matchingUnits, ...clients } = useMemo(
-    () => filterUnits(units, searchUnits, criteria),
-    [units, searchUnits, criteria],
+  const foundUnits = useMemo(() => searchUnits(searchText), [searchUnits, searchText]);
+  const matchingUnits = useMemo(
+    () =>
+      selectedClient
+        ? foundUnits.filter(unit => belongsToClient(unit, selectedClient))
+        : foundUnits,
+    [foundUnits, selectedClient],
   );
-  // The first results render with the keystroke, and the others after it.
-  const isCriteriaNew = useDeferredValue(criteria) !== criteria;
+  // The chips follow the results.
+  const deferredUnits = useDeferredValue(foundUnits);
+  const clientNames = useMemo(
+    () => getClientNames([{ clientName: selectedClient }, ...deferredUnits]),
+    [deferredUnits, selectedClient],
+  );
+
   return {
-    ...clients,
-    matchingUnits: isCriteriaNew ? matchingUnits.slice(0, FIRST_RESULT_COUNT) : matchingUnits,
-    searchText: criteria.searchText,
-    setSearchText: searchText => setCriteria({ ...criteria, searchText }),
-    selectClient: clientName => setCriteria({ ...criteria, clientName }),
-    clearFilter: () => setCriteria(NO_CRITERIA),
+    clientNames,
+    matchingUnits: useFirstResults(matchingUnits),
+    searchText,
+    setSearchText,
+    selectedClient,
+    selectClient,
+    clearFilter() {
+      setSearchText('');
+      selectClient(null);
+    },
   };
 }

@@ -1,5 +1,11 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { createContext, useCallback, useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  RefreshControl,
+  StyleSheet,
+  View,
+  VirtualizedList,
+  type ListRenderItemInfo,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radius, spacing, touchTarget, useTheme } from '../../../theme';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -12,6 +18,7 @@ export const RefreshContext = createContext<(() => Promise<unknown>) | null>(nul
 
 interface CardListProps<Item> {
   items: Item[];
+  /** With a stable function, only the cards of changed items render again. */
   renderItem(item: Item): ReactElement;
   /** Scrolls with the list, above the items. */
   header?: ReactNode;
@@ -38,13 +45,20 @@ export function CardList<Item extends { id: string }>({
   const bottom = useSafeAreaInsets().bottom + spacing.lg;
   const floatingAction = items.length > 0 && createAction;
   const paddingBottom = floatingAction ? bottom + touchTarget.large + spacing.lg : bottom;
+  // FlatList would wrap this in a new function on each render.
+  const renderCell = useCallback(
+    ({ item }: ListRenderItemInfo<Item>) => renderItem(item),
+    [renderItem],
+  );
   return (
     <DeferredBody>
       <View style={styles.container}>
-        <FlatList
+        <VirtualizedList
           data={items}
           keyExtractor={(item, index) => (recyclesCards ? String(index) : item.id)}
-          renderItem={({ item }) => renderItem(item)}
+          getItemCount={(data: Item[]) => data.length}
+          getItem={(data: Item[], index) => data[index] as Item}
+          renderItem={renderCell}
           ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
           ListEmptyComponent={<EmptyState action={createAction} {...emptyState} />}
           refreshControl={
