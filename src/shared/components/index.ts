@@ -18,6 +18,7 @@ export * from './layout/ActionBar';
 export * from './layout/BackButton';
 export * from './layout/CardList';
 export * from './layout/DeferredBody';
+export * from './layout/DeferredEditor';
 export * from './layout/FocusedStatusBar';
 export * from './layout/HeroHeader';
 export * from './layout/Row';

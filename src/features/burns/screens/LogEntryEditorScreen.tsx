@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useRecordQuery, type Burn } from '../../../services/records';
-import { QueryScreen } from '../../../shared/components';
+import { DeferredEditor, QueryScreen } from '../../../shared/components';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { EntryForm } from '../components/EntryForm';
 import { useBurn, useLinkedBurn } from '../hooks/useBurns';
@@ -34,18 +34,20 @@ export function LogEntryEditorScreen({ route }: ScreenProps<'LogEntryEditor'>): 
   const { burnId, ...source } = route.params;
   const title = formatEntryTitle(source);
   return (
-    <QueryScreen query={useBurn(burnId)} title={title} isEditor>
-      {burn => {
-        // A draft already holds its elevation or its questions.
-        switch (source.draft ? null : source.kind) {
-          case 'weather':
-            return <ReadingForm burn={burn} title={title} />;
-          case 'checklist':
-            return <ChecklistForm burn={burn} title={title} />;
-          default:
-            return <EntryForm burn={burn} source={source} />;
-        }
-      }}
-    </QueryScreen>
+    <DeferredEditor title={title}>
+      <QueryScreen query={useBurn(burnId)} title={title} isEditor>
+        {burn => {
+          // A draft already holds its elevation or its questions.
+          switch (source.draft ? null : source.kind) {
+            case 'weather':
+              return <ReadingForm burn={burn} title={title} />;
+            case 'checklist':
+              return <ChecklistForm burn={burn} title={title} />;
+            default:
+              return <EntryForm burn={burn} source={source} />;
+          }
+        }}
+      </QueryScreen>
+    </DeferredEditor>
   );
 }

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findRecord, useRecordQuery } from '../../../services/records';
-import { QueryScreen } from '../../../shared/components';
+import { DeferredEditor, QueryScreen } from '../../../shared/components';
 import type { EditorTarget } from '../hooks/useRecordEditor';
 import type { StewardshipTable } from '../stewardship.repository';
 
@@ -38,9 +38,13 @@ export function EditorLoader<Table extends StewardshipTable>({
   Form,
   ...target
 }: EditorLoaderProps<Table>): ReactElement {
+  const { t } = useTranslation('stewardship');
+  const titleKey: `${StewardshipTable}.newTitle` = `${target.table}.newTitle`;
   return recordId ? (
     <StoredRecordEditor {...target} recordId={recordId} Form={Form} />
   ) : (
-    <Form {...target} record={null} />
+    <DeferredEditor title={t(titleKey)}>
+      <Form {...target} record={null} />
+    </DeferredEditor>
   );
 }

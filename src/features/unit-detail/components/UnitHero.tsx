@@ -5,6 +5,7 @@ import type { Unit } from '../../../services/records';
 import {
   AppText,
   BackButton,
+  DeferredBody,
   HeroHeader,
   IconButton,
   Pill,
@@ -33,14 +34,22 @@ export function UnitHero({ unit }: { unit: Unit }): ReactElement {
     <HeroHeader style={styles.hero}>
       <View style={styles.toolbar}>
         <BackButton color="onHero" />
-        <View style={styles.spacer} />
-        <IconButton icon="share-outline" label={t('export')} color="onHero" onPress={exportUnit} />
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('common:moreActions')}
-          color="onHero"
-          onPress={showUnitMenu}
-        />
+        <DeferredBody>
+          <View style={styles.actions}>
+            <IconButton
+              icon="share-outline"
+              label={t('export')}
+              color="onHero"
+              onPress={exportUnit}
+            />
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('common:moreActions')}
+              color="onHero"
+              onPress={showUnitMenu}
+            />
+          </View>
+        </DeferredBody>
       </View>
       <AppText role="heading" variant={titleVariant} color="onHero" {...textProps}>
         {unit.name}
@@ -75,7 +84,7 @@ export function UnitHero({ unit }: { unit: Unit }): ReactElement {
 const styles = StyleSheet.create({
   hero: { gap: 2 },
   toolbar: { flexDirection: 'row', marginHorizontal: -spacing.md },
-  spacer: { flex: 1 },
+  actions: { flexDirection: 'row', marginLeft: 'auto' },
   pills: { marginTop: spacing.sm },
   infoButton: { justifyContent: 'center', minHeight: touchTarget.standard, marginVertical: -10 },
 });

@@ -4,6 +4,7 @@ import type { TextInputProps } from 'react-native';
 import type { Unit } from '../../../services/records';
 import {
   ActionBar,
+  DeferredEditor,
   FormTextField,
   LocationField,
   QueryScreen,
@@ -100,9 +101,12 @@ function ExistingUnitForm({ unitId }: { unitId: string }): ReactElement {
 }
 
 export function UnitEditorScreen({ route }: ScreenProps<'UnitEditor'>): ReactElement {
+  const { t } = useTranslation('units');
   return route.params ? (
     <ExistingUnitForm unitId={route.params.unitId} />
   ) : (
-    <UnitForm unit={null} />
+    <DeferredEditor title={t('newTitle')}>
+      <UnitForm unit={null} />
+    </DeferredEditor>
   );
 }

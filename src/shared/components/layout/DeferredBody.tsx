@@ -21,12 +21,20 @@ export function FirstFrameProvider({ children }: { children: ReactNode }): React
   return <IsFirstFrameContext value={isFirstFrame}>{children}</IsFirstFrameContext>;
 }
 
+interface DeferredBodyProps {
+  placeholder?: ReactElement | null;
+  children: ReactElement;
+}
+
 /**
  * Omits `children` from the first frame of a screen. The native transition starts with that frame,
  * so it starts sooner, and `children` render while it runs.
  */
-export function DeferredBody({ children }: { children: ReactElement }): ReactElement {
-  return useContext(IsFirstFrameContext) ? <View style={styles.placeholder} /> : children;
+export function DeferredBody({
+  placeholder = <View style={styles.placeholder} />,
+  children,
+}: DeferredBodyProps): ReactElement | null {
+  return useContext(IsFirstFrameContext) ? placeholder : children;
 }
 
 const styles = StyleSheet.create({

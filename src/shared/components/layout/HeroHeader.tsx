@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../../theme';
 import { ContourLines } from './ContourLines';
+import { DeferredBody } from './DeferredBody';
 import { FocusedStatusBar } from './FocusedStatusBar';
 
 interface HeroHeaderProps {
@@ -19,7 +20,9 @@ export function HeroHeader({ isBurning, style, children }: HeroHeaderProps): Rea
   return (
     <View style={[styles.hero, { paddingTop, backgroundColor }, style]}>
       <FocusedStatusBar isOnDark />
-      <ContourLines />
+      <DeferredBody placeholder={null}>
+        <ContourLines />
+      </DeferredBody>
       {children}
     </View>
   );
