@@ -112,17 +112,20 @@ export async function findLatestElevationFt(
 }
 
 export async function getBurnProgress(database: Database, burnId: string): Promise<BurnProgress> {
-  function selectTime(kinds: LogEntryKind[], direction: SortDirection): EntryQuery<{ at: string }> {
-    return selectCurrentEntries(database, burnId, kinds, direction).select('at').limit(1);
+  // With ORDER BY and several kinds, SQLite reads all of the burn's entries in time order.
+  function selectTime(kinds: LogEntryKind[], aggregate: 'min' | 'max'): EntryQuery<{ at: string }> {
+    return selectCurrentEntries(database, burnId, kinds, 'asc')
+      .clearOrderBy()
+      .select(({ fn }) => fn.agg<string>(aggregate, ['at']).as('at'));
   }
 
   const { firstFireAt, lastSmokeAt, ...times } = await database
     .selectNoFrom([
-      selectTime(IGNITION_KINDS, 'asc').as('ignitedAt'),
-      selectTime(FIRE_KINDS, 'asc').as('firstFireAt'),
-      selectTime(['smoke'], 'desc').as('lastSmokeAt'),
-      selectTime(['weather'], 'desc').as('lastReadingAt'),
-      selectTime(['note'], 'desc').as('lastNoteAt'),
+      selectTime(IGNITION_KINDS, 'min').as('ignitedAt'),
+      selectTime(FIRE_KINDS, 'min').as('firstFireAt'),
+      selectTime(['smoke'], 'max').as('lastSmokeAt'),
+      selectTime(['weather'], 'max').as('lastReadingAt'),
+      selectTime(['note'], 'max').as('lastNoteAt'),
     ])
     .executeTakeFirstOrThrow();
   return { ...times, hasFireEntry: firstFireAt !== null, hasSmokeReport: lastSmokeAt !== null };
