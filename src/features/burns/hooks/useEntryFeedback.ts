@@ -4,13 +4,16 @@ import { useFeedback } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { formatEntryTitle } from '../logEntries.format';
 import { isOutOfRx } from '../readings.rules';
+import { useTimelineInsertion } from './useTimeline';
 
-/** Returns a function that confirms a saved entry, and offers a note after an Out of Rx reading. */
+/** Returns a function that shows a saved entry, and offers a note after an Out of Rx reading. */
 export function useEntryFeedback(): (entry: LogEntry) => void {
   const { t } = useTranslation('logEntries');
   const navigation = useAppNavigation();
   const { showToast } = useFeedback();
+  const insertEntry = useTimelineInsertion();
   return entry => {
+    insertEntry(entry);
     if (isOutOfRx(entry)) {
       showToast({
         message: t('reading.savedOutOfRx'),

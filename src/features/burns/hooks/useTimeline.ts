@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import {
   findRecord,
@@ -20,7 +20,7 @@ import { buildTimeline, type CorrectionLink, type TimelineItem } from '../timeli
 const PAGE_SIZE = 30;
 
 export interface TimelineData {
-  /** The loaded entries, newest first. */
+  /** The loaded entries, in no order. */
   entries: LogEntry[];
   correctionLinks: CorrectionLink[];
 }
@@ -84,6 +84,18 @@ export function useTimeline(burnId: string): PagedTimeline {
         setEntryLimit(entryCount + PAGE_SIZE);
       }
     },
+  };
+}
+
+/** Returns a function that shows a stored entry without waiting for the timeline's next read. */
+export function useTimelineInsertion(): (entry: LogEntry) => void {
+  const queryClient = useQueryClient();
+  return entry => {
+    queryClient.setQueryData<TimelineData>(
+      createTimelineQuery(entry.burnId).queryKey,
+      data =>
+        data && { ...data, entries: [entry, ...data.entries.filter(({ id }) => id !== entry.id)] },
+    );
   };
 }
 
