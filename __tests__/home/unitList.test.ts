@@ -63,6 +63,17 @@ test.each([
   expect(getListedNames()).toEqual(expectedNames);
 });
 
+test('a search also replaces the results below the first screen', async () => {
+  for (const name of ['Block 30', 'Block 31', 'Block 32', 'Block 33', 'Block 34']) {
+    await createTestUnit(device, { name });
+  }
+  await renderApp(device);
+
+  await fillField(SEARCH_LABEL, '3');
+
+  expect(getListedNames()).toEqual(['Block 30', 'Block 31', 'Block 32', 'Block 33', 'Block 34']);
+});
+
 test('a client chip lists that client’s units in any spelling', async () => {
   await renderApp(device);
 

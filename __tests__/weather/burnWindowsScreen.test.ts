@@ -146,3 +146,25 @@ describe('burn windows screen', () => {
     expect(await screen.findByLabelText('Coordinates')).toBeOnTheScreen();
   });
 });
+
+describe('a forecast that the unit screen fetched', () => {
+  async function openAfterForecastChange(elapsedMinutes) {
+    const device = await openUnit();
+    await screen.findByText('Sun 12 PM to 2 PM');
+    device.weather.forecast = createTestForecast(() => ({ rh: 59 }));
+    await advanceMinutes(device, elapsedMinutes);
+    await tapControl(/Next burn window/);
+  }
+
+  it('is reused within a minute', async () => {
+    await openAfterForecastChange(0.5);
+
+    await expectText('Longest window');
+  });
+
+  it('is requested again after a minute', async () => {
+    await openAfterForecastChange(2);
+
+    await expectText('Tap an hour to see what keeps it out.');
+  });
+});
