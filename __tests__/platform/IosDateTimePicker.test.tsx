@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import '../../src/i18n';
 import { IosDateTimePicker } from '../../src/services/platform/IosDateTimePicker';
 import { FeedbackProvider } from '../../src/shared/components';
+import { ClockContext, systemClock } from '../../src/shared/utils/clock';
 
 jest.mock('@react-native-community/datetimepicker', () => {
   const { View } = require('react-native');
@@ -18,9 +19,13 @@ const pressButton = name => act(async () => fireEvent.press(screen.getByRole('bu
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
-  render(<IosDateTimePicker {...props} timeZone="America/New_York" />, {
-    wrapper: FeedbackProvider,
-  });
+  render(
+    <ClockContext value={systemClock}>
+      <FeedbackProvider>
+        <IosDateTimePicker {...props} timeZone="America/New_York" />
+      </FeedbackProvider>
+    </ClockContext>,
+  );
 });
 
 test('shows the picker in the given time zone', () => {
