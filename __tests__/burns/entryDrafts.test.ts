@@ -6,7 +6,11 @@ import { getEntryFormInput } from '../../src/features/burns/logEntries.form';
 import { listPhotoFileIds } from '../../src/services/photos/photoFiles';
 import { updateRecord } from '../../src/services/records';
 import { saveSetting } from '../../src/services/settings/settings.repository';
-import { activateAccount, removeAccount } from '../../src/services/sync/accounts.repository';
+import {
+  activateAccount,
+  deactivateAccount,
+  removeAccount,
+} from '../../src/services/sync/accounts.repository';
 import { purgeExpiredData } from '../../src/services/sync/purge';
 import { AUTOSAVE_DELAY_MS } from '../../src/shared/forms';
 import { addTestEntry, createBurnFixture, importTestPhoto, US_UNITS } from '../../test/burnHelpers';
@@ -252,6 +256,17 @@ describe('a draft', () => {
     expect(await listEntryDrafts(device.store.database)).toEqual([]);
 
     await switchAccount('first');
+    expect(await listEntryDrafts(device.store.database)).toHaveLength(1);
+  });
+
+  test('returns after a sign-out with everything synced', async () => {
+    await switchAccount('first');
+    await device.store.database.deleteFrom('syncQueue').execute();
+    await saveDraft();
+
+    await device.store.write(context => deactivateAccount(context, 'first', true));
+    await switchAccount('first');
+
     expect(await listEntryDrafts(device.store.database)).toHaveLength(1);
   });
 

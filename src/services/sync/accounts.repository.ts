@@ -121,6 +121,16 @@ async function hideCurrentAccount(context: WriteContext): Promise<void> {
   markAllTablesChanged(context);
 }
 
+/** Whether the account has a pending item, or an entry draft, which is never synced. */
+async function hasLocalWork(database: Database, accountId: string): Promise<boolean> {
+  const draft = await database
+    .selectFrom('entryDrafts')
+    .select('id')
+    .where('unitId', 'in', selectIds(await listUnitIds(database, accountId)))
+    .executeTakeFirst();
+  return draft !== undefined || (await countPendingItems(database, accountId)) > 0;
+}
+
 /**
  * Removes the account's rows if the server has all of them, and otherwise hides them until the
  * account returns. Returns the ids of the removed photos.
@@ -130,7 +140,7 @@ export async function deactivateAccount(
   accountId: string,
   hasServerCopy: boolean,
 ): Promise<string[]> {
-  if (hasServerCopy && (await countPendingItems(context.transaction, accountId)) === 0) {
+  if (hasServerCopy && !(await hasLocalWork(context.transaction, accountId))) {
     return removeAccount(context, accountId);
   }
   await hideCurrentAccount(context);
