@@ -194,6 +194,23 @@ test('a resumed correction corrects its original', async () => {
   expect(await screen.findByText('Correction: Wrong line')).toBeVisible();
 });
 
+test('a correction that is written again removes its earlier draft', async () => {
+  async function startCorrection() {
+    await openBurnLog(device);
+    await tapControl(/West line/);
+    await tapControl('Correct entry');
+    await fillField('Reason for the correction', 'Wrong line');
+  }
+  await addTestEntry(device, burn.id, { kind: 'note', text: 'West line' });
+  await startCorrection();
+  await killApp();
+
+  await startCorrection();
+  await tapControl('Save correction');
+
+  expect(await listRows(device, 'entryDrafts')).toEqual([]);
+});
+
 describe('a draft', () => {
   const DRAFT_ID = '7b1c2f0e-3d4a-4b5c-8d6e-9f0a1b2c3d4e';
 

@@ -44,3 +44,12 @@ export async function deleteEntryDraft(
   await transaction.deleteFrom('entryDrafts').where('id', '=', draftId).execute();
   changedTables.add('entryDrafts');
 }
+
+/** Saving a leftover draft would give the entry a second replacement. */
+export async function deleteCorrectionDrafts(
+  { transaction, changedTables }: WriteContext,
+  entryId: string,
+): Promise<void> {
+  await transaction.deleteFrom('entryDrafts').where('correctsEntryId', '=', entryId).execute();
+  changedTables.add('entryDrafts');
+}

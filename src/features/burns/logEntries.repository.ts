@@ -12,6 +12,7 @@ import {
 import { UserFacingError } from '../../shared/utils/errors';
 import { FIRE_KINDS } from './burns.rules';
 import type { LiveReading, LogEntryInput } from './burns.types';
+import { deleteCorrectionDrafts } from './entryDrafts.repository';
 import { assertEntryTime } from './entryTime.repository';
 import {
   createCorrectedReading,
@@ -99,6 +100,7 @@ export async function correctLogEntry(
     throw new UserFacingError(i18n.t('logEntries:errors.noReason'));
   }
   const original = await getRecord(context.transaction, 'logEntries', entryId);
+  await deleteCorrectionDrafts(context, entryId);
   return insertEntry(context, original.burnId, replacement, { original, reason });
 }
 
