@@ -56,6 +56,13 @@ test('the first sync uploads the pending unit, and a synced one that the server 
   ]);
 });
 
+test('the resend does not pull from the start', async () => {
+  await startEngine(device);
+
+  const pulls = interceptRequest.mock.calls.flat().filter(request => request.url === '/sync/pull');
+  expect(pulls.map(request => request.params.since)).toEqual([CURSOR, expect.any(String)]);
+});
+
 test('the next sync resends nothing', async () => {
   await startEngine(device);
   interceptRequest.mockClear();

@@ -97,20 +97,26 @@ export async function detachAccount(context: WriteContext, accountId: string): P
   await enqueueWholeUnits(context, unitIds);
 }
 
-/**
- * Enqueues every record of the account, and makes the next pull start from the beginning. That pull
- * brings back the receipts that the server has.
- */
+/** Enqueues every record of the account. */
 export async function startResend(context: WriteContext, accountId: string): Promise<void> {
   const { transaction } = context;
   const { checkpoint } = await getAccount(transaction, accountId);
-  const unitIds = await listUnitIds(transaction, accountId);
-  await clearReceipts(transaction, unitIds);
-  await enqueueUnitRecords(context, unitIds, checkpoint);
+  await enqueueUnitRecords(context, await listUnitIds(transaction, accountId), checkpoint);
   await transaction
     .updateTable('accounts')
-    .set({ checkpoint: null, needsResend: false })
-    .set({ cursor: null, isRestoring: true, pulledCount: 0, lastSyncedAt: null })
+    .set({ needsResend: false })
+    .where('id', '=', accountId)
+    .execute();
+  context.changedTables.add('accounts');
+}
+
+/** Makes the next pull start from the beginning. That pull brings back the receipts that the server has. */
+export async function clearServerHistory(context: WriteContext, accountId: string): Promise<void> {
+  const { transaction } = context;
+  await clearReceipts(transaction, await listUnitIds(transaction, accountId));
+  await transaction
+    .updateTable('accounts')
+    .set({ checkpoint: null, cursor: null, isRestoring: true, pulledCount: 0, lastSyncedAt: null })
     .where('id', '=', accountId)
     .execute();
   markAllTablesChanged(context);

@@ -1,6 +1,6 @@
 import { getApiErrorCode } from '../api/client';
 import { getCurrentAccount } from '../records';
-import { startResend } from './accounts.repository';
+import { clearServerHistory, startResend } from './accounts.repository';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
 import { writeInSession, type SyncContext } from './syncContext';
@@ -16,30 +16,30 @@ export async function exchangeRecords(
   sync: SyncContext,
   { includesRejected, onHistoryLost }: ExchangeOptions,
 ): Promise<void> {
-  async function pushAndPull(): Promise<void> {
+  async function syncChanges(): Promise<void> {
     await pushChanges(sync, includesRejected);
     await pullChanges(sync);
     await applyTombstones(sync);
   }
 
-  async function resendRecords(): Promise<void> {
-    await writeInSession(sync, context => startResend(context, sync.accountId));
-    await pushAndPull();
-  }
-
   try {
-    await pushAndPull();
+    await syncChanges();
   } catch (error) {
     if (getApiErrorCode(error) !== 'history_lost') {
       throw error;
     }
     onHistoryLost?.();
-    await resendRecords();
+    await writeInSession(sync, async context => {
+      await startResend(context, sync.accountId);
+      await clearServerHistory(context, sync.accountId);
+    });
+    await syncChanges();
   }
 
   // The device is up to date here, so this resend changes only what the server has lost.
   const account = await getCurrentAccount(sync.store.database);
   if (account?.needsResend && account.checkpoint) {
-    await resendRecords();
+    await writeInSession(sync, context => startResend(context, sync.accountId));
+    await syncChanges();
   }
 }
