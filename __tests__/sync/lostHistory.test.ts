@@ -215,3 +215,17 @@ describe('after the server has lost one of two photo files', () => {
     expect(await device.services.files.listFiles('photos')).toHaveLength(2);
   });
 });
+
+test('a deleted unit stays deleted if the restored server has purged it', async () => {
+  const audit = await createTestAudit(device, unit.id);
+  await updateTestRecord(device, 'units', unit.id, { deleted: true });
+  await syncDevicesInOrder(device);
+  restoreBackup();
+  account.storeVersion('units', unit.id, null);
+  account.storeVersion('audits', audit.id, null);
+
+  await syncDevicesInOrder(device);
+
+  expect(await listRows(device, 'units')).toMatchObject([{ deleted: true }]);
+  expect(await getPendingCount(device)).toBe(0);
+});

@@ -82,6 +82,21 @@ async function canRestoreUnit({ transaction }: WriteContext, unitId: string): Pr
   return !unitItem?.lastError && (await findRecord(transaction, 'units', unitId)) !== null;
 }
 
+/** Returns the refused resends whose unit is deleted on this device too, so they are no unseen work. */
+async function listObsoleteResends(
+  { transaction }: WriteContext,
+  outcomes: Outcome[],
+): Promise<Outcome[]> {
+  const obsoleteOutcomes: Outcome[] = [];
+  for (const { item, result } of outcomes) {
+    const isRefusedResend = result.error?.code === 'unit_deleted' && item.change.originalCheckpoint;
+    if (isRefusedResend && (await findRecord(transaction, 'units', item.unitId))?.deleted) {
+      obsoleteOutcomes.push({ item, result });
+    }
+  }
+  return obsoleteOutcomes;
+}
+
 /** A result counts only if its item is still queued. Sequence numbers are never reused. */
 export async function applyPushResults(
   context: WriteContext,
@@ -90,11 +105,9 @@ export async function applyPushResults(
   results: PushResult[],
 ): Promise<void> {
   const outcomes = matchResults(batch, results);
-  await dequeueItems(
-    context,
-    accountId,
-    outcomes.filter(({ result }) => result.status !== 'rejected'),
-  );
+  const settledOutcomes = outcomes.filter(({ result }) => result.status !== 'rejected');
+  const obsoleteOutcomes = await listObsoleteResends(context, outcomes);
+  await dequeueItems(context, accountId, [...settledOutcomes, ...obsoleteOutcomes]);
 
   const deletedUnitIds = new Set<string>();
   for (const { item, result } of outcomes) {
