@@ -3,6 +3,7 @@ import { TEST_EMAIL } from '../../test/accountHelpers';
 import { createTestAudit } from '../../test/auditHelpers';
 import { createFakeClock } from '../../test/fakeClock';
 import { createFakeSyncServer } from '../../test/fakeSyncServer';
+import { createTestFinalPlan } from '../../test/planHelpers';
 import { createTestSpeciesEntry } from '../../test/stewardshipHelpers';
 import {
   advanceClock,
@@ -228,4 +229,16 @@ test('a deleted unit stays deleted if the restored server has purged it', async 
 
   expect(await listRows(device, 'units')).toMatchObject([{ deleted: true }]);
   expect(await getPendingCount(device)).toBe(0);
+});
+
+test('a pulled Draft does not replace its Final plan', async () => {
+  const plan = await createTestFinalPlan(device, unit);
+  await syncDevicesInOrder(device);
+  const [finalVersion] = account.listRecords('plans');
+  account.storeVersion('plans', plan.id, { ...finalVersion, status: 'draft', digest: null });
+
+  await syncDevicesInOrder(device, device);
+
+  expect(await listRows(device, 'plans')).toMatchObject([{ digest: plan.digest }]);
+  expect(account.listRecords('plans')).toEqual([finalVersion]);
 });

@@ -1,6 +1,7 @@
 import { fetchChanges, type PullPage } from '../api/endpoints/sync.api';
 import type { TableName, WriteContext } from '../records';
 import { attachQueueItems, getAccount } from './accounts.repository';
+import { enqueueLostLocks } from './lostLocks';
 import { storeServerVersions } from './serverVersions';
 import { writeInSession, type SyncContext } from './syncContext';
 
@@ -32,6 +33,7 @@ function storePage(
 ): Promise<void> {
   return writeInSession(sync, async context => {
     const changedTables = deferredTables ?? context.changedTables;
+    await enqueueLostLocks(context, page.changes);
     await storeServerVersions({ ...context, changedTables }, sync.accountId, page.changes);
     await saveProgress(context, sync.accountId, page);
     if (page.changes.some(change => change.table === 'units')) {
