@@ -102,8 +102,8 @@ export async function transferPhotos(sync: SyncContext, failedIds: Set<string>):
 }
 
 /** Returns the uploaded photos whose files the server no longer has. */
-export async function listLostPhotoIds(sync: SyncContext): Promise<string[]> {
-  const serverIds = new Set(await fetchPhotoIds(sync.apiClient, sync.signal));
+export async function listLostPhotoIds(sync: SyncContext, timeoutMs?: number): Promise<string[]> {
+  const serverIds = new Set(await fetchPhotoIds(sync.apiClient, sync.signal, timeoutMs));
   const photos = await selectUploadedPhotos(sync.store.database, sync.accountId)
     .select('id')
     .execute();

@@ -1,3 +1,4 @@
+import { SIGN_OUT_TIMEOUT_MS } from '../api/endpoints/auth.api';
 import { verifyCheckpoint } from '../api/endpoints/sync.api';
 import { listLostPhotoIds } from '../photos/photoQueue';
 import { getCurrentAccount } from '../records';
@@ -11,7 +12,7 @@ export async function confirmServerCopy(sync: SyncContext): Promise<boolean> {
   }
   try {
     await verifyCheckpoint(sync.apiClient, account.checkpoint);
-    return (await listLostPhotoIds(sync)).length === 0;
+    return (await listLostPhotoIds(sync, SIGN_OUT_TIMEOUT_MS)).length === 0;
   } catch {
     return false;
   }

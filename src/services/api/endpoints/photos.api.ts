@@ -8,8 +8,13 @@ type PhotoUploadResponse = components['schemas']['PhotoUploadResponse'];
 const TRANSFER_TIMEOUT_MS = 120_000;
 
 /** Returns the ids of the account's photos whose files the server has. */
-export async function fetchPhotoIds(client: ApiClient, signal: AbortSignal): Promise<string[]> {
-  return (await client.get<PhotoListResponse>('/sync/photos', { signal })).data.ids;
+export async function fetchPhotoIds(
+  client: ApiClient,
+  signal: AbortSignal,
+  timeoutMs?: number,
+): Promise<string[]> {
+  return (await client.get<PhotoListResponse>('/sync/photos', { signal, timeout: timeoutMs })).data
+    .ids;
 }
 
 export async function sendPhotoFile(
