@@ -16,10 +16,10 @@ import { getPrescription } from '../plans';
 import { createUnitSnapshot } from '../units';
 import { getBurnDigestContent } from './burns.digest';
 import { formatBurnStatus } from './burns.format';
-import { FIRE_KINDS, getTransitionError, hasAnyAnswer } from './burns.rules';
+import { getTransitionError, hasAnyAnswer } from './burns.rules';
 import type { BurnDetails, BurnStatus, ChecklistItem, DetailsOfKind } from './burns.types';
 import { addLogEntry } from './logEntries.repository';
-import { getPhotoSha256ById, hasCurrentEntry, listLogEntries } from './timeline.repository';
+import { getBurnProgress, getPhotoSha256ById, listLogEntries } from './timeline.repository';
 
 const t = i18n.getFixedT(null, 'burns');
 
@@ -110,10 +110,8 @@ async function assertTransition(
   burn: Burn,
   nextStatus: BurnStatus,
 ): Promise<void> {
-  const error = getTransitionError(burn.status, nextStatus, {
-    hasFireEntry: await hasCurrentEntry(transaction, burn.id, FIRE_KINDS),
-    hasSmokeReport: await hasCurrentEntry(transaction, burn.id, ['smoke']),
-  });
+  const progress = await getBurnProgress(transaction, burn.id);
+  const error = getTransitionError(burn.status, nextStatus, progress);
   if (error) {
     throw new UserFacingError(
       t(`errors.${error}`, {

@@ -1,9 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Burn } from '../../../services/records';
 import { AppText, BackButton, HeroHeader, Touchable } from '../../../shared/components';
 import { useAsyncAction } from '../../../shared/hooks/useAsyncAction';
+import { useIsNarrowerThan } from '../../../shared/hooks/useIsTextLarge';
 import { useNow } from '../../../shared/hooks/useNow';
 import { formatDuration, formatInstant } from '../../../shared/utils/date.utils';
 import { createThemedStyles, maxFontScale, radius, spacing, touchTarget } from '../../../theme';
@@ -61,8 +62,7 @@ export const BurnHero = memo(({ burn, progress }: BurnHeroProps): ReactElement =
   const now = useNow();
   const actions = useStatusActions(burn, progress);
   const { ignitedAt } = progress;
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_BADGE;
+  const isNarrow = useIsNarrowerThan(MIN_WIDTH_FOR_INLINE_BADGE);
   const isOpen = isBurnOpen(burn);
   const ignitionText = ignitedAt
     ? t('log.sinceIgnition', { duration: formatDuration(now.getTime() - Date.parse(ignitedAt)) })

@@ -20,7 +20,10 @@ interface UnitFilter extends ClientFilter {
   clearFilter(): void;
 }
 
-/** Returns the first of `units` at once. The others replace the previous ones in a later render. */
+/**
+ * Returns the first of `units` at once. Below the screen, the previous results stay until a later
+ * render, so a unit can occur twice and the list must key its cards by index.
+ */
 function useFirstResults(units: UnitSummary[]): UnitSummary[] {
   const previousUnits = useDeferredValue(units);
   return useMemo(

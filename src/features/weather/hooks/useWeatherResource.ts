@@ -65,7 +65,10 @@ function classifyFailure(error: unknown, isOnline: boolean): WeatherFailure {
   return isOnline ? 'unavailable' : 'offline';
 }
 
-/** Requests `resource` on mount, on an interval, on app focus and when connectivity changes. */
+/**
+ * Requests `resource` on an interval, on app focus, when connectivity changes, and on mount unless
+ * a recent response exists.
+ */
 export function useWeatherResource<Data>(
   resource: WeatherResource<Data>,
   coordinates: Coordinates | null,
