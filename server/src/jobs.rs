@@ -34,7 +34,7 @@ fn start_job<JobFuture: Future<Output = anyhow::Result<()>> + Send + 'static>(
     run_job: fn(AppState) -> JobFuture,
 ) -> Result<Job, JobSchedulerError> {
     let state = state.clone();
-    let run_and_log = move || {
+    let run_logged_job = move || {
         let job_future = run_job(state.clone());
         Box::pin(async move {
             if let Err(error) = job_future.await {
@@ -42,8 +42,8 @@ fn start_job<JobFuture: Future<Output = anyhow::Result<()>> + Send + 'static>(
             }
         })
     };
-    tokio::spawn(run_and_log());
-    Job::new_async(schedule, move |_, _| run_and_log())
+    tokio::spawn(run_logged_job());
+    Job::new_async(schedule, move |_, _| run_logged_job())
 }
 
 /// Deletes expired sign-in codes, sessions and rate limit counters.
