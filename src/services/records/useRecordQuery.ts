@@ -5,7 +5,6 @@ import {
   type UseQueryResult,
   type QueryKey,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import type { Database } from '../database/tables';
 import type { TableName } from './recordStore';
 import { useRecordStore } from './useRecordStore';
@@ -45,10 +44,7 @@ export function useRecordQuery<Data>(
 export function useRecordPrefetch(): <Data>(query: RecordQuery<Data>) => void {
   const { database } = useRecordStore();
   const queryClient = useQueryClient();
-  return useCallback(
-    query => {
-      queryClient.prefetchQuery(createQueryOptions(database, query));
-    },
-    [queryClient, database],
-  );
+  return query => {
+    queryClient.prefetchQuery(createQueryOptions(database, query));
+  };
 }

@@ -17,17 +17,13 @@ export interface LinkedBurn {
   plan: PlanRow | null;
 }
 
-export function createBurnListQuery(unitId: string): RecordQuery<BurnRow[]> {
-  return {
+/** Returns the unit's burns, newest first. */
+export function useBurns(unitId: string): UseQueryResult<BurnRow[]> {
+  return useRecordQuery({
     queryKey: ['burns', unitId],
     tables: ['burns'],
     read: database => listBurns(database, unitId),
-  };
-}
-
-/** Returns the unit's burns, newest first. */
-export function useBurns(unitId: string): UseQueryResult<BurnRow[]> {
-  return useRecordQuery(createBurnListQuery(unitId));
+  });
 }
 
 export function createBurnQuery(burnId: string): RecordQuery<BurnRow | null> {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, ItemSummary } from '../../../shared/components';
@@ -8,7 +8,7 @@ import { createThemedStyles, spacing } from '../../../theme';
 import { useBurnLink } from '../../burns';
 import type { OpenBurn } from '../home.types';
 
-export const OpenBurnBanner = memo(({ burn }: { burn: OpenBurn }): ReactElement => {
+export function OpenBurnBanner({ burn }: { burn: OpenBurn }): ReactElement {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const link = useBurnLink(burn.id);
@@ -25,7 +25,7 @@ export const OpenBurnBanner = memo(({ burn }: { burn: OpenBurn }): ReactElement 
       />
     </Card>
   );
-});
+}
 
 const useStyles = createThemedStyles(({ colors, tones, isDark }) =>
   StyleSheet.create({

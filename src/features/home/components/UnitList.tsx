@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList, SearchField, type EmptyStateProps } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
@@ -10,6 +10,18 @@ import { ClientChips } from './ClientChips';
 import { ClientExportRow } from './ClientExportRow';
 import { OpenBurnBanner } from './OpenBurnBanner';
 import { UnitCard } from './UnitCard';
+
+const Banners = memo(({ openBurns }: { openBurns: OpenBurn[] }): ReactElement => {
+  return (
+    <>
+      {openBurns.map(burn => (
+        <OpenBurnBanner key={burn.id} burn={burn} />
+      ))}
+      <EntryDraftNotices />
+      <SyncBanners />
+    </>
+  );
+});
 
 interface UnitListProps {
   units: UnitSummary[];
@@ -53,11 +65,7 @@ export function UnitList({ units, openBurns }: UnitListProps): ReactElement {
       renderItem={renderUnit}
       header={
         <>
-          {openBurns.map(burn => (
-            <OpenBurnBanner key={burn.id} burn={burn} />
-          ))}
-          <EntryDraftNotices />
-          <SyncBanners />
+          <Banners openBurns={openBurns} />
           {units.length > 0 && (
             <SearchField
               placeholder={t('search')}

@@ -3,8 +3,8 @@ import { belongsToClient, getClientNames } from '../../units';
 import { createUnitSearch } from '../home.rules';
 import type { UnitSummary } from '../home.types';
 
-/** Fills the screen below the search field. */
-const FIRST_RESULT_COUNT = 4;
+/** Fills the screen between the search field and the keyboard. */
+const FIRST_RESULT_COUNT = 3;
 
 export interface ClientFilter {
   /** The clients that have a unit matching the search, and the selected client. */
@@ -21,7 +21,7 @@ interface UnitFilter extends ClientFilter {
 }
 
 /**
- * Returns the first of `units` at once. Below the screen, the previous results stay until a later
+ * Returns the first of `units` at once. Below them, the previous results stay until a later
  * render, so a unit can occur twice and the list must key its cards by index.
  */
 function useFirstResults(units: UnitSummary[]): UnitSummary[] {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import {
   createPaletteStyles,
@@ -18,24 +18,26 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-export function AppText({
-  variant = 'body',
-  color = 'text',
-  tone,
-  isCentered,
-  style,
-  ...textProps
-}: AppTextProps): ReactElement {
-  const { colors, tones } = useColorStyles();
-  const colorStyle = tone ? tones[tone] : colors[color];
-  return (
-    <Text
-      maxFontSizeMultiplier={maxFontScale.content}
-      style={[styles[variant], colorStyle, isCentered && styles.centered, style]}
-      {...textProps}
-    />
-  );
-}
+export const AppText = memo(
+  ({
+    variant = 'body',
+    color = 'text',
+    tone,
+    isCentered,
+    style,
+    ...textProps
+  }: AppTextProps): ReactElement => {
+    const { colors, tones } = useColorStyles();
+    const colorStyle = tone ? tones[tone] : colors[color];
+    return (
+      <Text
+        maxFontSizeMultiplier={maxFontScale.content}
+        style={[styles[variant], colorStyle, isCentered && styles.centered, style]}
+        {...textProps}
+      />
+    );
+  },
+);
 
 const useColorStyles = createThemedStyles(({ colors, tones }) => ({
   colors: createPaletteStyles(colors, color => ({ color })),

@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme, type ColorName, type Tone } from '../../../theme';
 
 export type IconName = IoniconsIconName;
@@ -13,9 +13,9 @@ interface IconProps {
 }
 
 /** Decorative: screen readers skip it, so the parent carries the label. */
-export function Icon({ name, size = 20, color = 'text', tone }: IconProps): ReactElement {
+export const Icon = memo(({ name, size = 20, color = 'text', tone }: IconProps): ReactElement => {
   const { colors, tones } = useTheme();
   return (
     <Ionicons aria-hidden name={name} size={size} color={tone ? tones[tone].text : colors[color]} />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   createPaletteStyles,
@@ -18,7 +18,7 @@ interface PillProps {
   isLarge?: boolean;
 }
 
-export function Pill({ label, tone = 'neutral', icon, isLarge }: PillProps): ReactElement {
+export const Pill = memo(({ label, tone = 'neutral', icon, isLarge }: PillProps): ReactElement => {
   const toneStyles = useToneStyles();
   return (
     <View style={[styles.pill, isLarge && styles.large, toneStyles[tone]]}>
@@ -33,7 +33,7 @@ export function Pill({ label, tone = 'neutral', icon, isLarge }: PillProps): Rea
       </AppText>
     </View>
   );
-}
+});
 
 const useToneStyles = createThemedStyles(({ tones }) =>
   createPaletteStyles(tones, ({ fill }) => ({ backgroundColor: fill })),
