@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { systemClock } from '../src/shared/utils/clock';
 import { loadFonts } from './fonts';
@@ -7,6 +8,9 @@ import { loadSampleData } from './sampleData';
 import { createBrowserServices } from './standIns';
 
 const LOADED_SAMPLE_STORAGE_KEY = 'emberlog.loadedSample';
+
+// As on a phone, an inactive tab is removed from the layout.
+enableScreens();
 
 async function startPreview(): Promise<void> {
   const [services] = await Promise.all([createBrowserServices(), loadFonts()]);

@@ -16,7 +16,6 @@ export type { LogEntryInput } from './burns.types';
 export { BurnsTab } from './components/BurnsTab';
 export { EntryDraftNotices } from './components/EntryDraftNotices';
 export { useBurnLink } from './hooks/useBurnLink';
-export { createBurnListQuery } from './hooks/useBurns';
 export {
   formatEntryDetails,
   formatEntrySummary,

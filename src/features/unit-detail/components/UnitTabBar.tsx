@@ -32,7 +32,6 @@ export function UnitTabBar({ state, navigation, insets }: BottomTabBarProps): Re
               role="tab"
               aria-label={t(`tabs.${tabName}`)}
               aria-selected={isSelected}
-              onPressIn={() => navigation.preload(tabName)}
               onPress={() => navigation.navigate(tabName)}
               style={styles.tab}
             >
