@@ -15,7 +15,7 @@ export { FIRE_KINDS, isBurnOpen } from './burns.rules';
 export type { LogEntryInput } from './burns.types';
 export { BurnsTab } from './components/BurnsTab';
 export { EntryDraftNotices } from './components/EntryDraftNotices';
-export { useBurnLink } from './hooks/useBurnLink';
+export { useBurnLink, useBurnPreload } from './hooks/useBurnLink';
 export {
   formatEntryDetails,
   formatEntrySummary,

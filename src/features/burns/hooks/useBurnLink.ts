@@ -1,4 +1,4 @@
-import { useRecordPrefetch } from '../../../services/records';
+import { useRecordPrefetch, useRecordQuery } from '../../../services/records';
 import { useAppNavigation, type ScreenLink } from '../../../shared/navigation/routes';
 import { createBurnQuery } from './useBurns';
 import { createProgressQuery, createTimelineQuery } from './useTimeline';
@@ -14,4 +14,10 @@ export function useBurnLink(burnId: string): ScreenLink {
     },
     onPress: () => navigation.navigate('BurnLog', { burnId }),
   };
+}
+
+/** Keeps the data of the log's header cached, so that the log opens without waiting for a read. */
+export function useBurnPreload(burnId: string): void {
+  useRecordQuery(createBurnQuery(burnId));
+  useRecordQuery(createProgressQuery(burnId));
 }

@@ -5,13 +5,14 @@ import { Card, Icon, ItemSummary } from '../../../shared/components';
 import { useNow } from '../../../shared/hooks/useNow';
 import { formatDuration } from '../../../shared/utils/date.utils';
 import { createThemedStyles, spacing } from '../../../theme';
-import { useBurnLink } from '../../burns';
+import { useBurnLink, useBurnPreload } from '../../burns';
 import type { OpenBurn } from '../home.types';
 
 export function OpenBurnBanner({ burn }: { burn: OpenBurn }): ReactElement {
   const { t } = useTranslation('home');
   const styles = useStyles();
   const link = useBurnLink(burn.id);
+  useBurnPreload(burn.id);
   const duration = formatDuration(useNow().getTime() - Date.parse(burn.startedAt));
   return (
     <Card {...link} style={styles.banner}>

@@ -9,10 +9,13 @@ export function useHomeOverview(): UseQueryResult<HomeOverview> {
   return useRecordQuery({
     queryKey: ['homeOverview', year],
     tables: ['units', 'audits', 'burns'],
-    read: async database => ({
-      units: await listUnitSummaries(database),
-      acresBurnedThisYear: await sumAcresBurned(database, new Date(year, 0, 1)),
-    }),
+    async read(database) {
+      const [acresBurnedThisYear, units] = await Promise.all([
+        sumAcresBurned(database, new Date(year, 0, 1)),
+        listUnitSummaries(database),
+      ]);
+      return { units, acresBurnedThisYear };
+    },
   });
 }
 
