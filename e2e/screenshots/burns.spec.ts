@@ -137,6 +137,8 @@ test('unsaved entry after a restart', async ({ phone }) => {
   await phone.fillField('Notes', '20 ft over the north line');
   await captureScreen(phone, 'burn-entry-spot');
   await phone.launchApp();
+  await phone.expectText('Unsaved entry');
+  await captureScreen(phone, 'home-unsaved-entry');
   await openActiveBurn(phone);
   await phone.expectText('Unsaved entry');
   await captureScreen(phone, 'burn-unsaved-entry');

@@ -2,7 +2,7 @@ import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'reac
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
 import type { Burn } from '../../../services/records';
-import { Button, Footnote, QueryView, Row, SectionCaption } from '../../../shared/components';
+import { Button, Footnote, QueryFallback, Row, SectionCaption } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation/routes';
 import { spacing, touchTarget } from '../../../theme';
 import { isBurnOpen } from '../burns.rules';
@@ -92,7 +92,13 @@ export function Timeline({ burn, progress, children }: TimelineProps): ReactElem
         </>
       }
       ListEmptyComponent={
-        <QueryView query={query}>{() => <Footnote>{t('log.emptyTimeline')}</Footnote>}</QueryView>
+        data ? (
+          <Footnote>{t('log.emptyTimeline')}</Footnote>
+        ) : (
+          <View style={styles.fallback}>
+            <QueryFallback query={query} />
+          </View>
+        )
       }
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
@@ -107,6 +113,8 @@ export function Timeline({ burn, progress, children }: TimelineProps): ReactElem
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  // The fallback has its own margins.
+  fallback: { marginHorizontal: -spacing.lg },
   header: { gap: spacing.md },
   toolbar: { justifyContent: 'flex-end', gap: 0, marginRight: -spacing.sm },
   caption: { flexGrow: 1, paddingBottom: spacing.sm },

@@ -14,7 +14,8 @@ interface QueryViewProps<Data> {
   children(data: Data): ReactElement;
 }
 
-function QueryFallback({ query }: { query: UseQueryResult }): ReactElement {
+/** The loading, error or missing state of a query without data. */
+export function QueryFallback({ query }: { query: UseQueryResult }): ReactElement {
   const { t } = useTranslation();
   if (query.isPending) {
     return (
